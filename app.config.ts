@@ -1,0 +1,76 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { hues, schemes } from './constants/palette';
+
+const identifier = 'app.everydaytools.everyday';
+
+const config: ExpoConfig = {
+  name: 'Everyday',
+  slug: 'everyday-life-tools',
+  version: '1.0.0',
+  scheme: 'everyday',
+  // The stopwatch's big display works in landscape, so every screen does.
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  updates: { enabled: false },
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: identifier,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: identifier,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-foreground.png',
+      monochromeImage: './assets/images/adaptive-monochrome.png',
+      backgroundColor: schemes.light.background,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png' },
+  plugins: [
+    './plugins/with-local-alarms.ts',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 200,
+        backgroundColor: schemes.light.background,
+        dark: {
+          image: './assets/images/splash-dark.png',
+          backgroundColor: schemes.dark.background,
+        },
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/notification.png',
+        color: hues.pink.shadow,
+        sounds: ['./assets/sounds/timer_alarm.wav'],
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-media-library',
+      {
+        granularPermissions: [],
+        photosPermission: false,
+        savePhotosPermission: 'Everyday adds a QR code to Photos when you tap Save to Photos.',
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #root :is(button, [role], [tabindex='0']):not([aria-modal]):focus-visible {
+        outline: 3px solid CanvasText;
+        outline-offset: 1px;
+        box-shadow: 0 0 0 6px Canvas;
+        z-index: 1;
+      }
+      #announcer {
+        position: absolute;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Everyday needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcer" aria-live="polite"></div>
+  </body>
+</html>
