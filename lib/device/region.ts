@@ -1,0 +1,30 @@
+import { getLocales } from 'expo-localization';
+
+export type UnitSystem = 'metric' | 'imperial';
+export type NumberLocale = { decimal: string; group: string; lakhGrouping?: boolean };
+export type Region = { languageTag: string; unitSystem: UnitSystem; numbers: NumberLocale };
+
+const imperialRegions = ['US', 'LR', 'MM'];
+const lakhRegions = ['IN', 'BD', 'NP'];
+
+export function readRegion(): Region {
+  const { languageTag, regionCode, measurementSystem, decimalSeparator, digitGroupingSeparator } =
+    getLocales()[0];
+  // Browsers report no measurement system.
+  const imperial = measurementSystem
+    ? measurementSystem === 'us'
+    : imperialRegions.includes(regionCode ?? '');
+  // Answers use Western digits, so other scripts' separators give way to the Western ones.
+  const decimal = decimalSeparator === ',' ? ',' : '.';
+  const reported = (digitGroupingSeparator ?? '').replace(/\s/, '\u00a0');
+  const usable = /^[.,'’\u00a0]$/.test(reported) && reported !== decimal;
+  return {
+    languageTag,
+    unitSystem: imperial ? 'imperial' : 'metric',
+    numbers: {
+      decimal,
+      group: usable ? reported : decimal === ',' ? '.' : ',',
+      lakhGrouping: lakhRegions.includes(regionCode ?? ''),
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { createQuery, createQueryFamily } from '@/lib/db/query';
+import { save, type Statement } from '@/lib/db/save';
+import { upsert } from '@/lib/db/statements';
+import { newId } from '@/lib/device/random';
+
+export type HistoryEntry = { id: string; input: string; output: string; createdAt: number };
+export type PickEntry = { id: string; result: string; createdAt: number };
+
+/** The tools whose entries Clear history empties. Passwords are never among them. */
+const toolsWithHistory = ['calculator'] as const;
+type HistoryTool = (typeof toolsWithHistory)[number];
+
+const entriesKept = 200;
+
+// Newest first by row order, which a changed clock cannot shuffle.
+export const historyQuery = createQueryFamily((db, toolId) =>
+  db.getAllAsync<HistoryEntry>(
+    'SELECT id, input, output, createdAt FROM historyEntries WHERE toolId = ? ORDER BY rowid DESC',
+    toolId,
+  ),
+);
+
+export const picksQuery = createQuery((db) =>
+  db.getAllAsync<PickEntry>('SELECT id, result, createdAt FROM pickerEntries ORDER BY rowid DESC'),
+);
+
+function dropOldest(table: string, filter = 'TRUE', ...values: string[]): Statement {
+  return [
+    `DELETE FROM ${table} WHERE rowid IN
+       (SELECT rowid FROM ${table} WHERE ${filter} ORDER BY rowid DESC LIMIT -1 OFFSET ${entriesKept})`,
+    ...values,
+  ];
+}
+
+export function addHistoryEntry(toolId: HistoryTool, input: string, output: string): void {
+  const entry = { id: newId(), input, output, createdAt: Date.now() };
+  historyQuery(toolId).update((entries) => [entry, ...entries].slice(0, entriesKept));
+  void save(
+    upsert('historyEntries', { ...entry, toolId }),
+    dropOldest('historyEntries', 'toolId = ?', toolId),
+  );
+}
+
+export function addPick(options: readonly string[], result: string): void {
+  const pick = { id: newId(), result, createdAt: Date.now() };
+  picksQuery.update((picks) => [pick, ...picks].slice(0, entriesKept));
+  void save(
+    upsert('pickerEntries', { ...pick, options: JSON.stringify(options) }),
+    dropOldest('pickerEntries'),
+  );
+}
+
+export function clearHistory(): Promise<boolean> {
+  toolsWithHistory.forEach((toolId) => historyQuery(toolId).update(() => []));
+  picksQuery.update(() => []);
+  return save(['DELETE FROM historyEntries'], ['DELETE FROM pickerEntries']);
+}

@@ -1,0 +1,37 @@
+import { createQuery } from '@/lib/db/query';
+import { save } from '@/lib/db/save';
+import { upsert, type Stored } from '@/lib/db/statements';
+import { readRegion, type UnitSystem } from '@/lib/device/region';
+
+export type Settings = {
+  unitSystem: UnitSystem;
+  theme: 'light' | 'dark' | 'system';
+  decimals: number;
+  defaultFrom: string;
+  defaultTo: string;
+  favouriteHintSeen: boolean;
+};
+
+export const maxDecimals = 6;
+
+export function defaultSettings(): Settings {
+  return {
+    unitSystem: readRegion().unitSystem,
+    theme: 'system',
+    decimals: 4,
+    defaultFrom: 'EUR',
+    defaultTo: 'USD',
+    favouriteHintSeen: false,
+  };
+}
+
+export const settingsQuery = createQuery<Settings>(async (db) => {
+  const row = await db.getFirstAsync<Stored<Settings>>('SELECT * FROM settings');
+  return row ? { ...row, favouriteHintSeen: Boolean(row.favouriteHintSeen) } : defaultSettings();
+});
+
+export function changeSettings(changes: Partial<Settings>): void {
+  settingsQuery.update((settings) => ({ ...settings, ...changes }));
+  const settings = settingsQuery.peek();
+  if (settings) void save(upsert('settings', { ...settings, id: 1 }));
+}
