@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '@/constants/tokens';
+import { useTheme } from '@/contexts/theme';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type Props = {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Shown before the text in place of an icon. */
+  leading?: ReactNode;
+  /** A short figure at the end of the row. */
+  value?: string;
+  /** Buttons after the row, outside its own press area. */
+  actions?: ReactNode;
+  /** Shortens a long title, for rows that open the whole of it. */
+  titleLines?: number;
+  onPress?: () => void;
+  testID?: string;
+};
+
+// Long enough that the start of a scroll does not light the row up.
+const scrollGraceMs = 60;
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  leading,
+  value,
+  actions,
+  titleLines,
+  onPress,
+  testID,
+}: Props): ReactNode {
+  const { colours } = useTheme();
+  const content = (
+    <>
+      {icon ? <Icon name={icon} /> : leading}
+      <View style={styles.words}>
+        <View style={styles.main}>
+          <Text variant="strong" numberOfLines={titleLines}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="caption" tone="quiet">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="figure" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <View style={[styles.row, { borderColor: colours.hairline }]} testID={testID}>
+      {onPress ? (
+        <Touchable
+          label={[title, detail, value].filter(Boolean).join(', ')}
+          onPress={onPress}
+          unstable_pressDelay={scrollGraceMs}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  value: { flexShrink: 1 },
+});

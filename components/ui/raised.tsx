@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Sink } from './motion';
+import { Control, type ControlProps } from './touchable';
+
+type Props = ControlProps & {
+  depth: number;
+  shadow: string;
+  cornerRadius: number;
+  faceStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** A control with a hard shadow. The shadow is its own plate, so it stays put as the face sinks. */
+export function Raised({
+  depth,
+  shadow,
+  cornerRadius,
+  style,
+  faceStyle,
+  children,
+  ...props
+}: Props): ReactNode {
+  return (
+    <Control
+      {...props}
+      style={[{ paddingRight: depth, paddingBottom: depth, borderRadius: cornerRadius }, style]}
+    >
+      {({ pressed }) => (
+        <>
+          <View
+            style={[
+              styles.plate,
+              { top: depth, left: depth, borderRadius: cornerRadius, backgroundColor: shadow },
+            ]}
+          />
+          <Sink
+            distance={pressed ? depth : 0}
+            style={[styles.face, { borderRadius: cornerRadius }, faceStyle]}
+          >
+            {children}
+          </Sink>
+        </>
+      )}
+    </Control>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { position: 'absolute', right: 0, bottom: 0 },
+  face: { flexGrow: 1 },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { onFill, paper } from '@/constants/palette';
+import { OnFill, useTheme } from '@/contexts/theme';
+import { vibrate, type Haptic } from '@/lib/device/haptics';
+
+export type ControlProps = Omit<PressableProps, 'onPress' | 'style' | 'children' | 'disabled'> & {
+  /** What a screen reader says. */
+  label: string;
+  onPress: (event: GestureResponderEvent) => void;
+  disabled?: boolean;
+  haptic?: Haptic | 'none';
+  style?: StyleProp<ViewStyle>;
+};
+
+type BareProps = Omit<ControlProps, 'style'> & Pick<PressableProps, 'style' | 'children'>;
+
+type KeyEvent = GestureResponderEvent & { key: string };
+
+/** The behaviour that every control shares, with no look of its own. */
+export function Control({
+  label,
+  role = 'button',
+  haptic = 'press',
+  onPress,
+  ...props
+}: BareProps): ReactNode {
+  function press(event: GestureResponderEvent): void {
+    if (haptic !== 'none') vibrate(haptic);
+    onPress(event);
+  }
+  // react-native-web waits 50 ms before a press begins, and answers Space on buttons only.
+  const browserProps = {
+    delayPressIn: 0,
+    onKeyDown(event: KeyEvent) {
+      if (event.key !== ' ' || role === 'button' || props.disabled) return;
+      event.preventDefault();
+      press(event);
+    },
+  };
+  return <Pressable role={role} aria-label={label} onPress={press} {...browserProps} {...props} />;
+}
+
+type Props = ControlProps & {
+  /** A colour behind the content, which turns its text to ink. */
+  fill?: string;
+  children: ReactNode;
+};
+
+/** A flat control. It lights up while pressed. */
+export function Touchable({ fill, style, children, ...props }: Props): ReactNode {
+  const { colours, hue } = useTheme();
+  const pressedFill = colours === onFill && fill === undefined ? paper : hue.to;
+  return (
+    <Control
+      {...props}
+      style={({ pressed }) => [
+        style,
+        (pressed || fill !== undefined) && { backgroundColor: pressed ? pressedFill : fill },
+      ]}
+    >
+      {({ pressed }) => <OnFill when={pressed || fill !== undefined}>{children}</OnFill>}
+    </Control>
+  );
+}
