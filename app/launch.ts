@@ -1,0 +1,26 @@
+import type { OpenResult } from '@/lib/db/connection';
+import { openStorage } from '@/lib/db/lifecycle';
+import { holdSplash, loadFonts } from '@/lib/device/start-up';
+import { settingsQuery } from '@/lib/settings';
+import { createSignal } from '@/lib/signal';
+import { favouritesQuery } from '@/lib/tool-prefs';
+
+export const launchState = createSignal<OpenResult | 'launching'>('launching');
+
+async function loadData(): Promise<OpenResult> {
+  const result = await openStorage();
+  if (result !== 'ready') return result;
+  return Promise.all([settingsQuery.load(), favouritesQuery.load()]).then(
+    () => 'ready',
+    () => 'unreadable',
+  );
+}
+
+/** Starts before the first render, so the database and fonts load while the screen is prepared. */
+export async function launch(): Promise<void> {
+  holdSplash();
+  launchState.set('launching');
+  // The system font is better than no app.
+  const [result] = await Promise.all([loadData(), loadFonts().catch(() => undefined)]);
+  launchState.set(result);
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Rule, Stack } from '@/components/ui/layout';
+import { Heading, Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { eraseAllData, type EraseResult } from '@/lib/db/lifecycle';
+import { clearHistory } from '@/lib/history';
+
+const eraseNotices: Record<EraseResult, string> = {
+  erased: 'All data erased',
+  'not-scrubbed': 'Erased, but traces may remain. Free some storage and erase again.',
+  failed: "Couldn't erase. Nothing was changed.",
+};
+
+async function clear(): Promise<void> {
+  if (await clearHistory()) showToast('History cleared');
+}
+
+async function erase(): Promise<void> {
+  showToast(eraseNotices[await eraseAllData()]);
+}
+
+export function DataSection(): ReactNode {
+  const [asking, setAsking] = useState<'clear' | 'erase'>();
+  const close = (): void => setAsking(undefined);
+  return (
+    <Stack gap="md">
+      <Rule />
+      <Heading>Your data</Heading>
+      <Text variant="caption" tone="quiet">
+        Everything stays on this device. There is no account, and there are no ads or tracking. The
+        app goes online only when you refresh currency rates.
+      </Text>
+      <Button
+        variant="plain"
+        icon="history"
+        label="Clear history"
+        onPress={() => setAsking('clear')}
+      />
+      <Button
+        variant="danger"
+        icon="delete-forever"
+        label="Erase all data"
+        onPress={() => setAsking('erase')}
+      />
+      {asking === 'clear' && (
+        <ConfirmDialog
+          title="Clear history?"
+          message="This empties the calculator’s and the random picker’s history. Saved runs, lists and notes stay."
+          confirmLabel="Clear"
+          onConfirm={() => void clear()}
+          onClose={close}
+        />
+      )}
+      {asking === 'erase' && (
+        <ConfirmDialog
+          title="Erase all data?"
+          message="Lists, notes, countdowns, timers, saved runs, history and settings will be removed from this device. This cannot be undone."
+          confirmLabel="Erase"
+          onConfirm={() => void erase()}
+          onClose={close}
+        />
+      )}
+    </Stack>
+  );
+}

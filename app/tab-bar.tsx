@@ -1,0 +1,92 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { useContentWidth } from '@/components/ui/layout';
+import { fittedSize, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { hues, ink, type HueName } from '@/constants/palette';
+import type { TabParams } from '@/constants/routes';
+import { radius, space, stroke } from '@/constants/tokens';
+import { HueScope, useTheme } from '@/contexts/theme';
+import { tools } from '@/tools/registry';
+
+const tabs: Record<keyof TabParams, { label: string; icon: IconName; hue: HueName }> = {
+  home: { label: 'Tools', icon: 'apps', hue: 'yellow' },
+  lists: { label: 'Lists', icon: 'checklist', hue: 'green' },
+  settings: { label: 'Settings', icon: 'settings', hue: 'violet' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { colours, textScale } = useTheme();
+  const { width, margin } = useContentWidth();
+  const labelSize = fittedSize(
+    tabs.settings.label,
+    width / state.routes.length - space.lg,
+    'label',
+    textScale,
+  );
+  return (
+    <View>
+      <RunningStrips />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            borderColor: colours.outline,
+            paddingHorizontal: margin,
+            paddingBottom: insets.bottom + space.sm,
+          },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const { label, icon, hue } = tabs[route.name as keyof TabParams];
+          const current = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={label}
+              aria-selected={current}
+              fill={current ? hues[hue].from : undefined}
+              onPress={() => navigation.navigate(route.name)}
+              style={[styles.tab, current && styles.current]}
+            >
+              <Icon name={icon} size={26} tone="quiet" />
+              <Text variant="label" tone="quiet" size={labelSize}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+function RunningStrips(): ReactNode {
+  return tools.map(
+    ({ id, hue, strip }) =>
+      strip && (
+        <ErrorBoundary key={id} fallback={null}>
+          <HueScope hue={hue}>{createElement(strip())}</HueScope>
+        </ErrorBoundary>
+      ),
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: space.sm, paddingTop: space.sm, borderTopWidth: stroke.thick },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+    borderWidth: stroke.thin,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  current: { borderColor: ink },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/tokens';
+import { useTheme } from '@/contexts/theme';
+import { rowPadding } from './columns';
+import { unfinishedLapMs } from '../rules/laps';
+import type { Run } from '../rules/run';
+import { timeText } from '../text/time';
+
+/** The time after the last split of a stopped run. It is in no statistic until it is counted. */
+export function UnfinishedLap({ run, onCount }: { run: Run; onCount: () => void }): ReactNode {
+  const { colours } = useTheme();
+  return (
+    <Row wrap testID="unfinished-lap" style={[styles.row, { borderColor: colours.hairline }]}>
+      <View accessible style={styles.words}>
+        <Text variant="figure" tone="quiet">
+          {timeText(unfinishedLapMs(run.laps, run.totalMs))}
+        </Text>
+        <Text variant="caption" tone="quiet">
+          Unfinished
+        </Text>
+      </View>
+      <Button label="Count as final lap" title="Count it" icon="sports-score" onPress={onCount} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: rowPadding, paddingVertical: space.sm, borderBottomWidth: 1 },
+  words: { flexGrow: 1 },
+});

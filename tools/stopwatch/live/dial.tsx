@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { hues, ink, paper } from '@/constants/palette';
+import { lapClock } from './live-clock';
+import { LiveTurn } from './painters';
+import { findExtremes, lapMs } from '../rules/laps';
+import type { Watch } from '../rules/watch';
+
+type Props = { watch: Watch; targetMs: number | null; size: number };
+
+const minute = 60_000;
+
+/** One turn is the target lap, or else the previous lap, or else a minute. */
+export function Dial({ watch, targetMs, size }: Props): ReactNode {
+  const { laps } = watch;
+  const periodMs = targetMs ?? (laps.length > 0 ? lapMs(laps, laps.length - 1) : minute);
+  const turn = { clock: lapClock(watch), periodMs };
+  const half = size / 2;
+  const line = Math.max(2, Math.round(size / 24));
+  const disc = (diameter: number): ViewStyle => ({
+    width: diameter,
+    height: diameter,
+    borderRadius: diameter / 2,
+  });
+
+  // A half disc turns into view behind each half of the face, which draws the swept part.
+  const sweep = (
+    <View
+      style={{
+        width: half,
+        height: size,
+        borderTopLeftRadius: half,
+        borderBottomLeftRadius: half,
+        backgroundColor: hues.yellow.from,
+      }}
+    />
+  );
+  return (
+    <View testID="dial" style={[styles.face, disc(size)]}>
+      {[half, 0].map((left) => (
+        <View key={left} style={[styles.window, { left, width: half, height: size }]}>
+          <View style={[disc(size), { left: -left }]}>
+            <LiveTurn {...turn} from={left ? 0 : 180} to={left ? 180 : 360}>
+              {sweep}
+            </LiveTurn>
+          </View>
+        </View>
+      ))}
+      <Rim size={size} line={line} />
+      <LiveTurn {...turn}>
+        <View
+          style={{
+            marginTop: 2.5 * line,
+            marginLeft: half - line * 0.6,
+            width: line * 1.2,
+            height: half - 2.5 * line,
+            borderRadius: line,
+            backgroundColor: ink,
+          }}
+        />
+      </LiveTurn>
+      <View style={[styles.layer, disc(3 * line), { backgroundColor: ink }]} />
+      {laps.length > 0 && (
+        <View
+          testID="fastest-mark"
+          style={[
+            styles.markArm,
+            { transform: [{ rotate: `${(findExtremes(laps).fastestMs / periodMs) * 360}deg` }] },
+          ]}
+        >
+          <View
+            style={[styles.mark, disc(3.5 * line), { top: -1.25 * line, borderWidth: line * 0.6 }]}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Rim({ size, line }: { size: number; line: number }): ReactNode {
+  const tick = {
+    width: line / 2,
+    height: size,
+    borderTopWidth: 2.2 * line,
+    borderBottomWidth: 2.2 * line,
+  };
+  return (
+    <>
+      {[0, 30, 60, 90, 120, 150].map((degrees) => (
+        <View
+          key={degrees}
+          style={[styles.layer, tick, { transform: [{ rotate: `${degrees}deg` }] }]}
+        />
+      ))}
+      <View
+        style={[
+          styles.layer,
+          { width: size + 2, height: size + 2, borderRadius: size, borderWidth: line + 1 },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { alignItems: 'center', justifyContent: 'center', backgroundColor: paper },
+  window: { position: 'absolute', top: 0, overflow: 'hidden' },
+  layer: { position: 'absolute', borderColor: ink },
+  markArm: { position: 'absolute', width: '100%', height: '100%', alignItems: 'center' },
+  mark: { backgroundColor: hues.green.to, borderColor: ink },
+});

@@ -1,0 +1,108 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Row, Stack, useContentWidth } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { space } from '@/constants/tokens';
+import { useTheme } from '@/contexts/theme';
+import { useQuery } from '@/hooks/use-query';
+import { MainButtons, UndoButtons } from './controls';
+import { Face } from './face';
+import { UnfinishedLap } from './laps/unfinished-lap';
+import { pressLap } from './presses';
+import { lapLimitMessage, maxLaps, unfinishedLapMs } from './rules/laps';
+import { RunTabs, type RunTab } from './run-tabs';
+import { Standing } from './standing';
+import { StopwatchActions } from './stopwatch-actions';
+import { savedRunQuery } from './store/queries';
+import { useHandsFree, useStopwatch, type Stopwatch } from './use-stopwatch';
+
+const roomyHeight = 720;
+const sideBySideHeight = 520;
+
+export function StopwatchScreen(): ReactNode {
+  const stopwatch = useStopwatch();
+  return stopwatch ? <Loaded stopwatch={stopwatch} /> : <Screen />;
+}
+
+function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
+  const { session, options, running, run } = stopwatch;
+  const [tab, setTab] = useState<RunTab>('laps');
+  const rival = useQuery(savedRunQuery(options.rivalRunId ?? ''));
+  const window = useWindowDimensions();
+  const content = useContentWidth();
+  const { textScale } = useTheme();
+  useHandsFree(running);
+
+  const sideBySide = window.height < sideBySideHeight && window.width > window.height;
+  const width = sideBySide ? (content.width - space.lg) / 2 : content.width;
+  const compact = window.height < roomyHeight * Math.min(textScale, 1.3);
+  const begun = session.startedAt !== null;
+
+  const face = (
+    <Face
+      stopwatch={stopwatch}
+      width={width}
+      compact={compact}
+      summary={tab === 'stats' && begun && !running}
+    />
+  );
+  const standing = tab === 'laps' && <Standing run={run} rival={rival} />;
+  const tabs = (
+    <RunTabs
+      run={run}
+      rival={rival?.laps}
+      width={width}
+      tab={tab}
+      onTab={setTab}
+      aboveLaps={aboveLaps(stopwatch, compact)}
+    />
+  );
+  const undo = <UndoButtons session={session} width={width} />;
+  const buttons = <MainButtons running={running} begun={begun} width={width} />;
+
+  return (
+    <Screen
+      scroll={false}
+      actions={<StopwatchActions stopwatch={stopwatch} racing={Boolean(rival)} />}
+    >
+      {sideBySide ? (
+        <Row gap="lg" align="stretch" grow>
+          <Stack gap="sm" grow>
+            {face}
+            <Stack grow>{standing}</Stack>
+            {buttons}
+          </Stack>
+          <Stack gap="sm" grow>
+            {tabs}
+            {undo}
+          </Stack>
+        </Row>
+      ) : (
+        <Stack gap="sm" grow>
+          {face}
+          {standing}
+          {tabs}
+          {undo}
+          {buttons}
+        </Stack>
+      )}
+    </Screen>
+  );
+}
+
+function aboveLaps({ run, running }: Stopwatch, compact: boolean): ReactElement | undefined {
+  if (run.laps.length >= maxLaps)
+    return <Banner message={running ? lapLimitMessage : 'A run holds 10,000 laps.'} />;
+  if (unfinishedLapMs(run.laps, run.totalMs) > 0)
+    return <UnfinishedLap run={run} onCount={() => pressLap()} />;
+  if (run.laps.length > 0 || compact) return undefined;
+  return (
+    <EmptyState
+      icon="flag"
+      title="No laps yet"
+      message={running ? 'Tap Lap as each lap ends.' : 'Tap Start, then Lap as each lap ends.'}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { BigNumber } from 'bignumber.js';
+import type { NumberRule } from '@/lib/numbers/parse';
+
+export type Rounding = 'none' | 'total' | 'person';
+
+export const peopleRange = { min: 1, max: 50 };
+export const billRule: NumberRule = { min: 0, message: 'The bill cannot be negative' };
+export const tipRule: NumberRule = { min: 0, message: 'The tip cannot be negative' };
+export const peopleRule: NumberRule = {
+  ...peopleRange,
+  whole: true,
+  message: 'Enter a whole number of people from 1 to 50',
+};
+
+export type Bill = {
+  bill: BigNumber;
+  tipPercent: BigNumber;
+  people: number;
+  rounding: Rounding;
+  step: number;
+};
+export type Payment = { people: number; amount: BigNumber };
+
+export type Split = {
+  tip: BigNumber;
+  /** What rounding up adds to the total, as shown in cents. */
+  roundedUpBy: BigNumber;
+  total: BigNumber;
+  share: BigNumber;
+  /** Who pays what, adding up to the total to the cent. Two entries when it does not divide. */
+  payments: Payment[];
+};
+
+const toCents = (amount: BigNumber): BigNumber => amount.decimalPlaces(2, BigNumber.ROUND_HALF_UP);
+
+function raiseToMultiple(amount: BigNumber, step: number): BigNumber {
+  const over = amount.mod(step);
+  return over.isZero() ? amount : amount.minus(over).plus(step);
+}
+
+function shareOutCents(total: BigNumber, people: number): Payment[] {
+  const cents = toCents(total).shiftedBy(2);
+  const lower = cents.idiv(people);
+  const payingMore = cents.mod(people).toNumber();
+  return [
+    { people: payingMore, amount: lower.plus(1).shiftedBy(-2) },
+    { people: people - payingMore, amount: lower.shiftedBy(-2) },
+  ].filter((payment) => payment.people > 0);
+}
+
+export function splitBill({ bill, tipPercent, people, rounding, step }: Bill): Split {
+  const tip = bill.times(tipPercent).shiftedBy(-2);
+  const due = bill.plus(tip);
+  // Raising every share to the step is raising the total to one step per person.
+  const total =
+    rounding === 'none' ? due : raiseToMultiple(due, rounding === 'person' ? step * people : step);
+  return {
+    tip,
+    total,
+    roundedUpBy: toCents(total).minus(toCents(due)),
+    share: total.div(people),
+    payments: shareOutCents(total, people),
+  };
+}
