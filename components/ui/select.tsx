@@ -111,5 +111,12 @@ const styles = StyleSheet.create({
   chosen: { paddingLeft: space.md, paddingVertical: space.xs },
   opener: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: size.target },
   // TalkBack skips a view that is fully transparent.
-  unseen: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', opacity: 0.01 },
+  unseen: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });
