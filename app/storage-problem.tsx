@@ -24,7 +24,7 @@ const explanations: Record<Problem, ComponentProps<typeof EmptyState>> = {
     icon: 'sd-card-alert',
     title: "Couldn't open your data",
     message:
-      'Nothing has been changed or erased. Free some storage or restart the device, then reload. To start afresh without it, clear the app’s storage in the system settings.',
+      'Nothing has been changed or erased. Free some storage or restart the device, then reload. To start afresh without it, reinstall the app or clear its storage.',
   },
 };
 

@@ -41,3 +41,13 @@ export function OnFill({
     <ThemeContext value={when ? { ...theme, colours: onFill } : theme}>{children}</ThemeContext>
   );
 }
+
+/** Holds back the text size of fixed controls that would otherwise crowd out the content. */
+export function TextScaleLimit({ max, children }: { max: number; children: ReactNode }): ReactNode {
+  const theme = useTheme();
+  return (
+    <ThemeContext value={{ ...theme, textScale: Math.min(theme.textScale, max) }}>
+      {children}
+    </ThemeContext>
+  );
+}

@@ -6,7 +6,7 @@ export type Grid = { tileWidth: number; labelSize: number };
 export const tileGap = space.sm;
 export const tilePadding = 6;
 
-const narrowestTile = 108;
+const narrowestTile = 104;
 const roomyTile = 132;
 const labelInset = depth.tile + 2 * (stroke.thick + tilePadding) + 1;
 

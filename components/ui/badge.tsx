@@ -13,14 +13,18 @@ export function Badge({ label, icon, tone = 'plain' }: Props): ReactNode {
     <View style={[styles.badge, { backgroundColor: fills[tone] }]}>
       <OnFill>
         {icon && <Icon name={icon} size={14} />}
-        <Text variant="label">{label}</Text>
+        <Text variant="label" style={styles.label}>
+          {label}
+        </Text>
       </OnFill>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: stroke.thin,

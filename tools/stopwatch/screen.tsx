@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Row, Stack, useContentWidth } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/tokens';
-import { useTheme } from '@/contexts/theme';
+import { TextScaleLimit, useTheme } from '@/contexts/theme';
 import { useQuery } from '@/hooks/use-query';
 import { MainButtons, UndoButtons } from './controls';
 import { Face } from './face';
@@ -38,6 +38,7 @@ function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
   const sideBySide = window.height < sideBySideHeight && window.width > window.height;
   const width = sideBySide ? (content.width - space.lg) / 2 : content.width;
   const compact = window.height < roomyHeight * Math.min(textScale, 1.3);
+  const controlScale = window.height < roomyHeight ? 1.1 : 1.4;
   const begun = session.startedAt !== null;
 
   const face = (
@@ -48,7 +49,11 @@ function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
       summary={tab === 'stats' && begun && !running}
     />
   );
-  const standing = tab === 'laps' && <Standing run={run} rival={rival} />;
+  const standing = tab === 'laps' && (
+    <TextScaleLimit max={controlScale}>
+      <Standing run={run} rival={rival} />
+    </TextScaleLimit>
+  );
   const tabs = (
     <RunTabs
       run={run}
@@ -59,7 +64,11 @@ function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
       aboveLaps={aboveLaps(stopwatch, compact)}
     />
   );
-  const undo = <UndoButtons session={session} width={width} />;
+  const undo = (
+    <TextScaleLimit max={controlScale}>
+      <UndoButtons session={session} width={width} />
+    </TextScaleLimit>
+  );
   const buttons = <MainButtons running={running} begun={begun} width={width} />;
 
   return (

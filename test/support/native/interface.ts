@@ -6,3 +6,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
+
+// A phone runs UI-thread jobs in order. Under Jest they are timers, which fake timers reorder or drop.
+jest.mock('react-native-worklets', () => {
+  const scheduleOnUI = (job, ...values) => queueMicrotask(() => job(...values));
+  const runOnUI =
+    (job) =>
+    (...values) =>
+      scheduleOnUI(job, ...values);
+  return {
+    ...jest.requireActual('react-native-worklets'),
+    __esModule: true,
+    scheduleOnUI,
+    runOnUI,
+  };
+});

@@ -15,11 +15,14 @@ function live(owner) {
 }
 
 function refuseWritesWhenFull(sql) {
-  if (full && /\b(INSERT|UPDATE|DELETE|DROP|CREATE|VACUUM)\b/i.test(sql))
-    throw new Error('database or disk is full');
+  if (!/\b(INSERT|UPDATE|DELETE|DROP|CREATE|VACUUM)\b/i.test(sql)) return;
+  disk.writesTried += 1;
+  if (full) throw new Error('database or disk is full');
 }
 
 export const disk = {
+  /** Since the file was last replaced. */
+  writesTried: 0,
   /** Ends the connection as a killed process would: an open transaction is rolled back. */
   kill() {
     generation += 1;
@@ -37,6 +40,7 @@ export const disk = {
   bytes: () => Buffer.from(database.export()),
   replace(bytes?) {
     generation += 1;
+    disk.writesTried = 0;
     database?.close();
     database = new SQL.Database(bytes && new Uint8Array(bytes));
   },
@@ -52,8 +56,8 @@ export const disk = {
 class NativeDatabase {
   generation = generation;
   async initAsync() {
-    // sql.js keeps a connection's pragmas, and expo-sqlite opens with this one off.
-    database.export();
+    // One sql.js connection stands for many, and each new one starts with these off.
+    database.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF;');
   }
   async closeAsync() {}
   async execAsync(sql) {

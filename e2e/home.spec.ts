@@ -1,0 +1,102 @@
+import { choose, control, expect, field, press, reload, test } from './support/app';
+import { expectSoundLook } from './support/look';
+
+const favourites = (page) => page.getByTestId('section-Favourites').getByRole('button');
+
+test('a long press makes a favourite without opening the tool, and it is kept', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await control(page, 'Tip & split').click({ delay: 1200 });
+  await expect(favourites(page)).toHaveAccessibleName('Tip & split, favourite');
+  await expect(page).toHaveURL('/');
+  await reload(page);
+  await favourites(page).click({ delay: 1200 });
+  await expect(favourites(page)).toHaveCount(0);
+  await expect(page).toHaveURL('/');
+});
+
+test('search reflows the tiles and leaves them usable', async ({ page }) => {
+  await page.goto('/');
+  await field(page, 'Search tools').fill('zzz');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await expectSoundLook(page);
+  await field(page, 'Search tools').fill(' Láps ');
+  await press(page, 'Stopwatch');
+  await expect(page).toHaveURL('/stopwatch');
+});
+
+test('the keyboard alone reaches a tool, with a visible focus, and a dialog holds and returns it', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await field(page, 'Search tools').fill('bill');
+  await page.keyboard.press('Tab');
+  const tile = control(page, 'Tip & split');
+  for (
+    let tabs = 0;
+    tabs < 3 && !(await tile.evaluate((element) => element === document.activeElement));
+    tabs += 1
+  ) {
+    await page.keyboard.press('Tab');
+  }
+  await expect(tile).toHaveCSS('outline-width', '3px');
+  await page.keyboard.press('Enter');
+  await control(page, '20%', 'radio').press('Space');
+  await expect(control(page, '20%', 'radio')).toBeChecked();
+
+  await page.goto('/settings');
+  await control(page, 'Erase all data').press('Enter');
+  await expectSoundLook(page);
+  await page.keyboard.press('Tab');
+  await expect(control(page, 'Cancel')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(control(page, 'Erase all data')).toBeFocused();
+});
+
+test('a chosen theme is the first thing drawn, and System follows the device at once', async ({
+  page,
+}) => {
+  const heading = control(page, 'Your data', 'heading');
+  await page.goto('/settings');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(heading).toHaveCSS('color', 'rgb(255, 255, 255)');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(heading).toHaveCSS('color', 'rgb(20, 18, 31)');
+
+  await choose(page, 'Dark');
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      const first = document.querySelector('h2');
+      window.firstDrawn ??= first
+        ? {
+            colour: getComputedStyle(first).color,
+            fonts: [...document.fonts].map((face) => face.status),
+          }
+        : undefined;
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await reload(page);
+  await expect(heading).toBeVisible();
+  expect(await page.evaluate(() => window.firstDrawn)).toEqual({
+    colour: 'rgb(255, 255, 255)',
+    fonts: Array(4).fill('loaded'),
+  });
+});
+
+for (const [reducedMotion, seconds] of [
+  ['no-preference', '0.15s'],
+  ['reduce', '0s'],
+]) {
+  test(`a tile sinks into its shadow in ${seconds} with motion set to ${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await page.goto('/');
+    const face = control(page, 'Tip & split').locator('> :last-child');
+    await face.hover();
+    await page.mouse.down();
+    await expect(face).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 4, 4)');
+    await expect(face).toHaveCSS('transition-duration', seconds);
+  });
+}

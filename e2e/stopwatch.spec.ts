@@ -1,0 +1,163 @@
+import { readFileSync } from 'node:fs';
+import { choose, control, expect, field, press, reload, test } from './support/app';
+import { expectSoundLook, setTextScale } from './support/look';
+
+const elapsed = (page) => page.getByTestId('elapsed').filter({ visible: true });
+
+async function openWithClockHeld(page) {
+  await page.clock.install({ time: '2027-01-06T12:00:00Z' });
+  await page.goto('/stopwatch');
+  await expect(control(page, 'Start')).toBeVisible();
+  await page.clock.pauseAt('2027-01-06T13:00:00Z');
+}
+
+async function runLaps(page, lapsMs) {
+  await press(page, 'Start');
+  for (const ms of lapsMs) {
+    await page.clock.fastForward(ms);
+    await press(page, 'Lap');
+  }
+}
+
+async function fromMenu(page, item) {
+  await press(page, 'More');
+  await press(page, item);
+}
+
+test('acceptance 6: laps', async ({ page }) => {
+  await openWithClockHeld(page);
+  await runLaps(page, [10_000, 15_000, 12_000]);
+  await expect(page.getByTestId(/^lap-\d/)).toHaveText([
+    /00:12\.00.*00:37\.00$/,
+    /00:15\.00.*Slowest/,
+    /00:10\.00.*Fastest/,
+  ]);
+});
+
+test('a running watch and its laps survive a reload, and a clock change does not move it', async ({
+  page,
+}) => {
+  await openWithClockHeld(page);
+  await runLaps(page, [10_000]);
+  await page.clock.setSystemTime('2027-01-06T18:00:00Z');
+  await page.clock.runFor(2000);
+  await press(page, 'Stop');
+  await expect(elapsed(page)).toHaveText('00:12.00');
+  await press(page, 'Undo stop');
+
+  await page.waitForTimeout(700);
+  await page.goto('/metadata.json');
+  await page.clock.fastForward(20_000);
+  await page.clock.resume();
+  await page.goto('/stopwatch');
+  await expect(page.getByTestId('lap-1')).toContainText('00:10.00');
+  await expect(control(page, 'Stop')).toBeVisible();
+  await expect(elapsed(page)).toHaveText(/^00:[345]\d\.\d\d$/);
+});
+
+test('Space starts and stops and L laps, except while typing', async ({ page }) => {
+  await openWithClockHeld(page);
+  await page.keyboard.press('Space');
+  await page.clock.fastForward(3000);
+  await page.keyboard.press('l');
+  await page.clock.fastForward(1000);
+  await page.getByTestId('lap-1').click();
+  await field(page, 'Lap name').pressSequentially('all well');
+  await press(page, 'Save');
+  await page.keyboard.press('Space');
+  await expect(page.getByTestId(/^lap-\d/)).toHaveText([/00:03\.00.*all well/]);
+  await expect(elapsed(page)).toHaveText('00:04.00');
+  await expect(control(page, 'Start')).toBeVisible();
+});
+
+test('a double click on Stop stays stopped, and the main buttons never move', async ({ page }) => {
+  await openWithClockHeld(page);
+  const place = await control(page, 'Start').boundingBox();
+  await runLaps(page, [1000, 100]);
+  await control(page, 'Stop').dblclick();
+  await press(page, 'Undo lap');
+  await page.clock.runFor(1000);
+  expect(await control(page, 'Start').boundingBox()).toEqual(place);
+  const toast = await page.getByTestId('toast').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(place.y);
+  await expect(elapsed(page)).toHaveText('00:01.10');
+});
+
+test('the big display laps from anywhere, locks, and unlocks on a long press', async ({ page }) => {
+  await page.goto('/stopwatch');
+  await press(page, 'Start');
+  await press(page, 'Big display');
+  await page.mouse.click(195, 400);
+  await expect(page.getByText('Lap 2').filter({ visible: true })).toBeVisible();
+  await press(page, 'Lock');
+  await page.mouse.click(195, 400);
+  await press(page, 'Hold to unlock');
+  await control(page, 'Hold to unlock').click({ delay: 1500 });
+  await expect(control(page, 'Lock')).toBeVisible();
+  for (const size of [
+    { width: 320, height: 568 },
+    { width: 844, height: 390 },
+  ]) {
+    await page.setViewportSize(size);
+    await expectSoundLook(page);
+  }
+  await press(page, 'Close big display');
+  await expect(page.getByTestId(/^lap-\d/)).toHaveCount(1);
+});
+
+test('the CSV downloads', async ({ page }) => {
+  await openWithClockHeld(page);
+  await runLaps(page, [10_000]);
+  await fromMenu(page, 'Share');
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export CSV')]);
+  expect(download.suggestedFilename()).toBe('6-Jan-2027-13-00.csv');
+  expect(readFileSync(await download.path(), 'utf8')).toContain(
+    '\r\n1,,0:00:10.00,0:00:10.00,10.00,10.00,',
+  );
+});
+
+for (const [colorScheme, width, height, textScale] of [
+  ['dark', 390, 844, 1],
+  ['light', 320, 568, 1],
+  ['light', 320, 568, 2],
+]) {
+  test(`every page has a sound look when full: ${colorScheme}, ${width} wide, text × ${textScale}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await setTextScale(page, textScale);
+    await openWithClockHeld(page);
+    const check = async () => {
+      await page.clock.resume();
+      await expectSoundLook(page);
+    };
+    await runLaps(page, [3_600_000, 50_000, 60_000]);
+    await press(page, 'Stop');
+    await page.clock.fastForward(1000);
+    await press(page, 'Reset');
+    await runLaps(page, [3_500_000, 55_000]);
+    await fromMenu(page, 'Pace, target and sound');
+    await choose(page, '400 m');
+    await field(page, 'Target seconds').fill('70');
+    await check();
+    await press(page, 'Close');
+    await press(page, 'Back');
+    await check();
+    await page.getByRole('button', { name: 'Open stopwatch' }).click();
+    await press(page, 'Stop');
+    await check();
+    await press(page, 'Stats', 'tab');
+    await check();
+    await press(page, 'Compare');
+    await page.getByRole('button', { name: '3 laps' }).click();
+    await check();
+    await press(page, 'Back');
+    await press(page, 'Saved runs');
+    await check();
+    await page.getByRole('button', { name: '3 laps' }).click();
+    await reload(page);
+    await expect(page.getByTestId('lap-3')).toBeVisible();
+    await check();
+  });
+}
