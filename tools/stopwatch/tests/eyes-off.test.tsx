@@ -12,7 +12,7 @@ import {
 } from '@/test/support/app';
 import { feedback } from '@/test/support/native/feedback';
 import { disk } from '@/test/support/native/sqlite';
-import { fromMenu, pass, rowCount, runLaps, shown, touch } from './drive';
+import { fromMenu, pass, rowCount, runLaps, shown, touch } from '@/test/support/stopwatch';
 
 beforeEach(() => openApp('stopwatch'));
 

@@ -13,7 +13,7 @@ import {
   setWindow,
   wait,
 } from '@/test/support/app';
-import { pass, row, rowCount, runLaps, says, shown, touch } from './drive';
+import { pass, row, rowCount, runLaps, says, shown, touch } from '@/test/support/stopwatch';
 
 beforeEach(() => openApp('stopwatch'));
 

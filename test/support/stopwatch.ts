@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { control, moveClocks, press, settle, wait } from '@/test/support/app';
+import { control, moveClocks, press, settle, wait } from './app';
 
 const frameMs = 16;
 
