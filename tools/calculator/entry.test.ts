@@ -1,0 +1,148 @@
+import { BigNumber } from 'bignumber.js';
+import fc from 'fast-check';
+import { createNumberFormatter } from '@/lib/numbers/format';
+import reference from '@/test/reference/calculator.json';
+import { emptyEntry, pressKey, preview, reuseAnswer, termsOf } from './entry';
+import { fraction, readFraction, writeFraction } from './fraction';
+import { localise, writeAnswer, writeExpression } from './text';
+
+const english = createNumberFormatter({ decimal: '.', group: ',' });
+const german = createNumberFormatter({ decimal: ',', group: '.' });
+
+function keyIn(keys, start = emptyEntry) {
+  return [...keys.replaceAll(' ', '')].reduce((entry, key) => {
+    const step = pressKey(entry, key);
+    return step.ok ? step.value : entry;
+  }, start);
+}
+
+function resultOf(entry) {
+  const outcome = preview(entry);
+  return outcome?.ok ? writeAnswer(outcome.value) : outcome?.error;
+}
+
+const expressionOf = (entry) => writeExpression(termsOf(entry), !entry.outcome);
+const toNumber = (text) => new BigNumber(text.replaceAll('−', '-'));
+
+test.each(reference.cases)('$kind: $keys', ({ keys, result, error }) => {
+  const shown = resultOf(keyIn(keys));
+  expect(error ? shown : toNumber(shown).toFixed()).toBe(error ?? result);
+});
+
+test.each([
+  ['100−10%=', '100 − 10%', '90'],
+  ['200+25%=', '200 + 25%', '250'],
+  ['200×25%=', '200 × 25%', '50'],
+  ['3.14', '3.14', '3.14'],
+  ['123.4×.1=', '123.4 × 0.1', '12.34'],
+  ['5000+500000', '5,000 + 500,000', '505,000'],
+  ['0.1+0.2=', '0.1 + 0.2', '0.3'],
+  ['86251.76−86250.82=', '86,251.76 − 86,250.82', '0.94'],
+])('reported fault: %s, with either decimal mark', (keys, expression, result) => {
+  const entry = keyIn(keys);
+  const swapMarks = (text) => text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+  const shown = (numbers) =>
+    [expressionOf(entry), resultOf(entry)].map((text) => localise(text, numbers));
+  expect(shown(english)).toEqual([expression, result]);
+  expect(shown(german)).toEqual([expression, result].map(swapMarks));
+});
+
+test.each([
+  ['', '', '0'],
+  ['=', '', '0'],
+  ['2+3×', '2 + 3 ×', '5'],
+  ['2+3×=', '2 + 3', '5'],
+  ['×5', '0 × 5', '0'],
+  ['−5×2', '−5 × 2', '−10'],
+  ['5×±', '5 × −', '5'],
+  ['5×±3', '5 × −3', '−15'],
+  ['0±', '0', '0'],
+  ['±0.5', '−0.5', '−0.5'],
+  ['±0=', '0', '0'],
+  ['5−5=±', '0', '0'],
+  ['1.50', '1.50', '1.5'],
+  ['%5%%', '5%', '0.05'],
+  ['10%50', '10% × 50', '5'],
+  ['100+10%×2', '100 + 10% × 2', '120'],
+  ['100+10±%', '100 + −10%', '90'],
+  ['8+3±%⌫⌫⌫⌫', '8', '8'],
+  ['12+34=⌫⌫5', '12 + 35', '47'],
+  ['1÷3=×3=−1=', '1 − 1', '0'],
+  ['1÷3=×3', '0.333333333333 × 3', '1'],
+  ['2+3=%', '5%', '0.05'],
+  ['2+3=±7', '7', '7'],
+  ['2+3=+⌫⌫', '', '0'],
+  ['1÷0', '1 ÷ 0', undefined],
+  ['1÷0.5', '1 ÷ 0.5', '2'],
+  ['1÷0+', '1 ÷ 0 +', 'Cannot divide by zero'],
+  ['1÷0=⌫4', '1 ÷ 4', '0.25'],
+  ['1÷0=7', '7', '7'],
+  ['999999999999+1', '999999999999 + 1', '1e12'],
+  ['1÷30000000', '1 ÷ 30000000', '3.33333333333e−8'],
+])('%s shows “%s” and %s', (keys, expression, result) => {
+  const entry = keyIn(keys);
+  expect([expressionOf(entry), resultOf(entry)]).toEqual([expression, result]);
+});
+
+test('the 201st key is refused, and the expression can still be finished or shortened', () => {
+  const full = keyIn(`1${'+1'.repeat(99)}0`);
+  for (const key of '5.+%±')
+    expect(pressKey(full, key)).toEqual({ ok: false, error: 'An expression takes up to 200 keys' });
+  expect(resultOf(keyIn('=', full))).toBe('109');
+  expect(resultOf(keyIn('⌫5', full))).toBe('114');
+});
+
+test('65 percentages in a row stay exact and short', () => {
+  const { value } = preview(keyIn(`1÷3${'+7%'.repeat(65)}`));
+  expect(value.top.div(value.bottom).toFixed(15)).toBe(
+    new BigNumber('1.07').pow(65).div(3).toFixed(15),
+  );
+  expect(writeFraction(value).length).toBeLessThan(200);
+});
+
+test('results beyond an exponent of 999 get a message', () => {
+  const from = (value) => reuseAnswer(emptyEntry, fraction(value)).value;
+  expect(resultOf(keyIn('×9=', from('1e999')))).toBe('9e999');
+  expect(resultOf(keyIn('×10=', from('1e999')))).toBe('The result is too large');
+  expect(resultOf(keyIn('÷10=', from('1e-999')))).toBe('The result is too small');
+});
+
+test('a reused answer takes the place of the number being typed', () => {
+  const { value } = reuseAnswer(keyIn('6×12'), readFraction('-1/3'));
+  expect([expressionOf(value), resultOf(value)]).toEqual(['6 × −0.333333333333', '−2']);
+});
+
+const anyKeys = fc
+  .array(fc.constantFrom(...'000123456789..+−×÷%±=⌫C'), { maxLength: 80, size: 'max' })
+  .map((keys) => keys.join(''));
+
+test('any key sequence gives a number or a message', () => {
+  fc.assert(
+    fc.property(anyKeys, (keys) => {
+      const entry = keyIn(`${keys}=`);
+      expect(resultOf(entry)).toMatch(/^(?!−0$)(−?\d+(\.\d+)?(e−?\d+)?|Cannot divide by zero)$/);
+      expect(expressionOf(entry)).toMatch(/^[\d.e%+−×÷ ]*$/);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('an answer comes back from its stored text with nothing lost', () => {
+  fc.assert(
+    fc.property(anyKeys, (keys) => {
+      const { ok, value } = preview(keyIn(`${keys}=`));
+      fc.pre(ok);
+      const stored = readFraction(writeFraction(value));
+      expect(stored.top.times(value.bottom).eq(value.top.times(stored.bottom))).toBe(true);
+    }),
+  );
+});
+
+test('dividing and multiplying by the same numbers leaves no residue', () => {
+  const number = fc.integer({ min: 1, max: 1e9 }).map((thousandths) => String(thousandths / 1000));
+  fc.assert(
+    fc.property(number, number, number, fc.constantFrom('', '='), (a, b, c, pause) => {
+      expect(resultOf(keyIn(`${a}÷${b}÷${c}${pause}×${b}×${c}−${a}=`))).toBe('0');
+    }),
+  );
+});
