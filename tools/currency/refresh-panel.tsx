@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Column, Row, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { watchOffline } from '@/lib/device/network';
+import { ecbSource } from './ecb-source';
+import { refreshRates, type RefreshFailure } from './store';
+
+type Props = {
+  /** The day of the stored rates as it is shown, if there are any. */
+  day: string | undefined;
+  onRefreshed: () => void;
+};
+
+/** How old the rates are, and the button that fetches new ones. */
+export function RefreshPanel({ day, onRefreshed }: Props): ReactNode {
+  const [offline, setOffline] = useState(false);
+  const [attempt, setAttempt] = useState<'busy' | RefreshFailure>();
+  useEffect(
+    () =>
+      watchOffline((nowOffline) => {
+        setOffline(nowOffline);
+        if (!nowOffline) setAttempt((last) => (last === 'offline' ? undefined : last));
+      }),
+    [],
+  );
+
+  const busy = attempt === 'busy';
+  async function refresh(): Promise<void> {
+    if (busy) return;
+    setAttempt('busy');
+    const outcome = await refreshRates(ecbSource);
+    setAttempt(outcome === 'offline' || outcome === 'error' ? outcome : undefined);
+    if (outcome !== 'ok') return;
+    onRefreshed();
+    showToast('Rates updated');
+  }
+
+  const status = day
+    ? `Rates from ${day}${offline ? ', offline' : ''}`
+    : 'No rates yet — tap Refresh while online';
+  return (
+    <Stack gap="md">
+      <Row wrap gap="md">
+        <Column>
+          <Text variant="strong">{busy ? 'Updating rates…' : status}</Text>
+        </Column>
+        <Button label="Refresh" icon="refresh" aria-busy={busy} onPress={() => void refresh()} />
+      </Row>
+      {attempt === 'offline' && <Banner tone="error" icon="cloud-off" message="You're offline" />}
+      {attempt === 'error' && <Banner tone="error" message="Couldn't update rates" />}
+    </Stack>
+  );
+}
