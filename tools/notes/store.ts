@@ -1,0 +1,55 @@
+import { createQuery, createQueryFamily } from '@/lib/db/query';
+import { save } from '@/lib/db/save';
+import { deleteById, upsert } from '@/lib/db/statements';
+import { newId } from '@/lib/device/random';
+import { checkBody, isBlank, previewLength, previewOf, type Note, type Preview } from './rules';
+
+/** Last edited first. Only the start of each body is read. */
+export const previewsQuery = createQuery<readonly Preview[]>(async (db) => {
+  const starts = await db.getAllAsync<Note>(
+    `SELECT id, updatedAt, substr(ltrim(body, ?), 1, ?) AS body
+     FROM notes ORDER BY updatedAt DESC, rowid DESC`,
+    ' \t\r\n\u00a0',
+    previewLength,
+  );
+  return starts.map(previewOf);
+});
+
+export const noteQuery = createQueryFamily<Note | null>((db, id) =>
+  db.getFirstAsync<Note>('SELECT * FROM notes WHERE id = ?', id),
+);
+
+/** A blank note is never stored, so not even a kill can leave one behind. */
+function putNote(id: string, note: Note | null): void {
+  const kept = note && !isBlank(note.body) ? note : undefined;
+  noteQuery(id).update(() => note);
+  previewsQuery.update((previews) => {
+    const others = previews.filter((preview) => preview.id !== id);
+    return kept ? [previewOf(kept), ...others].sort((a, b) => b.updatedAt - a.updatedAt) : others;
+  });
+  void save(kept ? upsert('notes', kept) : deleteById('notes', id));
+}
+
+/** Returns the id of a note that exists only in memory until it has some text. */
+export function startNote(): string {
+  const note = { id: newId(), updatedAt: Date.now(), body: '' };
+  const query = noteQuery(note.id);
+  // The editor shows a failed read.
+  query.load().catch(() => undefined);
+  query.update(() => note);
+  return note.id;
+}
+
+export function saveNote(id: string, body: string): void {
+  const note = noteQuery(id).peek();
+  if (!note || note.body === body || checkBody(body)) return;
+  putNote(id, { id, updatedAt: Date.now(), body });
+}
+
+/** Returns the undo, unless there was nothing to lose. */
+export function deleteNote(id: string): (() => void) | undefined {
+  const note = noteQuery(id).peek();
+  if (!note || isBlank(note.body)) return undefined;
+  putNote(id, null);
+  return () => putNote(id, note);
+}
