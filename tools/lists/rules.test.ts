@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { withMove, withRestored } from './order';
+import { checkQuantity, checkText, checkTitle, readItems } from './rules';
+
+const family = '👨‍👩‍👧‍👦';
+
+test.each([
+  [checkTitle, 80],
+  [checkText, 200],
+  [checkQuantity, 40],
+])('%p takes %i characters as people see them, and no more', (check, limit) => {
+  expect(check(` ${family.repeat(limit)} `)).toBeUndefined();
+  expect(check(family.repeat(limit + 1))).toBe(`Use ${limit} characters or fewer`);
+});
+
+test('a title and an item need some text, and a quantity does not', () => {
+  expect([checkTitle, checkText, checkQuantity].map((check) => check(' \u00a0\t'))).toEqual([
+    'Enter a title',
+    'Enter an item',
+    undefined,
+  ]);
+});
+
+test('lines end in any way, and blank ones are skipped', () => {
+  expect(readItems('\n Milk \r\n\r\nrye\tbread\rTea\u2028 \u2029007\n', 0).value).toEqual([
+    'Milk',
+    'rye bread',
+    'Tea',
+    '007',
+  ]);
+});
+
+test('a long line is named by its place in the pasted text', () => {
+  expect(readItems(`Milk\r\n\r\n${'x'.repeat(201)}`, 0).error).toMatch(/^Line 3 is longer/);
+});
+
+test('a list takes its 5,000th item and no more', () => {
+  expect(readItems('a\n\nb', 4998).ok).toBe(true);
+  expect(readItems('a\nb', 4999).error).toMatch(/has room for 1 more/);
+  expect(readItems('a', 5000).error).toMatch(/is full/);
+});
+
+const lists = fc
+  .uniqueArray(fc.nat(60), { minLength: 1, maxLength: 20 })
+  .map((orders) => orders.sort((a, b) => a - b).map((sortOrder, id) => ({ id, sortOrder })));
+const ids = (items) => items.map(({ id }) => id);
+const orders = (items) => items.map(({ sortOrder }) => sortOrder);
+
+test('a move lands where asked, and changes only the items that it passes', () => {
+  fc.assert(
+    fc.property(lists, fc.nat(), fc.nat(), (items, a, b) => {
+      const [from, to] = [a % items.length, b % items.length];
+      const moved = withMove(items, from, to);
+      expect(moved[to].id).toBe(from);
+      expect(ids(moved).filter((id) => id !== from)).toEqual(ids(items).toSpliced(from, 1));
+      expect(orders(moved)).toEqual(orders(items));
+      expect(moved.filter((item) => !items.includes(item))).toHaveLength(
+        from === to ? 0 : Math.abs(from - to) + 1,
+      );
+    }),
+  );
+});
+
+test('restored items stand where they stood, ahead of one added since', () => {
+  fc.assert(
+    fc.property(lists, fc.array(fc.boolean(), { minLength: 20 }), (items, goes) => {
+      const kept = items.filter(({ id }) => !goes[id]);
+      const removed = items.flatMap((item, index) => (goes[index] ? [{ item, index }] : []));
+      expect(withRestored(kept, removed)).toEqual(items);
+
+      const added = { id: 'new', sortOrder: (kept.at(-1)?.sortOrder ?? 0) + 1 };
+      const restored = withRestored([...kept, added], removed);
+      expect(ids(restored)).toEqual([...ids(items), 'new']);
+      expect(orders(restored)).toEqual([...new Set(orders(restored))].sort((a, b) => a - b));
+    }),
+  );
+});

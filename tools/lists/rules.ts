@@ -1,0 +1,90 @@
+import { accept, refuse, type Outcome } from '@/lib/outcome';
+import { isLongerThan } from '@/lib/text/length';
+
+export type Kind = 'shopping' | 'todo' | 'chore' | 'packing';
+
+export type ListRecord = {
+  id: string;
+  title: string;
+  kind: Kind;
+  pinned: boolean;
+  archived: boolean;
+  createdAt: number;
+  updatedAt: number;
+};
+
+export type Counts = { itemCount: number; checkedCount: number };
+export type Checklist = ListRecord & Counts;
+
+export type Item = {
+  id: string;
+  listId: string;
+  text: string;
+  quantity: string | null;
+  checked: boolean;
+  sortOrder: number;
+};
+export type Items = readonly Item[];
+
+export const maxItems = 5000;
+export const listFull = 'A list holds up to 5,000 items';
+
+const maxTitle = 80;
+const maxText = 200;
+const maxQuantity = 40;
+
+const lineBreak = /\r\n|[\n\r\u2028\u2029]/;
+
+/** One line, with single spaces and none at the ends. */
+export function tidy(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+function checkLength(text: string, limit: number): string | undefined {
+  return isLongerThan(tidy(text), limit) ? `Use ${limit} characters or fewer` : undefined;
+}
+
+export function checkTitle(title: string): string | undefined {
+  return title.trim() ? checkLength(title, maxTitle) : 'Enter a title';
+}
+
+export function checkText(text: string): string | undefined {
+  return text.trim() ? checkLength(text, maxText) : 'Enter an item';
+}
+
+export function checkQuantity(quantity: string): string | undefined {
+  return checkLength(quantity, maxQuantity);
+}
+
+export function hasLineBreak(text: string): boolean {
+  return lineBreak.test(text);
+}
+
+/** One item for each line that is not blank. One bad line refuses them all, so none goes missing. */
+export function readItems(typed: string, itemCount: number): Outcome<string[]> {
+  const lines = typed.split(lineBreak).map(tidy);
+  const texts = lines.filter(Boolean);
+  if (itemCount + texts.length > maxItems) {
+    const room = maxItems - itemCount;
+    return refuse(`${listFull}. This one ${room ? `has room for ${room} more` : 'is full'}.`);
+  }
+  const [first = '', second] = texts;
+  if (second === undefined) {
+    const error = checkText(first);
+    return error ? refuse(error) : accept(texts);
+  }
+  const tooLong = lines.findIndex((line) => isLongerThan(line, maxText));
+  if (tooLong === -1) return accept(texts);
+  return refuse(`Line ${tooLong + 1} is longer than ${maxText} characters, so nothing was added`);
+}
+
+export function countItems(items: Items): Counts {
+  return { itemCount: items.length, checkedCount: items.filter((item) => item.checked).length };
+}
+
+/** Pinned first, then newest first. Ticking an item never moves its list. */
+export function shelve(lists: readonly Checklist[], archived: boolean, kind?: Kind): Checklist[] {
+  return lists
+    .filter((list) => list.archived === archived && (!kind || list.kind === kind))
+    .sort((a, b) => Number(b.pinned) - Number(a.pinned) || b.createdAt - a.createdAt);
+}
