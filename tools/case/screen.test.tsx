@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { control, hasControl, openApp, press, type } from '@/test/support/app';
+import { feedback } from '@/test/support/native/feedback';
+
+test('shows all six forms at once, each with Copy', async () => {
+  const forms = {
+    UPPER: 'CAFÉ NOIR',
+    lower: 'café noir',
+    Title: 'Café Noir',
+    Sentence: 'Café noir',
+    camelCase: 'caféNoir',
+    snake_case: 'café_noir',
+  };
+  await openApp('case');
+  expect(screen.getByText('No text yet')).toBeOnTheScreen();
+  await type('Text', 'café NOIR');
+  for (const [name, text] of Object.entries(forms)) {
+    expect(screen.getByTestId(`form-${name}`)).toHaveTextContent(text);
+    await press(`Copy ${name}`);
+  }
+  expect(feedback.clipboard).toEqual(Object.values(forms));
+  expect(screen.queryByText(/shortened/)).toBeNull();
+});
+
+test('a long text has shortened previews, and Copy takes all of it as it is now', async () => {
+  const long = 'word '.repeat(20_000);
+  await openApp('case');
+  await type('Text', long);
+  await type('Text', `${long}end`);
+  expect(screen.getByText(/Previews are shortened/)).toBeOnTheScreen();
+  expect(screen.getByTestId('form-UPPER')).toHaveTextContent(`${'WORD '.repeat(40)}…`);
+  await press('Copy snake_case');
+  expect(feedback.clipboard).toEqual([`${'word_'.repeat(20_000)}end`]);
+});
+
+test('there is nothing to copy from an empty form, or past the limit', async () => {
+  await openApp('case');
+  await type('Text', '🎉');
+  expect(control('Copy camelCase')).toBeDisabled();
+  expect(control('Copy UPPER')).toBeEnabled();
+  await type('Text', 'a'.repeat(200_001));
+  expect(screen.getByText(/more than 200,000 characters/)).toBeOnTheScreen();
+  expect(hasControl('Copy UPPER')).toBe(false);
+});
