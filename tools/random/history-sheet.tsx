@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { useMomentFormat } from '@/hooks/use-moment-format';
+import { useQuery } from '@/hooks/use-query';
+import { picksQuery } from '@/lib/history';
+
+export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const picks = useQuery(picksQuery);
+  const formatMoment = useMomentFormat();
+  if (!picks) return null;
+  return (
+    <Sheet title="History" scroll={false} onClose={onClose}>
+      <List
+        data={picks}
+        // The rows take no focus, so a keyboard needs the list itself to scroll it.
+        tabIndex={0}
+        renderItem={({ item }) => (
+          <ListRow testID="past-pick" title={item.result} detail={formatMoment(item.createdAt)} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="history"
+            title="No picks yet"
+            message="Tap Pick, and each result is kept here."
+          />
+        }
+      />
+    </Sheet>
+  );
+}
