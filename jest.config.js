@@ -6,6 +6,7 @@ const untranspiled = [
   'expo',
   '@expo',
   '@react-navigation',
+  '@formatjs',
   'standard-navigation',
   'react-error-boundary',
 ];

@@ -9,7 +9,7 @@ import { HeroCard, heroInset } from './ui/card';
 import { IconButton } from './ui/icon-button';
 import { Row, Rule, useContentWidth } from './ui/layout';
 import { AnswerPinned } from './ui/screen';
-import { FitText, fittedSize, scaledSize, Text } from './ui/text';
+import { FitText, fittedSize, scaledSize, Text, typeFace } from './ui/text';
 
 /** A detail keeps its place while it has no value, so the fields below do not jump. */
 export type Detail = { label: string; value: string | undefined };
@@ -30,6 +30,7 @@ type Props = {
 };
 
 const noAnswer = '–';
+const roomForCopy = size.target - space.md;
 
 export function ResultCard({
   caption,
@@ -47,12 +48,16 @@ export function ResultCard({
 
   const shown = value ?? noAnswer;
   const variant = pinned ? 'large' : 'display';
+  const { lineHeight } = typeFace(variant, scaledSize(variant, textScale));
   const words = value === undefined ? hint : note;
   const wraps =
     wrap && fittedSize(shown, width, variant, textScale) < scaledSize('figure', textScale);
+  const captionSize = Math.min(
+    ...caption.split(' ').map((word) => fittedSize(word, width - roomForCopy, 'label', textScale)),
+  );
   return (
     <HeroCard compact={pinned}>
-      <Text variant="label" style={styles.caption}>
+      <Text variant="label" size={captionSize} style={styles.caption}>
         {caption}
       </Text>
       {wraps ? (
@@ -60,7 +65,8 @@ export function ResultCard({
           variant="figure"
           testID="result"
           numberOfLines={pinned ? 2 : undefined}
-          style={styles.wrapped}
+          // As tall as the one-line answer, so that the controls below stay under the thumb.
+          style={[styles.wrapped, !pinned && { minHeight: lineHeight }]}
         >
           {shown}
         </Text>
@@ -113,7 +119,7 @@ function DetailColumn({ label, value = noAnswer, widest }: Detail & { widest: nu
 }
 
 const styles = StyleSheet.create({
-  caption: { marginTop: space.xs, paddingRight: size.target - space.md },
+  caption: { marginTop: space.xs, paddingRight: roomForCopy },
   copy: { position: 'absolute', top: 0, right: 0 },
   wrapped: { paddingVertical: space.sm },
   details: { paddingTop: space.xs },

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { DefaultTheme as paperBase, ThemeProvider } from 'react-native-paper';
 import { backdrop } from '@/constants/palette';
 import { font } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
@@ -9,9 +9,8 @@ import { useTheme } from '@/contexts/theme';
 
 export function PaperTheme({ children }: { children: ReactNode }): ReactNode {
   const { scheme, colours, hue } = useTheme();
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = {
-    ...base.colors,
+    ...paperBase.colors,
     primary: hue.shadow,
     background: colours.background,
     surface: colours.surface,
@@ -21,7 +20,11 @@ export function PaperTheme({ children }: { children: ReactNode }): ReactNode {
     shadow: 'transparent',
     backdrop,
   };
-  return <ThemeProvider theme={{ ...base, colors }}>{children}</ThemeProvider>;
+  return (
+    <ThemeProvider theme={{ ...paperBase, dark: scheme === 'dark', colors }}>
+      {children}
+    </ThemeProvider>
+  );
 }
 
 const face = (fontFamily: string): NavigationTheme['fonts']['regular'] => ({

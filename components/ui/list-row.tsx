@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { useContentWidth } from './layout';
+import { fittedSize, Text } from './text';
 import { Touchable } from './touchable';
 
 type Props = {
@@ -36,12 +37,13 @@ export function ListRow({
   onPress,
   testID,
 }: Props): ReactNode {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
+  const room = useContentWidth().width - 2 * space.xs;
   const content = (
     <>
       {icon ? <Icon name={icon} /> : leading}
       <View style={styles.words}>
-        <View style={styles.main}>
+        <View style={[styles.main, { flexBasis: `${Math.min(45 * textScale, 100)}%` }]}>
           <Text variant="strong" numberOfLines={titleLines}>
             {title}
           </Text>
@@ -52,7 +54,11 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <Text variant="figure" style={styles.value}>
+          <Text
+            variant="figure"
+            size={fittedSize(value, room, 'figure', textScale)}
+            style={styles.value}
+          >
             {value}
           </Text>
         ) : null}
@@ -99,6 +105,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
-  value: { flexShrink: 1 },
+  main: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: '100%' },
 });

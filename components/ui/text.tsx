@@ -115,7 +115,7 @@ export function Heading({ children }: { children: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
   line: { justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 export type UnitSystem = 'metric' | 'imperial';
 export type NumberLocale = { decimal: string; group: string; lakhGrouping?: boolean };
@@ -27,4 +27,9 @@ export function readRegion(): Region {
       lakhGrouping: lakhRegions.includes(regionCode ?? ''),
     },
   };
+}
+
+/** The phone's own 12/24-hour switch. Undefined in a browser that does not tell. */
+export function uses24HourClock(): boolean | undefined {
+  return getCalendars()[0].uses24hourClock ?? undefined;
 }

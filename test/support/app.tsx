@@ -1,5 +1,5 @@
 // Drives the whole app as a user would. Importing this puts the test file on fake timers.
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Dimensions, Linking, Share } from 'react-native';
 import { launch } from '@/app/launch';
 import { Root } from '@/app/root';
@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await enqueue(async () => undefined);
   jest.useRealTimers();
 });
@@ -61,7 +61,7 @@ export async function openApp(path = '') {
 /** Ends the process with no warning: nothing that the app does from here on is stored. */
 export async function killApp() {
   disk.kill();
-  cleanup();
+  await cleanupAsync();
   await enqueue(async () => undefined);
 }
 

@@ -27,7 +27,8 @@ export const disk = {
   kill() {
     generation += 1;
     statementsUntilKill = Infinity;
-    database.export();
+    // The savepoint opens a transaction if there is none, so the rollback cannot fail.
+    database.exec('SAVEPOINT killed; ROLLBACK;');
   },
   /** Kills the process part-way through its next `count` calls to SQLite. */
   killAfter(count) {

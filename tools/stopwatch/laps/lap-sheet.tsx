@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { NameSheet } from '@/components/name-sheet';
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
-import { checkName, type Lap } from '../rules/laps';
+import { checkName } from '@/lib/text/short-name';
+import { type Lap } from '../rules/laps';
 import { nameLap, removeLap } from '../store/runs';
 
 type Props = { runId: string; lap: Lap; number: number; onClose: () => void };

@@ -1,5 +1,3 @@
-import { isLongerThan } from '@/lib/text/length';
-
 /** A lap is its split: the run's total, in whole milliseconds, when the lap ended. */
 export type Lap = { splitMs: number; name: string };
 export type Laps = readonly Lap[];
@@ -8,17 +6,6 @@ export type Extremes = { fastestMs: number; slowestMs: number };
 
 export const maxLaps = 10_000;
 export const lapLimitMessage = 'A run holds 10,000 laps. The clock is still running.';
-const maxNameLength = 80;
-
-export function checkName(name: string): string | undefined {
-  return isLongerThan(tidyName(name), maxNameLength)
-    ? `Use at most ${maxNameLength} characters`
-    : undefined;
-}
-
-export function tidyName(name: string): string {
-  return name.replace(/\s+/g, ' ').trim();
-}
 
 /** Hundredths are cut, not rounded. */
 export function cutToHundredths(ms: number): number {

@@ -1,15 +1,8 @@
 import { save, type Statement } from '@/lib/db/save';
 import { deleteById, insertAll, upsert } from '@/lib/db/statements';
+import { checkName, tidyName } from '@/lib/text/short-name';
 import { runsQuery, savedRunQuery, sessionQuery } from './queries';
-import {
-  checkName,
-  maxLaps,
-  tidyName,
-  withLap,
-  withoutLap,
-  type Lap,
-  type Laps,
-} from '../rules/laps';
+import { maxLaps, withLap, withoutLap, type Lap, type Laps } from '../rules/laps';
 import type { Run } from '../rules/run';
 
 // A run's laps stay under its id whether it is live or saved, so filing it moves no rows.
