@@ -10,7 +10,17 @@ import {
   type,
 } from '@/test/support/app';
 import { disk } from '@/test/support/native/sqlite';
-import { fromMenu, pass, row, rowCount, runLaps, says, shown, stopAndReset, touch } from '@/test/support/stopwatch';
+import {
+  fromMenu,
+  pass,
+  row,
+  rowCount,
+  runLaps,
+  says,
+  shown,
+  stopAndReset,
+  touch,
+} from '@/test/support/stopwatch';
 import { LiveTurn } from '../live/painters';
 
 beforeEach(() => openApp('stopwatch'));

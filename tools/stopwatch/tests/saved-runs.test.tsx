@@ -11,7 +11,16 @@ import {
 import { feedback } from '@/test/support/native/feedback';
 import { files } from '@/test/support/native/files';
 import { disk } from '@/test/support/native/sqlite';
-import { fromMenu, pass, row, rowCount, runLaps, says, stopAndReset, touch } from '@/test/support/stopwatch';
+import {
+  fromMenu,
+  pass,
+  row,
+  rowCount,
+  runLaps,
+  says,
+  stopAndReset,
+  touch,
+} from '@/test/support/stopwatch';
 
 async function saveRun(name, lapsMs) {
   await runLaps(lapsMs);
