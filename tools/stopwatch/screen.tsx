@@ -1,7 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Banner } from '@/components/ui/banner';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Row, Stack, useContentWidth } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { space } from '@/constants/tokens';
@@ -9,10 +7,8 @@ import { TextScaleLimit, useTheme } from '@/contexts/theme';
 import { useQuery } from '@/hooks/use-query';
 import { MainButtons, UndoButtons } from './controls';
 import { Face } from './face';
-import { UnfinishedLap } from './laps/unfinished-lap';
-import { pressLap } from './presses';
-import { lapLimitMessage, maxLaps, unfinishedLapMs } from './rules/laps';
-import { RunTabs, type RunTab } from './run-tabs';
+import { LiveTabs } from './live-tabs';
+import type { RunTab } from './run-tabs';
 import { Standing } from './standing';
 import { StopwatchActions } from './stopwatch-actions';
 import { savedRunQuery } from './store/queries';
@@ -22,7 +18,10 @@ const roomyHeight = 720;
 const sideBySideHeight = 520;
 
 export function StopwatchScreen(): ReactNode {
-  const stopwatch = useStopwatch();
+  const latest = useStopwatch();
+  const settled = useDeferredValue(latest);
+  // A new lap's row is painted before the rest of the screen follows. Start and Stop never wait.
+  const stopwatch = settled?.running && latest?.running ? settled : latest;
   return stopwatch ? <Loaded stopwatch={stopwatch} /> : <Screen />;
 }
 
@@ -55,14 +54,7 @@ function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
     </TextScaleLimit>
   );
   const tabs = (
-    <RunTabs
-      run={run}
-      rival={rival?.laps}
-      width={width}
-      tab={tab}
-      onTab={setTab}
-      aboveLaps={aboveLaps(stopwatch, compact)}
-    />
+    <LiveTabs rival={rival?.laps} width={width} tab={tab} onTab={setTab} compact={compact} />
   );
   const undo = (
     <TextScaleLimit max={controlScale}>
@@ -98,20 +90,5 @@ function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
         </Stack>
       )}
     </Screen>
-  );
-}
-
-function aboveLaps({ run, running }: Stopwatch, compact: boolean): ReactElement | undefined {
-  if (run.laps.length >= maxLaps)
-    return <Banner message={running ? lapLimitMessage : 'A run holds 10,000 laps.'} />;
-  if (unfinishedLapMs(run.laps, run.totalMs) > 0)
-    return <UnfinishedLap run={run} onCount={() => pressLap()} />;
-  if (run.laps.length > 0 || compact) return undefined;
-  return (
-    <EmptyState
-      icon="flag"
-      title="No laps yet"
-      message={running ? 'Tap Lap as each lap ends.' : 'Tap Start, then Lap as each lap ends.'}
-    />
   );
 }

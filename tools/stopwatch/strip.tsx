@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useContentWidth } from '@/components/ui/layout';
@@ -17,7 +17,8 @@ import { useLandingPress } from './use-landing-press';
 const lingerMs = 3000;
 
 export function StopwatchStrip(): ReactNode {
-  const session = useQuery(sessionQuery);
+  // A lap is painted first on the stopwatch's own screen, which covers this one.
+  const session = useDeferredValue(useQuery(sessionQuery));
   const [lingering, setLingering] = useState(false);
   useEffect(() => {
     if (!lingering) return;

@@ -11,6 +11,11 @@ import { lapRemarks } from '../text/figures';
 
 type Props = { run: Run; rival?: Laps; width: number; above?: ReactElement };
 
+const headings = ['#', 'Lap', 'Change', 'Split'] as const;
+
+/** Rows have a known height, so they need no view around them to measure it. */
+const BareCell = ({ children }: { children: ReactNode }): ReactNode => children;
+
 /** Newest first. Only the rows near the screen exist, so a lap costs the same in any run. */
 export function LapList({ run, rival, width, above }: Props): ReactNode {
   const { laps } = run;
@@ -19,13 +24,20 @@ export function LapList({ run, rival, width, above }: Props): ReactNode {
   const [splitOnOpening] = useState(laps.at(-1)?.splitMs ?? 0);
   const [aboveHeight, setAboveHeight] = useState(0);
   const extremes = findExtremes(laps);
-  const columns = planColumns(width, laps.length, run.totalMs, textScale);
-  const height = rowHeight(columns.fontSize, lapRemarks(laps, 0, run, rival).length, textScale);
+  const { fontSize, numberWidth, timeWidth } = planColumns(
+    width,
+    laps.length,
+    run.totalMs,
+    textScale,
+  );
+  // The same object for as long as its figures are, so that a lap does not redraw the headings.
+  const columns = { fontSize, numberWidth, timeWidth };
+  const height = rowHeight(fontSize, lapRemarks(laps, 0, run, rival).length, textScale);
   const indexAt = (position: number): number => laps.length - 1 - position;
 
   return (
     <Stack gap="none" grow>
-      <TableHead columns={columns} cells={['#', 'Lap', 'Change', 'Split']} />
+      <TableHead columns={columns} cells={headings} />
       <VirtualizedList<Lap>
         data={laps}
         getItemCount={() => laps.length}
@@ -36,6 +48,7 @@ export function LapList({ run, rival, width, above }: Props): ReactNode {
           offset: (above ? aboveHeight : 0) + index * height,
         })}
         keyExtractor={(lap) => String(lap.splitMs)}
+        CellRendererComponent={BareCell}
         initialNumToRender={8}
         windowSize={3}
         ListHeaderComponent={

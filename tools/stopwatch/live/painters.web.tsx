@@ -1,15 +1,18 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useInView } from '@/hooks/use-in-view';
-import { readLive, turnDegrees, type LiveClock } from './live-clock';
+import { readLive, type LiveClock } from './live-clock';
 import type * as Phone from './painters';
 
 // A browser has no UI thread, so these write to the page directly, and only what has changed.
 
+// Faster than hundredths can be read, at half the cost of every frame. A round period would show
+// the same few last digits over and over.
+const repaintMs = 37;
+
 const painters = new Set<() => void>();
-let frame = 0;
+let interval: ReturnType<typeof setInterval> | undefined;
 
 function paintAll(): void {
-  frame = requestAnimationFrame(paintAll);
   painters.forEach((paint) => paint());
 }
 
@@ -20,11 +23,11 @@ function usePainter({ baseMs, sinceMono }: LiveClock, paint: (ms: number) => voi
   useLayoutEffect(() => {
     if (!moving) return;
     const painter = (): void => paintNow();
-    if (painters.size === 0) frame = requestAnimationFrame(paintAll);
+    if (painters.size === 0) interval = setInterval(paintAll, repaintMs);
     painters.add(painter);
     return () => {
       painters.delete(painter);
-      if (painters.size === 0) cancelAnimationFrame(frame);
+      if (painters.size === 0) clearInterval(interval);
     };
   }, [moving]);
 }
@@ -38,43 +41,57 @@ export const LiveText: typeof Phone.LiveText = ({ clock, format, style }) => {
   });
   const { width, height, fontFamily, fontSize, color } = style as Record<string, string | number>;
   return (
-    <span
-      ref={element}
-      style={{
-        width,
-        height,
-        color: String(color),
-        font: `${fontSize}px/${height}px ${fontFamily}`,
-        fontVariantNumeric: 'tabular-nums',
-        whiteSpace: 'nowrap',
-        contain: 'strict',
-      }}
-    >
-      {' '}
+    <span style={{ width, height, position: 'relative' }}>
+      <span
+        ref={element}
+        style={{
+          // Out of the flow and contained, new digits are laid out without the rest of the page.
+          position: 'absolute',
+          top: 0,
+          left: 0,
+          width,
+          height,
+          contain: 'strict',
+          color: String(color),
+          font: `${fontSize}px/${height}px ${fontFamily}`,
+          fontVariantNumeric: 'tabular-nums',
+          whiteSpace: 'nowrap',
+        }}
+      >
+        {' '}
+      </span>
     </span>
   );
 };
 
-// Half a degree is under a pixel at the rim.
-const stepDegrees = 0.5;
-
+/** The browser's compositor turns it, so a frame costs the main thread nothing. */
 export const LiveTurn: typeof Phone.LiveTurn = ({
-  clock,
+  clock: { baseMs, sinceMono },
   periodMs,
   from = 0,
   to = 360,
   children,
 }) => {
   const element = useRef<HTMLDivElement>(null);
-  const painted = useRef(NaN);
-  usePainter(clock, (ms) => {
-    const degrees = Math.floor(turnDegrees(ms, periodMs, from, to) / stepDegrees) * stepDegrees;
-    if (!element.current || degrees === painted.current) return;
-    painted.current = degrees;
-    element.current.style.transform = `rotate(${degrees}deg)`;
-  });
+  const moving = useInView() && sinceMono !== null;
+  useLayoutEffect(() => {
+    const keyframes = [0, from, to, 360].map((degrees) => ({
+      offset: degrees / 360,
+      transform: `rotate(${Math.min(to, Math.max(from, degrees))}deg)`,
+    }));
+    const turn = element.current?.animate(keyframes, {
+      duration: periodMs,
+      iterations: Infinity,
+      // It waits at the top through a count-in.
+      fill: 'backwards',
+    });
+    if (!turn) return;
+    if (!moving) turn.pause();
+    turn.currentTime = readLive({ baseMs, sinceMono });
+    return () => turn.cancel();
+  }, [baseMs, sinceMono, moving, periodMs, from, to]);
   return (
-    <div ref={element} style={{ position: 'absolute', inset: 0, willChange: 'transform' }}>
+    <div ref={element} style={{ position: 'absolute', inset: 0 }}>
       {children}
     </div>
   );
