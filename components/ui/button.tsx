@@ -5,6 +5,7 @@ import { depth, radius, size, space, stroke } from '@/constants/tokens';
 import { OnFill, useTheme } from '@/contexts/theme';
 import { Icon, type IconName } from './icon';
 import { Raised } from './raised';
+import { withSteadyPress } from './steady-press';
 import { fittedSize, Text } from './text';
 import { Touchable, type ControlProps } from './touchable';
 
@@ -17,7 +18,9 @@ type Props = ControlProps & {
   grow?: boolean;
 };
 
-export function Button({ title, icon, variant = 'primary', grow, ...props }: Props): ReactNode {
+export const Button = withSteadyPress(ButtonFace);
+
+function ButtonFace({ title, icon, variant = 'primary', grow, ...props }: Props): ReactNode {
   const { colours, hue } = useTheme();
   const tone = props.disabled ? 'quiet' : 'text';
   const content = (

@@ -4,11 +4,14 @@ import { radius, size, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Icon, type IconName } from './icon';
 import { Enter } from './motion';
+import { withSteadyPress } from './steady-press';
 import { Touchable, type ControlProps } from './touchable';
 
 type Props = ControlProps & { icon: IconName; outlined?: boolean; pop?: boolean };
 
-export function IconButton({ icon, outlined, pop, style, ...props }: Props): ReactNode {
+export const IconButton = withSteadyPress(IconButtonFace);
+
+function IconButtonFace({ icon, outlined, pop, style, ...props }: Props): ReactNode {
   const { colours } = useTheme();
   const glyph = <Icon name={icon} tone={props.disabled ? 'quiet' : 'text'} />;
   return (

@@ -3,7 +3,7 @@ import { FlatList, type FlatListProps } from 'react-native';
 
 /** Also for lists that a library draws. */
 export const listDefaults = {
-  initialNumToRender: 12,
+  initialNumToRender: 10,
   maxToRenderPerBatch: 8,
   windowSize: 5,
   keyboardShouldPersistTaps: 'handled',

@@ -1,21 +1,10 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { LinearTransition, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { duration } from '@/constants/tokens';
+import { entrances } from './entrances';
 
 type Props = { style?: StyleProp<ViewStyle>; children: ReactNode };
-
-const entrances = {
-  pop: {
-    from: { transform: [{ scale: 0.4 }] },
-    '60%': { transform: [{ scale: 1.4 }] },
-    to: { transform: [{ scale: 1 }] },
-  },
-  drop: { from: { transform: [{ translateY: -20 }] }, to: { transform: [{ translateY: 0 }] } },
-  rise: { from: { transform: [{ translateY: 96 }] }, to: { transform: [{ translateY: 0 }] } },
-};
-
-const reflow = LinearTransition.duration(duration.move);
 
 /** Slides down and right by `distance`, into the shadow behind it. */
 export function Sink({ distance, style, children }: Props & { distance: number }): ReactNode {
@@ -48,15 +37,6 @@ export function Enter({
         },
       ]}
     >
-      {children}
-    </Animated.View>
-  );
-}
-
-/** Glides to its new place when the layout around it changes. */
-export function Reflow({ style, children }: Props): ReactNode {
-  return (
-    <Animated.View style={style} layout={useReducedMotion() ? undefined : reflow}>
       {children}
     </Animated.View>
   );

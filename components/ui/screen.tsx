@@ -20,17 +20,25 @@ type Props = ComponentProps<typeof Header> & {
   children?: ReactNode;
 };
 
-export function Screen({ answer, footer, scroll = true, children, ...header }: Props): ReactNode {
+export function Screen({
+  answer,
+  footer,
+  scroll = true,
+  children,
+  title,
+  actions,
+  inTabs,
+}: Props): ReactNode {
   const { colours } = useTheme();
   const { margin } = useContentWidth();
   const { bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const sides = { paddingHorizontal: margin };
-  const end = { paddingBottom: space.lg + (header.inTabs || keyboardOpen ? 0 : bottom) };
+  const end = { paddingBottom: space.lg + (inTabs || keyboardOpen ? 0 : bottom) };
 
   const page = (
     <>
-      <Header {...header} />
+      <Header title={title} actions={actions} inTabs={inTabs} />
       {answer && keyboardOpen && (
         <View style={[styles.pinned, sides]}>
           <AnswerPinned value>{answer}</AnswerPinned>

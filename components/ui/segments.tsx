@@ -4,8 +4,9 @@ import { radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { widthInEms } from '@/lib/text/fit';
 import { Field, type FieldProps } from './field';
+import { withSteadyPress } from './steady-press';
 import { scaledSize, Text } from './text';
-import { Touchable } from './touchable';
+import { Touchable, type ControlProps } from './touchable';
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -38,8 +39,7 @@ function SegmentBar<Value>({
   error,
   role,
 }: ChoiceProps<Value> & { role: 'radio' | 'tab' }): ReactNode {
-  const { colours, hue, textScale } = useTheme();
-  const fontSize = scaledSize('heading', textScale);
+  const { colours } = useTheme();
   const lines = colours[error ? 'error' : disabled ? 'quiet' : 'outline'];
   return (
     <View
@@ -47,34 +47,40 @@ function SegmentBar<Value>({
       aria-label={label}
       style={[styles.bar, { backgroundColor: lines }]}
     >
-      {options.map((option) => {
-        const chosen = option.value === value;
-        // Segments share a line equally, and wrap before a label would be cut.
-        const labelWidth = widthInEms(option.label.toUpperCase()) * fontSize + option.label.length;
-        return (
-          <Touchable
-            key={option.label}
-            role={role}
-            label={option.label}
-            {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
-            disabled={disabled}
-            fill={chosen ? hue.from : undefined}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              {
-                backgroundColor: colours.surface,
-                minWidth: Math.max(size.target, labelWidth + 2 * space.sm),
-              },
-            ]}
-          >
-            <Text variant="heading" tone={disabled ? 'quiet' : 'text'}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.label}
+          role={role}
+          label={option.label}
+          chosen={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
+  );
+}
+
+const Segment = withSteadyPress(SegmentFace);
+
+function SegmentFace({ chosen, ...control }: ControlProps & { chosen: boolean }): ReactNode {
+  const { colours, hue, textScale } = useTheme();
+  const { label, role, disabled } = control;
+  // Segments share a line equally, and wrap before a label would be cut.
+  const labelWidth =
+    widthInEms(label.toUpperCase()) * scaledSize('heading', textScale) + label.length;
+  const minWidth = Math.max(size.target, labelWidth + 2 * space.sm);
+  return (
+    <Touchable
+      {...control}
+      {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+      fill={chosen ? hue.from : undefined}
+      style={[styles.segment, { backgroundColor: colours.surface, minWidth }]}
+    >
+      <Text variant="heading" tone={disabled ? 'quiet' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,5 @@
-import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
+import { isExists } from 'date-fns/isExists';
 import { parseISO } from 'date-fns/parseISO';
 import type { CalendarDate } from './calendar';
 
@@ -16,6 +15,6 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
 
 /** The same day in another year. 29 February falls on the 28th where there is none. */
 export function inYear(date: CalendarDate, year: number): CalendarDate {
-  const noon = atNoon(date);
-  return formatISO(addYears(noon, year - noon.getFullYear()), { representation: 'date' });
+  const day = date.slice(4);
+  return `${year}${day === '-02-29' && !isExists(year, 1, 29) ? '-02-28' : day}`;
 }

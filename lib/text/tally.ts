@@ -30,17 +30,27 @@ function isAnchor(text: string, index: number): boolean {
   return anchor.test(text.slice(index, index + anchorLength));
 }
 
+/** Halves its way to the first difference, as the engine compares slices far faster than a loop. */
+function longestMatch(limit: number, matches: (from: number, to: number) => boolean): number {
+  let [known, most] = [0, limit];
+  while (known < most) {
+    const middle = Math.ceil((known + most) / 2);
+    if (matches(known, middle)) known = middle;
+    else most = middle - 1;
+  }
+  return known;
+}
+
 /** How many code units at the start and at the end an edit cannot have affected. */
 function untouchedEnds(before: string, after: string): { head: number; tail: number } {
   const shorter = Math.min(before.length, after.length);
-  let head = 0;
-  while (head < shorter && before.charCodeAt(head) === after.charCodeAt(head)) head += 1;
-  let tail = 0;
-  while (
-    head + tail < shorter &&
-    before.charCodeAt(before.length - tail - 1) === after.charCodeAt(after.length - tail - 1)
-  )
-    tail += 1;
+  let head = longestMatch(shorter, (from, to) => before.slice(from, to) === after.slice(from, to));
+  const fromEnd = (text: string, from: number, to: number): string =>
+    text.slice(text.length - to, text.length - from);
+  let tail = longestMatch(
+    shorter - head,
+    (from, to) => fromEnd(before, from, to) === fromEnd(after, from, to),
+  );
 
   // The edited part is widened to take in an unchanged anchor on each side.
   head -= anchorLength;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { LongTextField } from '@/components/long-text-field';
 import { copyWithNotice } from '@/components/share';
 import { HeroCard } from '@/components/ui/card';
@@ -14,10 +14,12 @@ import { previewOf } from './preview';
 // The field comes first here: six answers that grow with each key would push it off the screen.
 export function CaseScreen(): ReactNode {
   const [tally, setTally] = useState<Tally>(emptyTally);
+  // A key is painted before its six forms are.
+  const settled = useDeferredValue(tally);
   return (
     <Screen>
       <LongTextField tally={tally} setTally={setTally} lines={4} />
-      {totalsOf(tally) && <Forms text={tally.text} />}
+      {totalsOf(settled) && <Forms text={settled.text} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { NumberField } from '@/components/number-field';
 import { useContentWidth } from '@/components/ui/layout';
 import { Slider } from '@/components/ui/slider';
@@ -33,6 +33,8 @@ export function ChannelField({ channel, picking, onChange }: Props): ReactNode {
   const value = Math.round(picking.hsb[channel]);
   const text = picking.typed?.field === channel ? picking.typed.text : String(value);
   const reading = readChannel(channel, text, locale);
+  // The key and the answer are painted before the tracks.
+  const trackColour = useDeferredValue(picking.hsb);
   return (
     <NumberField
       label={label}
@@ -50,7 +52,7 @@ export function ChannelField({ channel, picking, onChange }: Props): ReactNode {
           value={value}
           max={max}
           unit={unit}
-          gradient={gradientOf(channel, picking.hsb)}
+          gradient={gradientOf(channel, trackColour)}
           onChange={(next) => onChange((current) => slide(current, channel, next))}
           style={{
             width: width - numberRoom.padding - numberRoom.ems * scaledSize('body', textScale),

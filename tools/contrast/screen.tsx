@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { ColourField } from '@/components/colour-field';
 import { ResultCard } from '@/components/result-card';
 import { Badge } from '@/components/ui/badge';
@@ -24,6 +24,8 @@ export function ContrastScreen(): ReactNode {
   const foreground = readColour(foregroundText).rgb;
   const background = readColour(backgroundText).rgb;
   const ratio = foreground && background && contrastRatio(foreground, background);
+  // The key and the ratio are painted before the sample and the levels.
+  const later = useDeferredValue({ foreground, background, ratio });
 
   function swap(): void {
     setForegroundText(backgroundText);
@@ -41,7 +43,7 @@ export function ContrastScreen(): ReactNode {
         />
       }
     >
-      <Sample foreground={foreground} background={background} />
+      <Sample foreground={later.foreground} background={later.background} />
       <Row gap="md">
         <Stack grow>
           <ColourField
@@ -64,7 +66,7 @@ export function ContrastScreen(): ReactNode {
           <LevelRow
             key={level.name}
             level={level}
-            passed={ratio ? passes(ratio, level) : undefined}
+            passed={later.ratio ? passes(later.ratio, level) : undefined}
           />
         ))}
       </Stack>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -21,8 +21,9 @@ import { kindNames, progressText } from './wording';
 
 export function ListScreen(): ReactNode {
   const { id } = usePageParams<'list'>();
-  const lists = useQuery(listsQuery);
-  const items = useQuery(itemsQuery(id));
+  // The rows follow the items by themselves, and a tick is painted before the rest is.
+  const lists = useDeferredValue(useQuery(listsQuery));
+  const items = useDeferredValue(useQuery(itemsQuery(id)));
   const list = lists?.find((each) => each.id === id);
   if (list && items) return <OpenList key={id} list={list} items={items} />;
   return (
@@ -43,7 +44,7 @@ const headerTitle = (list: Checklist): string => `${kindNames[list.kind]} list`;
 function OpenList({ list, items }: { list: Checklist; items: Items }): ReactNode {
   const [editingId, setEditingId] = useState<string>();
   const { scrolling, reveal } = useRevealAdded();
-  const { id, archived } = list;
+  const { id, archived, itemCount } = list;
   const editing = items.find((item) => item.id === editingId);
   return (
     <Screen
@@ -54,17 +55,17 @@ function OpenList({ list, items }: { list: Checklist; items: Items }): ReactNode
         archived ? (
           <Button label="Unarchive" icon="unarchive" onPress={() => setArchived(id, false)} />
         ) : (
-          <AddItemField listId={id} onAdded={(count) => reveal(count, items.length + count)} />
+          <AddItemField listId={id} onAdded={(count) => reveal(count, itemCount + count)} />
         )
       }
     >
       <ItemList
         // The banner moves every row, so they are measured afresh.
         key={String(archived)}
-        items={items}
+        listId={id}
         readOnly={archived}
         onEdit={setEditingId}
-        header={<Summary list={list} />}
+        header={<Summary id={id} />}
         scrolling={scrolling}
       />
       {editing && (
@@ -79,8 +80,11 @@ function OpenList({ list, items }: { list: Checklist; items: Items }): ReactNode
   );
 }
 
-function Summary({ list }: { list: Checklist }): ReactNode {
-  const { id, title, archived, pinned, checkedCount } = list;
+/** It follows the list by itself, so that its counts change without the rows being drawn again. */
+function Summary({ id }: { id: string }): ReactNode {
+  const list = useDeferredValue(useQuery(listsQuery))?.find((each) => each.id === id);
+  if (!list) return null;
+  const { title, archived, pinned, checkedCount } = list;
   return (
     <Stack gap="sm">
       <Text variant="large" role="heading" aria-level={2}>

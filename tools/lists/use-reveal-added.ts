@@ -3,12 +3,11 @@ import type { FlatList, FlatListProps } from 'react-native';
 import { showToast } from '@/components/ui/toast';
 import { announce } from '@/lib/device/announce';
 import { plural } from '@/lib/text/plural';
-import type { Item } from './rules';
 
 export type Scrolling = Pick<
-  FlatListProps<Item>,
+  FlatListProps<string>,
   'onViewableItemsChanged' | 'onContentSizeChange'
-> & { ref: RefObject<FlatList<Item> | null> };
+> & { ref: RefObject<FlatList<string> | null> };
 
 // Rows differ in height, so the list reaches its end only by drawing every row on the way.
 const farthestRows = 30;
@@ -19,7 +18,7 @@ export function useRevealAdded(): {
   scrolling: Scrolling;
   reveal: (added: number, total: number) => void;
 } {
-  const list = useRef<FlatList<Item>>(null);
+  const list = useRef<FlatList<string>>(null);
   const lastInSight = useRef(0);
   const followUntil = useRef(0);
   return {

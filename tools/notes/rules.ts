@@ -1,7 +1,7 @@
 import { isLongerThan } from '@/lib/text/length';
+import { splitLines } from '@/lib/text/lines';
 
 export type Note = { id: string; updatedAt: number; body: string };
-export type Preview = { id: string; updatedAt: number; firstLine: string };
 
 /** In code points, which is how SQLite counts. More than a row can show. */
 export const previewLength = 200;
@@ -18,10 +18,7 @@ export function checkBody(body: string): string | undefined {
     : undefined;
 }
 
-export function previewOf({ id, updatedAt, body }: Note): Preview {
-  const [line = ''] = body
-    .trimStart()
-    .slice(0, 2 * previewLength)
-    .split(/[\r\n]/, 1);
-  return { id, updatedAt, firstLine: [...line].slice(0, previewLength).join('').trimEnd() };
+export function firstLine(body: string): string {
+  const [line = ''] = splitLines(body.trimStart().slice(0, 2 * previewLength));
+  return [...line].slice(0, previewLength).join('').trimEnd();
 }

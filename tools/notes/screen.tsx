@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMomentFormat, type MomentFormat } from '@/hooks/use-moment-format';
 import { useQuery } from '@/hooks/use-query';
-import type { Preview } from './rules';
+import { firstLine, type Note } from './rules';
 import { previewsQuery, startNote } from './store';
 
 export function NotesScreen(): ReactNode {
@@ -39,14 +39,14 @@ function Previews(): ReactNode {
   );
 }
 
-type RowProps = { preview: Preview; formatMoment: MomentFormat };
+type RowProps = { preview: Note; formatMoment: MomentFormat };
 
 const PreviewRow = memo(function PreviewRow({ preview, formatMoment }: RowProps): ReactNode {
   const navigation = useAppNavigation();
   return (
     <ListRow
       testID="note"
-      title={preview.firstLine}
+      title={firstLine(preview.body)}
       titleLines={2}
       detail={formatMoment(preview.updatedAt)}
       onPress={() => navigation.navigate('note', { id: preview.id })}

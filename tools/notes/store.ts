@@ -2,18 +2,17 @@ import { createQuery, createQueryFamily } from '@/lib/db/query';
 import { save } from '@/lib/db/save';
 import { deleteById, upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
-import { checkBody, isBlank, previewLength, previewOf, type Note, type Preview } from './rules';
+import { checkBody, isBlank, previewLength, type Note } from './rules';
 
 /** Last edited first. Only the start of each body is read. */
-export const previewsQuery = createQuery<readonly Preview[]>(async (db) => {
-  const starts = await db.getAllAsync<Note>(
+export const previewsQuery = createQuery<readonly Note[]>((db) =>
+  db.getAllAsync<Note>(
     `SELECT id, updatedAt, substr(ltrim(body, ?), 1, ?) AS body
      FROM notes ORDER BY updatedAt DESC, rowid DESC`,
     ' \t\r\n\u00a0',
     previewLength,
-  );
-  return starts.map(previewOf);
-});
+  ),
+);
 
 export const noteQuery = createQueryFamily<Note | null>((db, id) =>
   db.getFirstAsync<Note>('SELECT * FROM notes WHERE id = ?', id),
@@ -25,7 +24,7 @@ function putNote(id: string, note: Note | null): void {
   noteQuery(id).update(() => note);
   previewsQuery.update((previews) => {
     const others = previews.filter((preview) => preview.id !== id);
-    return kept ? [previewOf(kept), ...others].sort((a, b) => b.updatedAt - a.updatedAt) : others;
+    return kept ? [kept, ...others].sort((a, b) => b.updatedAt - a.updatedAt) : others;
   });
   void save(kept ? upsert('notes', kept) : deleteById('notes', id));
 }

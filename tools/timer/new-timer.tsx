@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { NumberField } from '@/components/number-field';
+import { NumberField, type NumberFieldProps } from '@/components/number-field';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/layout';
@@ -53,13 +53,9 @@ export function NewTimer({ timerCount, onStart }: Props): ReactNode {
   return (
     <>
       <Row wrap gap="md" align="flex-start">
-        {Object.entries({ Hours: hours, Minutes: minutes, Seconds: seconds }).map(
-          ([name, input]) => (
-            <Column key={name} minWidth={80}>
-              <NumberField label={name} input={input} inputMode="numeric" placeholder="0" centred />
-            </Column>
-          ),
-        )}
+        <Part label="Hours" input={hours} />
+        <Part label="Minutes" input={minutes} />
+        <Part label="Seconds" input={seconds} />
       </Row>
       <Segments
         label="Presets, in minutes"
@@ -77,5 +73,13 @@ export function NewTimer({ timerCount, onStart }: Props): ReactNode {
       {error && <ErrorText>{error}</ErrorText>}
       <Button icon="play-arrow" label="Start" onPress={start} />
     </>
+  );
+}
+
+function Part({ label, input }: Pick<NumberFieldProps, 'label' | 'input'>): ReactNode {
+  return (
+    <Column minWidth={80}>
+      <NumberField label={label} input={input} inputMode="numeric" placeholder="0" centred />
+    </Column>
   );
 }
