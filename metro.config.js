@@ -5,16 +5,13 @@ const config = getDefaultConfig(__dirname);
 // The browser's SQLite is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
-function redirect(name, platform) {
-  // Paper asks for its own icon font, which nothing here draws. The app ships one icon font.
-  if (name.endsWith('/MaterialCommunityIcons')) return '@expo/vector-icons/MaterialIcons';
-  // The slider's own build would bring all of react-native-web with it.
-  if (name === '@react-native-community/slider' && platform === 'web') return `${name}/src/Slider`;
-  return name;
-}
-
+// Paper asks for its own icon font, which nothing here draws. The app ships one icon font.
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, redirect(name, platform), platform);
+  context.resolveRequest(
+    context,
+    name.endsWith('/MaterialCommunityIcons') ? '@expo/vector-icons/MaterialIcons' : name,
+    platform,
+  );
 
 // A module is evaluated at its first use instead of at start-up.
 config.transformer.getTransformOptions = async () => ({
