@@ -1,0 +1,37 @@
+/** What people really type and paste, and what breaks careless code. */
+export const oddTexts = [
+  '',
+  '   ',
+  '\n\n',
+  '0',
+  '-0',
+  '7',
+  '42',
+  '12,5',
+  '1.234,56 €',
+  '−300',
+  '1e309',
+  '999999999999999',
+  '0.00000000000000000001',
+  '١٢٣',
+  '2027-02-30',
+  '29 Feb 2028',
+  '25:61',
+  '#abc',
+  'hsl(400 10% 10%)',
+  'São Paulo',
+  '👨‍👩‍👧‍👦🇯🇵',
+  '\ud83d',
+  'a\u0000b',
+  'مرحبا\u200f שלום',
+  'Z\u0351\u036b\u0343a\u0300\u0301',
+  "'); DROP TABLE notes; --",
+  '=1+1, "x"',
+  '<b>bold</b>',
+  '__proto__',
+  'one\r\ntwo\n\n three',
+  'w'.repeat(3000),
+];
+
+/** Words that are on screen only after a crash, a failed save or a missed case. */
+export const signsOfTrouble = /hit a problem|Couldn't save your|NaN|Infinity|undefined|\[object /;
