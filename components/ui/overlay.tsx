@@ -20,9 +20,13 @@ import { coveredProps, useOverlayFocus } from './overlay-focus';
 
 const openOverlays = createSignal<readonly string[]>([]);
 
+export function useOverlayOpen(): boolean {
+  return useSignal(openOverlays).length > 0;
+}
+
 /** Draws overlays above the app. They are not native modals, which iOS cannot open back to back. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const covered = useSignal(openOverlays).length > 0;
+  const covered = useOverlayOpen();
   return (
     <Portal.Host>
       <View style={styles.fill} {...coveredProps(covered)}>

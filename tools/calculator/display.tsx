@@ -58,6 +58,8 @@ function ExpressionLines({ compact, children }: { compact: boolean; children: st
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      // A tap would otherwise take the focus from the field that hears hardware keys.
+      keyboardShouldPersistTaps="always"
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       style={[styles.scroller, { height: lines * lineHeight }]}
       contentContainerStyle={styles.lines}

@@ -20,7 +20,7 @@ const keysByName: Partial<Record<string, Key>> = {
 };
 
 /** The keypad key that a hardware key stands for, if any. */
-export function keyFor({ key, onControl }: KeyPress): Key | undefined {
+export function keyFor({ key, onControl }: Pick<KeyPress, 'key' | 'onControl'>): Key | undefined {
   if (key === 'Enter' && onControl) return undefined;
   return /^\d$/.test(key) ? (key as Key) : keysByName[key.toLowerCase()];
 }

@@ -105,3 +105,21 @@ test('a key redraws no other key', async () => {
   expect(result()).toHaveTextContent('3');
   expect(control('8').props === drawn).toBe(true);
 });
+
+test('a hardware keyboard types, corrects and ends a sum, and lets go while a sheet is open', async () => {
+  await openApp('calculator');
+  const unseen = () => screen.queryByTestId('hardware-keys', { includeHiddenElements: true });
+  expect(unseen().props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
+  const start = unseen().props.defaultValue;
+  for (const typed of ['1', '12', '12q', '12q*', '12q*3,59', '12q*3,5'])
+    fireEvent.changeText(unseen(), start + typed);
+  expect(expression()).toHaveTextContent('12 × 3.5');
+  fireEvent(unseen(), 'submitEditing');
+  expect(expression()).toHaveTextContent('12 × 3.5 =');
+  expect(result()).toHaveTextContent('42');
+
+  await press('History');
+  expect(unseen()).toBeNull();
+  await press('Close');
+  expect(unseen()).not.toBeNull();
+});
