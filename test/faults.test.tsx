@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
+  announcements,
   choose,
   control,
   hasControl,
@@ -24,6 +26,9 @@ test('on a full disk a change shows, the failure is shown, nothing stored is los
   await press('Retry');
   expect(screen.getByText(/Couldn't save your latest changes/)).toBeOnTheScreen();
   expect(storedSettings()).toEqual([{ theme: 'dark', decimals: 4 }]);
+  // Android reads its live region by itself.
+  const spoken = announcements().filter((text) => text.startsWith("Couldn't save"));
+  expect(spoken).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 
   disk.setFull(false);
   await press('Retry');

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { fills, ink } from '@/constants/palette';
 import { radius, size, space, stroke } from '@/constants/tokens';
 import { OnFill, useTheme } from '@/contexts/theme';
+import { announce } from '@/lib/device/announce';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -11,6 +12,10 @@ type Props = { message: string; tone?: 'info' | 'error'; icon?: IconName; action
 export function Banner({ message, tone = 'info', icon = tone, action }: Props): ReactNode {
   const { hue } = useTheme();
   const error = tone === 'error';
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (error && Platform.OS === 'ios') announce(message);
+  }, [error, message]);
   return (
     <View
       role={error ? 'alert' : undefined}
