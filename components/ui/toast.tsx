@@ -25,7 +25,7 @@ export function showToast(message: string, onUndo?: () => void): void {
   });
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   Toast.hide();
 }
 

@@ -7,9 +7,16 @@ export function tidyName(name: string): string {
   return name.replace(/\s+/g, ' ').trim();
 }
 
-/** Returns what is wrong with an optional name, if anything. */
+/** Returns what is wrong with a line of text once it is tidied, if anything. */
+export function checkLength(text: string, limit: number): string | undefined {
+  return isLongerThan(tidyName(text), limit) ? `Use at most ${limit} characters` : undefined;
+}
+
+/** A name may be left empty. */
 export function checkName(name: string): string | undefined {
-  return isLongerThan(tidyName(name), maxNameLength)
-    ? `Use at most ${maxNameLength} characters`
-    : undefined;
+  return checkLength(name, maxNameLength);
+}
+
+export function checkTitle(title: string): string | undefined {
+  return title.trim() ? checkName(title) : 'Enter a title';
 }

@@ -8,8 +8,9 @@ import { showToast } from '@/components/ui/toast';
 import { Switch } from '@/components/ui/toggle';
 import type { DateStyle } from '@/lib/dates/format';
 import { readDate } from '@/lib/dates/read-date';
+import { checkTitle } from '@/lib/text/short-name';
 import { categories } from './categories';
-import { checkTitle, type Countdown } from './countdown';
+import type { Countdown } from './countdown';
 import { deleteCountdown, saveCountdown } from './store';
 
 type Props = { countdown: Countdown; dateStyle: DateStyle; onClose: () => void };

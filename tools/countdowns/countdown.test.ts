@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { dayMs, utcWallTime } from '@/lib/dates/calendar';
 import { daysBetween } from '@/lib/dates/days';
+import { checkTitle } from '@/lib/text/short-name';
 import reference from '@/test/reference/countdown.json';
 import { deviceZones, setDeviceZone } from '@/test/support/native/zone';
-import { checkTitle, daysLeftText, soonestFirst, targetDate } from './countdown';
+import { daysLeftText, soonestFirst, targetDate } from './countdown';
 
 const changingZones = reference.cases.flatMap(({ dstZone }) => dstZone ?? []);
 const anyDate = fc

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@/lib/dates/calendar';
 import { daysBetween, inYear } from '@/lib/dates/days';
-import { isLongerThan } from '@/lib/text/length';
 import { plural } from '@/lib/text/plural';
 
 export type Category = 'birthday' | 'trip' | 'other';
@@ -15,20 +14,6 @@ export type Countdown = {
 };
 
 export type Occurrence = { countdown: Countdown; date: CalendarDate };
-
-const maxTitleLength = 80;
-
-export function tidyTitle(title: string): string {
-  return title.replace(/\s+/g, ' ').trim();
-}
-
-export function checkTitle(typed: string): string | undefined {
-  const title = tidyTitle(typed);
-  if (title === '') return 'Enter a title';
-  return isLongerThan(title, maxTitleLength)
-    ? `Use at most ${maxTitleLength} characters`
-    : undefined;
-}
 
 /** The date counted to: a yearly event's next occurrence, today included, or else its own date. */
 export function targetDate(

@@ -2,7 +2,8 @@ import { createQuery } from '@/lib/db/query';
 import { save } from '@/lib/db/save';
 import { deleteById, upsert, type Stored } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
-import { checkTitle, tidyTitle, type Countdown } from './countdown';
+import { checkTitle, tidyName } from '@/lib/text/short-name';
+import type { Countdown } from './countdown';
 
 export const countdownsQuery = createQuery<readonly Countdown[]>(async (db) => {
   const rows = await db.getAllAsync<Stored<Countdown>>('SELECT * FROM countdowns');
@@ -23,7 +24,7 @@ export function blankCountdown(): Countdown {
 
 export function saveCountdown(draft: Countdown): void {
   if (checkTitle(draft.title)) return;
-  const countdown = { ...draft, title: tidyTitle(draft.title) };
+  const countdown = { ...draft, title: tidyName(draft.title) };
   countdownsQuery.update((all) => [...all.filter(({ id }) => id !== countdown.id), countdown]);
   void save(upsert('countdowns', countdown));
 }

@@ -4,6 +4,7 @@ import { NumberField } from '@/components/number-field';
 import { PairSelect } from '@/components/pair-select';
 import { ResultCard } from '@/components/result-card';
 import { Screen } from '@/components/ui/screen';
+import { useDayFormat } from '@/hooks/use-date-format';
 import { useNumberInput } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useQuery } from '@/hooks/use-query';
@@ -20,7 +21,6 @@ import {
 } from './exchange';
 import { RefreshPanel } from './refresh-panel';
 import { ratesQuery } from './store';
-import { useDayFormat } from './use-day-format';
 import { useRateInput } from './use-rate-input';
 
 export function CurrencyScreen(): ReactNode {

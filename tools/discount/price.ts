@@ -1,5 +1,6 @@
 import type { BigNumber } from 'bignumber.js';
 import type { NumberRule } from '@/lib/numbers/parse';
+import { percentOf } from '@/lib/numbers/percent-of';
 
 export const priceRule: NumberRule = { min: 0, message: 'The price cannot be negative' };
 export const discountRule: NumberRule = {
@@ -16,9 +17,6 @@ export type Sale = {
   saved: BigNumber;
   final: BigNumber;
 };
-
-const percentOf = (amount: BigNumber, percent: BigNumber): BigNumber =>
-  amount.times(percent).shiftedBy(-2);
 
 /** Each discount comes off what the one before left, and tax goes on last. */
 export function priceOffer({ price, discounts, taxPercent }: Offer): Sale {

@@ -4,7 +4,8 @@ import { shareOrCopy } from '@/components/share';
 import { MenuButton } from '@/components/ui/menu';
 import { showToast } from '@/components/ui/toast';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { checkTitle, type Checklist, type Items } from './rules';
+import { checkTitle } from '@/lib/text/short-name';
+import type { Checklist, Items } from './rules';
 import { deleteList, renameList, setArchived, setPinned } from './store/lists';
 import { sharedText } from './wording';
 

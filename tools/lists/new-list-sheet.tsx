@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { FormSheet, FormTextField } from '@/components/form-sheet';
 import { Segments } from '@/components/ui/segments';
-import { checkTitle, type Kind } from './rules';
+import { checkTitle } from '@/lib/text/short-name';
+import type { Kind } from './rules';
 import { createList } from './store/lists';
 import { kindOptions } from './wording';
 

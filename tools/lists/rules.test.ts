@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { checkTitle } from '@/lib/text/short-name';
 import { withMove, withRestored } from './order';
-import { checkQuantity, checkText, checkTitle, readItems } from './rules';
+import { checkQuantity, checkText, readItems } from './rules';
 
 const family = '👨‍👩‍👧‍👦';
 
@@ -10,7 +11,7 @@ test.each([
   [checkQuantity, 40],
 ])('%p takes %i characters as people see them, and no more', (check, limit) => {
   expect(check(` ${family.repeat(limit)} `)).toBeUndefined();
-  expect(check(family.repeat(limit + 1))).toBe(`Use ${limit} characters or fewer`);
+  expect(check(family.repeat(limit + 1))).toBe(`Use at most ${limit} characters`);
 });
 
 test('a title and an item need some text, and a quantity does not', () => {

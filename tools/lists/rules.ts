@@ -1,5 +1,7 @@
 import { accept, refuse, type Outcome } from '@/lib/outcome';
 import { isLongerThan } from '@/lib/text/length';
+import { splitLines } from '@/lib/text/lines';
+import { checkLength, tidyName } from '@/lib/text/short-name';
 
 export type Kind = 'shopping' | 'todo' | 'chore' | 'packing';
 
@@ -29,24 +31,8 @@ export type Items = readonly Item[];
 export const maxItems = 5000;
 export const listFull = 'A list holds up to 5,000 items';
 
-const maxTitle = 80;
 const maxText = 200;
 const maxQuantity = 40;
-
-const lineBreak = /\r\n|[\n\r\u2028\u2029]/;
-
-/** One line, with single spaces and none at the ends. */
-export function tidy(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
-
-function checkLength(text: string, limit: number): string | undefined {
-  return isLongerThan(tidy(text), limit) ? `Use ${limit} characters or fewer` : undefined;
-}
-
-export function checkTitle(title: string): string | undefined {
-  return title.trim() ? checkLength(title, maxTitle) : 'Enter a title';
-}
 
 export function checkText(text: string): string | undefined {
   return text.trim() ? checkLength(text, maxText) : 'Enter an item';
@@ -57,12 +43,12 @@ export function checkQuantity(quantity: string): string | undefined {
 }
 
 export function hasLineBreak(text: string): boolean {
-  return lineBreak.test(text);
+  return splitLines(text).length > 1;
 }
 
 /** One item for each line that is not blank. One bad line refuses them all, so none goes missing. */
 export function readItems(typed: string, itemCount: number): Outcome<string[]> {
-  const lines = typed.split(lineBreak).map(tidy);
+  const lines = splitLines(typed).map(tidyName);
   const texts = lines.filter(Boolean);
   if (itemCount + texts.length > maxItems) {
     const room = maxItems - itemCount;

@@ -5,7 +5,7 @@ import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useMomentFormat, type MomentFormat } from '@/hooks/use-moment-format';
+import { useMomentFormat, type MomentFormat } from '@/hooks/use-date-format';
 import { useQuery } from '@/hooks/use-query';
 import { firstLine, type Note } from './rules';
 import { previewsQuery, startNote } from './store';

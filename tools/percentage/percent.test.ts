@@ -1,13 +1,13 @@
 import { BigNumber } from 'bignumber.js';
 import fc from 'fast-check';
-import { asPercent, directionOf, percentChange, percentOf } from './percent';
+import { asPercent, directionOf, percentChange, portion } from './percent';
 
-const solvers = { percentOf, asPercent, percentChange };
+const solvers = { portion, asPercent, percentChange };
 const solve = (name, x, y) => solvers[name](new BigNumber(x), new BigNumber(y));
 
 test.each([
-  ['percentOf', '15', '80', '12'],
-  ['percentOf', '0.1', '-0.3', '-0.0003'],
+  ['portion', '15', '80', '12'],
+  ['portion', '0.1', '-0.3', '-0.0003'],
   ['asPercent', '30', '120', '25'],
   ['asPercent', '0', '5', '0'],
   ['asPercent', '1e-20', '1e14', '1e-32'],

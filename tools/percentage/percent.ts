@@ -1,9 +1,10 @@
 import type { BigNumber } from 'bignumber.js';
+import { percentOf } from '@/lib/numbers/percent-of';
 import { quotient } from '@/lib/numbers/quotient';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
 
-export function percentOf(percent: BigNumber, amount: BigNumber): Outcome<BigNumber> {
-  return accept(amount.times(percent).shiftedBy(-2));
+export function portion(percent: BigNumber, amount: BigNumber): Outcome<BigNumber> {
+  return accept(percentOf(amount, percent));
 }
 
 export function asPercent(part: BigNumber, whole: BigNumber): Outcome<BigNumber> {

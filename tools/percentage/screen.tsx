@@ -8,7 +8,7 @@ import { useNumberInput } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useSettings } from '@/hooks/use-settings';
 import type { Outcome } from '@/lib/outcome';
-import { asPercent, directionOf, percentChange, percentOf } from './percent';
+import { asPercent, directionOf, percentChange, portion } from './percent';
 
 type Mode = {
   tab: string;
@@ -27,7 +27,7 @@ const modes = [
   {
     tab: '% of',
     labels: { x: 'Percent', y: 'Of' },
-    solve: percentOf,
+    solve: portion,
     percent: 'x',
     base: 'y',
     caption: () => 'Amount',

@@ -3,7 +3,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { useMomentFormat } from '@/hooks/use-moment-format';
+import { useMomentFormat } from '@/hooks/use-date-format';
 import { useQuery } from '@/hooks/use-query';
 import { picksQuery } from '@/lib/history';
 

@@ -1,8 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Row, Stack, useContentWidth } from '@/components/ui/layout';
+import { useFixedLayout } from '@/components/ui/fixed-layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { space } from '@/constants/tokens';
 import { TextScaleLimit, useTheme } from '@/contexts/theme';
 import { useQuery } from '@/hooks/use-query';
 import { MainButtons, UndoButtons } from './controls';
@@ -13,9 +12,6 @@ import { Standing } from './standing';
 import { StopwatchActions } from './stopwatch-actions';
 import { savedRunQuery } from './store/queries';
 import { useHandsFree, useStopwatch, type Stopwatch } from './use-stopwatch';
-
-const roomyHeight = 720;
-const sideBySideHeight = 520;
 
 export function StopwatchScreen(): ReactNode {
   const latest = useStopwatch();
@@ -29,15 +25,12 @@ function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
   const { session, options, running, run } = stopwatch;
   const [tab, setTab] = useState<RunTab>('laps');
   const rival = useQuery(savedRunQuery(options.rivalRunId ?? ''));
-  const window = useWindowDimensions();
-  const content = useContentWidth();
+  const { sideBySide, width, room } = useFixedLayout();
   const { textScale } = useTheme();
   useHandsFree(running);
 
-  const sideBySide = window.height < sideBySideHeight && window.width > window.height;
-  const width = sideBySide ? (content.width - space.lg) / 2 : content.width;
-  const compact = window.height < roomyHeight * Math.min(textScale, 1.3);
-  const controlScale = window.height < roomyHeight ? 1.1 : 1.4;
+  const compact = room < Math.min(textScale, 1.3);
+  const controlScale = room < 1 ? 1.1 : 1.4;
   const begun = session.startedAt !== null;
 
   const face = (

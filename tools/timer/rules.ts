@@ -1,6 +1,6 @@
 import type { NumberReading, NumberRule } from '@/lib/numbers/parse';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
-import { isLongerThan } from '@/lib/text/length';
+import { checkLength, tidyName } from '@/lib/text/short-name';
 
 type Common = {
   id: string;
@@ -36,17 +36,13 @@ export function checkDuration(seconds: number): string | undefined {
   return seconds > maxDurationSec ? 'The longest timer is 99:59:59' : undefined;
 }
 
-const tidy = (label: string): string => label.replace(/\s+/g, ' ').trim();
-
 export function checkLabel(label: string): string | undefined {
-  return isLongerThan(tidy(label), maxLabelLength)
-    ? `Use at most ${maxLabelLength} characters`
-    : undefined;
+  return checkLength(label, maxLabelLength);
 }
 
 export function createTimer(id: string, label: string, durationSec: number): Outcome<Timer> {
   const error = checkDuration(durationSec) ?? checkLabel(label);
-  return error ? refuse(error) : accept(reset({ id, label: tidy(label), durationSec }));
+  return error ? refuse(error) : accept(reset({ id, label: tidyName(label), durationSec }));
 }
 
 export function isRunning(timer: Timer): timer is RunningTimer {

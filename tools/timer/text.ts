@@ -1,3 +1,4 @@
+import { twoDigits } from '@/lib/dates/format';
 import type { Timer } from './rules';
 
 function split(wholeSeconds: number): [hours: number, minutes: number, seconds: number] {
@@ -7,7 +8,7 @@ function split(wholeSeconds: number): [hours: number, minutes: number, seconds: 
 /** 04:59, or 1:04:59. It rounds up, so 00:00 means that the time is up. */
 export function clockText(secondsLeft: number): string {
   const [hours, ...rest] = split(Math.ceil(Math.max(0, secondsLeft)));
-  const short = rest.map((part) => String(part).padStart(2, '0')).join(':');
+  const short = rest.map(twoDigits).join(':');
   return hours > 0 ? `${hours}:${short}` : short;
 }
 

@@ -1,5 +1,6 @@
 import { BigNumber } from 'bignumber.js';
 import type { NumberRule } from '@/lib/numbers/parse';
+import { percentOf } from '@/lib/numbers/percent-of';
 
 export type Rounding = 'none' | 'total' | 'person';
 
@@ -49,7 +50,7 @@ function shareOutCents(total: BigNumber, people: number): Payment[] {
 }
 
 export function splitBill({ bill, tipPercent, people, rounding, step }: Bill): Split {
-  const tip = bill.times(tipPercent).shiftedBy(-2);
+  const tip = percentOf(bill, tipPercent);
   const due = bill.plus(tip);
   // Raising every share to the step is raising the total to one step per person.
   const total =

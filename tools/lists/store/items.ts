@@ -2,6 +2,7 @@ import type { Statement } from '@/lib/db/save';
 import { insertAll, upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
+import { tidyName } from '@/lib/text/short-name';
 import { changeList, isEditable } from './lists';
 import { itemsQuery } from './queries';
 import { withMove, withRestored, type Removed } from '../order';
@@ -12,7 +13,6 @@ import {
   listFull,
   maxItems,
   readItems,
-  tidy,
   type Item,
   type Items,
 } from '../rules';
@@ -77,7 +77,7 @@ export function setChecked(item: Item, checked: boolean): void {
 
 export function editItem(item: Item, text: string, quantity: string): void {
   if (checkText(text) || checkQuantity(quantity)) return;
-  changeItem(item, { text: tidy(text), quantity: tidy(quantity) || null });
+  changeItem(item, { text: tidyName(text), quantity: tidyName(quantity) || null });
 }
 
 /** Moves the item down by so many places, or up if negative. Returns the index that it then has. */

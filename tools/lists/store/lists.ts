@@ -1,8 +1,9 @@
 import { save, type Statement } from '@/lib/db/save';
 import { deleteById, insertAll, upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
+import { checkTitle, tidyName } from '@/lib/text/short-name';
 import { findList, itemsQuery, listsQuery } from './queries';
-import { checkTitle, countItems, tidy, type Checklist, type Kind } from '../rules';
+import { countItems, type Checklist, type Kind } from '../rules';
 
 /** Shows the list, and returns the statement that stores it. */
 function putList(list: Checklist): Statement {
@@ -34,7 +35,7 @@ export function createList(title: string, kind: Kind): string | undefined {
   void save(
     putList({
       id,
-      title: tidy(title),
+      title: tidyName(title),
       kind,
       pinned: false,
       archived: false,
@@ -47,7 +48,7 @@ export function createList(title: string, kind: Kind): string | undefined {
 }
 
 export function renameList(id: string, title: string): void {
-  if (isEditable(id) && !checkTitle(title)) changeList(id, { title: tidy(title) });
+  if (isEditable(id) && !checkTitle(title)) changeList(id, { title: tidyName(title) });
 }
 
 // A list is never both pinned and archived.

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
-import { useMomentFormat } from '@/hooks/use-moment-format';
+import { useMomentFormat } from '@/hooks/use-date-format';
 import { useQuery } from '@/hooks/use-query';
 import { plural } from '@/lib/text/plural';
 import { runsQuery } from '../store/queries';

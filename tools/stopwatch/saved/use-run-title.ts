@@ -1,4 +1,4 @@
-import { useMomentFormat } from '@/hooks/use-moment-format';
+import { useMomentFormat } from '@/hooks/use-date-format';
 import type { Run } from '../rules/run';
 
 /** A run goes by its start time until it is named. */

@@ -11,7 +11,7 @@ export type Options = Course & {
   rivalRunId: string | null;
 };
 
-export const defaultOptions: Options = {
+const defaultOptions: Options = {
   bigFigure: 'total',
   beep: false,
   countInSec: 0,
