@@ -16,7 +16,9 @@ export function loadSound(source: AudioSource, { loop = false } = {}): Sound {
     stop: () => player.pause(),
     release() {
       player.pause();
+      // `remove` only unlists the player. `release` frees it.
       player.remove();
+      player.release();
     },
   };
 }

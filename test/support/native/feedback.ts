@@ -37,6 +37,7 @@ jest.mock('expo-audio', () => ({
       },
       pause: () => (player.playing = false),
       remove: () => undefined,
+      release: () => mockFeedback.players.splice(mockFeedback.players.indexOf(player), 1),
     };
     mockFeedback.players.push(player);
     return player;
