@@ -35,12 +35,14 @@ export function TextField({
   centred,
   onFocus,
   onBlur,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactNode {
   const { colours, scheme, hue, textScale } = useTheme();
   const [focused, setFocused] = useState(false);
   const fontSize = scaledSize('body', textScale);
   const fill = lines === 'fill';
+  const lineHeight = fontSize * 1.25;
   return (
     <Field label={label} hideLabel={hideLabel} error={error} note={note} grow={fill}>
       <FieldFrame
@@ -67,6 +69,8 @@ export function TextField({
           keyboardAppearance={scheme}
           placeholderTextColor={colours.quiet}
           cursorColor={hue.shadow}
+          // SQLite would drop all that follows a pasted NUL, which nobody can see.
+          onChangeText={(text) => onChangeText?.(text.replaceAll('\0', ''))}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -78,8 +82,8 @@ export function TextField({
           style={[
             styles.input,
             { fontSize, color: colours[disabled ? 'quiet' : 'text'] },
-            lines !== undefined && styles.multiline,
-            typeof lines === 'number' && { height: lines * fontSize * 1.25 + 2 * space.md },
+            lines !== undefined && [styles.multiline, { lineHeight }],
+            typeof lines === 'number' && { height: lines * lineHeight + 2 * space.md },
             centred && styles.centred,
           ]}
           {...input}

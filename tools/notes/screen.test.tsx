@@ -170,3 +170,9 @@ test('a link to a note that does not exist says so', async () => {
   expect(screen.getByText('Note not found')).toBeOnTheScreen();
   expect(hasControl('Delete note')).toBe(false);
 });
+
+test('text after a pasted NUL is not lost', async () => {
+  await openApp('notes');
+  await writeAndClose('before\0 after');
+  expect(bodies()).toEqual(['before after']);
+});
