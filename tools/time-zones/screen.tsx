@@ -60,7 +60,7 @@ export function TimeZonesScreen(): ReactNode {
       <ZoneField
         place={source}
         ownZone={ownZone}
-        note={[source.ianaZone, resolved && offsetText(resolved.offset)]
+        note={[...new Set([source.ianaZone, resolved && offsetText(resolved.offset)])]
           .filter(Boolean)
           .join(' · ')}
         error={outcome?.ok === false ? outcome.error : undefined}
