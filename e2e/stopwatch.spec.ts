@@ -34,6 +34,23 @@ test('acceptance 6: laps', async ({ page }) => {
   ]);
 });
 
+test('the dial turns while the watch runs, and stands at its share of the previous lap', async ({
+  page,
+}) => {
+  const hand = () =>
+    page.getByTestId('dial').evaluate((dial) => {
+      const turn = dial.getAnimations({ subtree: true }).at(-1);
+      const { a, b } = new DOMMatrix(getComputedStyle(turn.effect.target).transform);
+      return { state: turn.playState, degrees: Math.round((Math.atan2(b, a) * 180) / Math.PI) };
+    });
+  await openWithClockHeld(page);
+  await runLaps(page, [40_000]);
+  await expect.poll(hand).toMatchObject({ state: 'running' });
+  await page.clock.fastForward(50_000);
+  await press(page, 'Stop');
+  await expect.poll(hand).toEqual({ state: 'paused', degrees: 90 });
+});
+
 test('a running watch and its laps survive a reload, and a clock change does not move it', async ({
   page,
 }) => {
