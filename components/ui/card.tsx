@@ -4,6 +4,7 @@ import { ink } from '@/constants/palette';
 import { depth, radius, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Fill } from './fill';
+import { withSteadyFrame } from './steady-frame';
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
   const { colours } = useTheme();
@@ -23,13 +24,9 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
 export const heroInset = depth.hero + 2 * (stroke.thick + space.lg);
 
 /** The one card of a screen that holds its answer. */
-export function HeroCard({
-  children,
-  compact,
-}: {
-  children: ReactNode;
-  compact?: boolean;
-}): ReactNode {
+export const HeroCard = withSteadyFrame(HeroCardBox);
+
+function HeroCardBox({ children, compact }: { children: ReactNode; compact?: boolean }): ReactNode {
   const { hue } = useTheme();
   return (
     <View style={[styles.hero, { boxShadow: `${depth.hero}px ${depth.hero}px 0 ${hue.shadow}` }]}>

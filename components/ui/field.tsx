@@ -5,6 +5,7 @@ import { useTheme } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
+import { withSteadyFrame } from './steady-frame';
 import { Text } from './text';
 
 export type FieldProps = {
@@ -17,7 +18,9 @@ export type FieldProps = {
 };
 
 /** A label, a control, and the words under it. */
-export function Field({
+export const Field = withSteadyFrame(FieldBox);
+
+function FieldBox({
   label,
   hideLabel,
   error,
@@ -59,7 +62,9 @@ export function ErrorText({ children }: { children: string }): ReactNode {
 type FrameProps = ViewProps & { focused?: boolean; invalid?: boolean; disabled?: boolean };
 
 /** The outlined box of a field. Focus gives it a shadow in the tool's hue. */
-export function FieldFrame({ focused, invalid, disabled, style, ...props }: FrameProps): ReactNode {
+export const FieldFrame = withSteadyFrame(FieldFrameBox);
+
+function FieldFrameBox({ focused, invalid, disabled, style, ...props }: FrameProps): ReactNode {
   const { colours, hue } = useTheme();
   return (
     <View

@@ -6,6 +6,7 @@ import { useTheme } from '@/contexts/theme';
 import { Header } from './header';
 import { AboveKeyboard, FormScroll, useKeyboardOpen } from './keyboard';
 import { useContentWidth } from './layout';
+import { withSteadyFrame } from './steady-frame';
 
 /** True for an answer that is pinned above the keyboard, where it must be small. */
 export const AnswerPinned = createContext(false);
@@ -20,15 +21,29 @@ type Props = ComponentProps<typeof Header> & {
   children?: ReactNode;
 };
 
-export function Screen({
-  answer,
+export function Screen({ answer, children, ...page }: Props): ReactNode {
+  const keyboardOpen = useKeyboardOpen();
+  return (
+    <Page {...page} pinned={keyboardOpen && answer}>
+      {!keyboardOpen && answer}
+      {children}
+    </Page>
+  );
+}
+
+const Page = withSteadyFrame(PageBox);
+
+type PageProps = Omit<Props, 'answer'> & { pinned: ReactNode };
+
+function PageBox({
+  pinned,
   footer,
   scroll = true,
   children,
   title,
   actions,
   inTabs,
-}: Props): ReactNode {
+}: PageProps): ReactNode {
   const { colours } = useTheme();
   const { margin } = useContentWidth();
   const { bottom } = useSafeAreaInsets();
@@ -39,9 +54,9 @@ export function Screen({
   const page = (
     <>
       <Header title={title} actions={actions} inTabs={inTabs} />
-      {answer && keyboardOpen && (
+      {pinned && (
         <View style={[styles.pinned, sides]}>
-          <AnswerPinned value>{answer}</AnswerPinned>
+          <AnswerPinned value>{pinned}</AnswerPinned>
         </View>
       )}
       {scroll ? (
@@ -49,14 +64,10 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, sides, footer ? styles.aboveFooter : end]}
         >
-          {!keyboardOpen && answer}
           {children}
         </FormScroll>
       ) : (
-        <View style={[styles.fill, styles.content, sides, !footer && end]}>
-          {!keyboardOpen && answer}
-          {children}
-        </View>
+        <View style={[styles.fill, styles.content, sides, !footer && end]}>{children}</View>
       )}
       {footer && <View style={[styles.footer, sides, end]}>{footer}</View>}
     </>

@@ -65,7 +65,7 @@ function OpenList({ list, items }: { list: Checklist; items: Items }): ReactNode
         listId={id}
         readOnly={archived}
         onEdit={setEditingId}
-        header={<Summary id={id} />}
+        header={<LiveSummary id={id} />}
         scrolling={scrolling}
       />
       {editing && (
@@ -81,10 +81,13 @@ function OpenList({ list, items }: { list: Checklist; items: Items }): ReactNode
 }
 
 /** It follows the list by itself, so that its counts change without the rows being drawn again. */
-function Summary({ id }: { id: string }): ReactNode {
+function LiveSummary({ id }: { id: string }): ReactNode {
   const list = useDeferredValue(useQuery(listsQuery))?.find((each) => each.id === id);
-  if (!list) return null;
-  const { title, archived, pinned, checkedCount } = list;
+  return list && <Summary list={list} />;
+}
+
+function Summary({ list }: { list: Checklist }): ReactNode {
+  const { id, title, archived, pinned, checkedCount } = list;
   return (
     <Stack gap="sm">
       <Text variant="large" role="heading" aria-level={2}>

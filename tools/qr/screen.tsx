@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -26,8 +26,11 @@ export function QrScreen(): ReactNode {
 
   const fault = checkText(text);
   const usable = !fault && text.trim() !== '';
-  const drawNow = usable && (text === textAtPause || byteLength(text) <= instantBytes);
-  const plan = drawNow ? planCode(text) : undefined;
+  // A key is painted before its code is.
+  const drawn = useDeferredValue(
+    usable && (text === textAtPause || byteLength(text) <= instantBytes) ? text : undefined,
+  );
+  const plan = drawn === undefined ? undefined : planCode(drawn);
   const error = plan?.ok === false ? plan.error : fault;
   const ready = usable && !error;
 
