@@ -33,7 +33,7 @@ export function ChannelField({ channel, picking, onChange }: Props): ReactNode {
   const value = Math.round(picking.hsb[channel]);
   const text = picking.typed?.field === channel ? picking.typed.text : String(value);
   const reading = readChannel(channel, text, locale);
-  // The key and the answer are painted before the tracks.
+  // A key or the thumb is painted before the tracks are.
   const trackColour = useDeferredValue(picking.hsb);
   return (
     <NumberField

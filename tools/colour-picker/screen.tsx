@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { ColourField } from '@/components/colour-field';
 import { ColourResult } from '@/components/colour-result';
 import { Button } from '@/components/ui/button';
@@ -19,7 +19,8 @@ async function addWithNotice(rgb: Rgb): Promise<void> {
 
 export function ColourPickerScreen(): ReactNode {
   const [picking, setPicking] = useState<Picking>({ hsb: startingColours.picker });
-  const rgb = pickedColour(picking);
+  // A key or the thumb is painted before the colour is.
+  const rgb = pickedColour(useDeferredValue(picking));
   const hex = rgb ? toHex(rgb) : '';
   return (
     <Screen answer={<ColourResult rgb={rgb} />}>

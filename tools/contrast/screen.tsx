@@ -21,11 +21,10 @@ export function ContrastScreen(): ReactNode {
   const numbers = useNumbers();
   const [foregroundText, setForegroundText] = useState<string>(startingColours.foreground);
   const [backgroundText, setBackgroundText] = useState<string>(startingColours.background);
-  const foreground = readColour(foregroundText).rgb;
-  const background = readColour(backgroundText).rgb;
+  // A key is painted before the ratio, the sample and the levels are.
+  const foreground = readColour(useDeferredValue(foregroundText)).rgb;
+  const background = readColour(useDeferredValue(backgroundText)).rgb;
   const ratio = foreground && background && contrastRatio(foreground, background);
-  // The key and the ratio are painted before the sample and the levels.
-  const later = useDeferredValue({ foreground, background, ratio });
 
   function swap(): void {
     setForegroundText(backgroundText);
@@ -43,7 +42,7 @@ export function ContrastScreen(): ReactNode {
         />
       }
     >
-      <Sample foreground={later.foreground} background={later.background} />
+      <Sample foreground={foreground} background={background} />
       <Row gap="md">
         <Stack grow>
           <ColourField
@@ -66,7 +65,7 @@ export function ContrastScreen(): ReactNode {
           <LevelRow
             key={level.name}
             level={level}
-            passed={later.ratio ? passes(later.ratio, level) : undefined}
+            passed={ratio ? passes(ratio, level) : undefined}
           />
         ))}
       </Stack>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '@/components/ui/icon';
@@ -21,6 +21,27 @@ const moves = [
 
 export const ItemRow = memo(function ItemRow({ item, readOnly, onEdit }: Props): ReactNode {
   const { colours } = useTheme();
+  // A tick is painted before its words are struck out.
+  const settled = useDeferredValue(item);
+  return (
+    <View
+      testID="item"
+      style={[styles.row, { backgroundColor: colours.background, borderColor: colours.hairline }]}
+    >
+      <Checkbox
+        label={itemText(item)}
+        hideLabel
+        value={item.checked}
+        disabled={readOnly}
+        onChange={(value) => setChecked(item, value)}
+      />
+      <Words item={settled} readOnly={readOnly} onEdit={onEdit} />
+      {!readOnly && <DragHandle />}
+    </View>
+  );
+});
+
+function Words({ item, readOnly, onEdit }: Props): ReactNode {
   const { id, text, quantity, checked } = item;
   const words = (
     <>
@@ -34,39 +55,21 @@ export const ItemRow = memo(function ItemRow({ item, readOnly, onEdit }: Props):
       )}
     </>
   );
+  if (readOnly) return <View style={styles.words}>{words}</View>;
   return (
-    <View
-      testID="item"
-      style={[styles.row, { backgroundColor: colours.background, borderColor: colours.hairline }]}
+    <Touchable
+      label={`Edit ${itemText(item)}`}
+      accessibilityActions={moves}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveAloud(item, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+      }
+      onPress={() => onEdit(id)}
+      style={styles.words}
     >
-      <Checkbox
-        label={itemText(item)}
-        hideLabel
-        value={checked}
-        disabled={readOnly}
-        onChange={(value) => setChecked(item, value)}
-      />
-      {readOnly ? (
-        <View style={styles.words}>{words}</View>
-      ) : (
-        <>
-          <Touchable
-            label={`Edit ${itemText(item)}`}
-            accessibilityActions={moves}
-            onAccessibilityAction={({ nativeEvent }) =>
-              moveAloud(item, nativeEvent.actionName === 'moveUp' ? -1 : 1)
-            }
-            onPress={() => onEdit(id)}
-            style={styles.words}
-          >
-            {words}
-          </Touchable>
-          <DragHandle />
-        </>
-      )}
-    </View>
+      {words}
+    </Touchable>
   );
-});
+}
 
 /** For pointers only. Screen readers have the row's actions, and keyboards the item's sheet. */
 function DragHandle(): ReactNode {
