@@ -86,14 +86,9 @@ export function ResultCard({
           </Row>
         </>
       )}
-      {!pinned && value !== undefined && (
-        <IconButton
-          icon="content-copy"
-          label="Copy"
-          onPress={() => void copyWithNotice(value)}
-          style={styles.copy}
-        />
-      )}
+      <View style={[styles.copy, (pinned || value === undefined) && styles.hidden]}>
+        <IconButton icon="content-copy" label="Copy" onPress={() => void copyWithNotice(shown)} />
+      </View>
     </HeroCard>
   );
 }
@@ -121,6 +116,8 @@ function DetailColumn({ label, value = noAnswer, widest }: Detail & { widest: nu
 const styles = StyleSheet.create({
   caption: { marginTop: space.xs, paddingRight: roomForCopy },
   copy: { position: 'absolute', top: 0, right: 0 },
+  // Cheaper than mounting the button at the key that completes an answer.
+  hidden: { display: 'none' },
   wrapped: { paddingVertical: space.sm },
   details: { paddingTop: space.xs },
   detail: { flexGrow: 1, flexBasis: 0, gap: space.xs },

@@ -53,7 +53,9 @@ export function Checkbox({
       style={[styles.row, hideLabel && styles.boxOnly]}
     >
       <Box on={value} disabled={disabled} shape="box">
-        {value && <Icon name="check" size={22} />}
+        <View style={!value && styles.unticked}>
+          <Icon name="check" size={22} />
+        </View>
       </Box>
       {!hideLabel && (
         <Text variant="strong" tone={disabled ? 'quiet' : 'text'} grow>
@@ -101,6 +103,8 @@ const styles = StyleSheet.create({
   boxOnly: { width: size.target, justifyContent: 'center' },
   outlined: { borderWidth: stroke.thin, borderRadius: radius.control, justifyContent: 'center' },
   box: { width: 28, height: 28, alignItems: 'center' },
+  // Unseen rather than absent, so that a tick in a long list needs no layout.
+  unticked: { opacity: 0 },
   track: { width: 56, height: 32, paddingHorizontal: space.xs },
   thumbAtEnd: { alignItems: 'flex-end' },
   thumb: { width: 20, height: 20, borderRadius: radius.badge },

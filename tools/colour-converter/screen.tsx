@@ -19,10 +19,10 @@ export function ColourConverterScreen(): ReactNode {
     text: startingColours.converter,
   });
   const { rgb } = readColour(typed.text, typed.notation);
-  // The key and the answer are painted before the other forms.
+  // A key is painted before the colour and its other forms are.
   const settled = useDeferredValue(rgb);
   return (
-    <Screen answer={<ColourResult rgb={rgb} />}>
+    <Screen answer={<ColourResult rgb={settled} />}>
       {notations.map((notation) => (
         <Form
           key={notation}

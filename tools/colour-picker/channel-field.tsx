@@ -33,8 +33,9 @@ export function ChannelField({ channel, picking, onChange }: Props): ReactNode {
   const value = Math.round(picking.hsb[channel]);
   const text = picking.typed?.field === channel ? picking.typed.text : String(value);
   const reading = readChannel(channel, text, locale);
-  // A key or the thumb is painted before the tracks are.
-  const trackColour = useDeferredValue(picking.hsb);
+  // A key is painted before the sliders are, and a dragged thumb before the tracks.
+  const settled = useDeferredValue(picking.hsb);
+  const position = picking.typed ? Math.round(settled[channel]) : value;
   return (
     <NumberField
       label={label}
@@ -49,10 +50,10 @@ export function ChannelField({ channel, picking, onChange }: Props): ReactNode {
       leading={
         <Slider
           label={label}
-          value={value}
+          value={position}
           max={max}
           unit={unit}
-          gradient={gradientOf(channel, trackColour)}
+          gradient={gradientOf(channel, settled)}
           onChange={(next) => onChange((current) => slide(current, channel, next))}
           style={{
             width: width - numberRoom.padding - numberRoom.ems * scaledSize('body', textScale),

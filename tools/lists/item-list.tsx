@@ -57,6 +57,8 @@ function Rows({ ids, readOnly, onEdit, onReorder, header, scrolling }: RowsProps
   return (
     <ReorderableList
       {...listDefaults}
+      // Draggable rows are heavy, so fewer are kept off screen.
+      windowSize={3}
       {...scrolling}
       data={ids}
       keyExtractor={keyOf}
