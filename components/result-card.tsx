@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { use, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
@@ -37,7 +37,7 @@ export function ResultCard({
   value,
   hint,
   note,
-  details = [],
+  details,
   wrap,
   silent,
 }: Props): ReactNode {
@@ -45,6 +45,8 @@ export function ResultCard({
   const { textScale } = useTheme();
   const width = useContentWidth().width - heroInset;
   useAnnouncement(value === undefined || silent ? undefined : `${caption}: ${value}`);
+  // The answer is painted before its details are.
+  const settledDetails = useDeferredValue(details);
 
   const shown = value ?? noAnswer;
   const variant = pinned ? 'large' : 'display';
@@ -76,20 +78,24 @@ export function ResultCard({
         </FitText>
       )}
       {!pinned && words ? <Text variant="caption">{words}</Text> : null}
-      {!pinned && details.length > 0 && (
-        <>
-          <Rule />
-          <Row wrap gap="md" style={styles.details}>
-            {details.map((detail) => (
-              <DetailColumn key={detail.label} {...detail} widest={width} />
-            ))}
-          </Row>
-        </>
-      )}
+      {!pinned && settledDetails && <Details details={settledDetails} width={width} />}
       <View style={[styles.copy, (pinned || value === undefined) && styles.hidden]}>
         <IconButton icon="content-copy" label="Copy" onPress={() => void copyWithNotice(shown)} />
       </View>
     </HeroCard>
+  );
+}
+
+function Details({ details, width }: { details: readonly Detail[]; width: number }): ReactNode {
+  return (
+    <>
+      <Rule />
+      <Row wrap gap="md" style={styles.details}>
+        {details.map((detail) => (
+          <DetailColumn key={detail.label} {...detail} widest={width} />
+        ))}
+      </Row>
+    </>
   );
 }
 
