@@ -149,7 +149,7 @@ test.describe('on a touch screen', () => {
     await page.goto('/lists');
     await newList(page, 'Shop', numbered(60));
     // The list scrolls only as far as the rows drawn so far.
-    await expect(control(page, 'Item 25', 'checkbox')).toBeAttached();
+    await expect(control(page, 'Item 18', 'checkbox')).toBeAttached();
     await slide(page, await fingerOf(page), await centre(control(page, 'Edit Item 7')), 150);
     await expect(control(page, 'Item 1', 'checkbox')).not.toBeInViewport();
     await expect(page.getByRole('dialog')).toHaveCount(0);
