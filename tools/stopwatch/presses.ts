@@ -1,11 +1,12 @@
 import { showToast } from '@/components/ui/toast';
+import { now } from '@/lib/clock';
 import { announce } from '@/lib/device/announce';
 import { vibrate } from '@/lib/device/haptics';
 import { playBeep } from './beeps';
 import { lapLimitMessage, maxLaps, shownLapMs } from './rules/laps';
 import { elapsedMs, isRunning } from './rules/watch';
 import { currentOptions } from './store/options';
-import { now, sessionQuery } from './store/queries';
+import { sessionQuery } from './store/queries';
 import { removeLap } from './store/runs';
 import { recordLap, resetWatch, startWatch, stopWatch } from './store/session';
 import { spokenTime } from './text/time';

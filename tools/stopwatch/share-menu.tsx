@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { copyWithNotice, shareFileWithNotice, shareOrCopy } from '@/components/share';
 import { Menu } from '@/components/ui/menu';
 import { useNumbers } from '@/hooks/use-numbers';
+import { now } from '@/lib/clock';
 import type { Run } from './rules/run';
 import { elapsedMs } from './rules/watch';
 import { useRunTitle } from './saved/use-run-title';
-import { now, sessionQuery } from './store/queries';
+import { sessionQuery } from './store/queries';
 import { runAsCsv, runAsText } from './text/export';
 
 /** A run whose clock is still going is shared as it stands at the tap. */

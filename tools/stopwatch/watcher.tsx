@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useQuery } from '@/hooks/use-query';
+import { now, readClock } from '@/lib/clock';
 import { announce } from '@/lib/device/announce';
 import { onActivityChange } from '@/lib/device/app-activity';
 import { vibrate } from '@/lib/device/haptics';
 import { loadBeeps, playBeep } from './beeps';
-import { readClock } from './rules/clock';
 import { isRunning } from './rules/watch';
 import { optionsQuery } from './store/options';
-import { now, sessionQuery } from './store/queries';
+import { sessionQuery } from './store/queries';
 import { noteActivity, noteClockChange } from './store/session';
 
 const clockCheckMs = 2000;

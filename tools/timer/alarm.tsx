@@ -3,21 +3,23 @@ import alarmSound from '@/assets/sounds/timer_alarm.wav';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { now, readClock, type Moment } from '@/lib/clock';
 import { announce } from '@/lib/device/announce';
 import { vibrate } from '@/lib/device/haptics';
 import { loadSound } from '@/lib/device/sound';
-import type { Timer } from './rules';
+import { ringMs, type Timer } from './rules';
 import { timerName } from './text';
 
 const buzzMs = 1000;
 
-type Props = { timers: readonly Timer[]; until: number; onStop: () => void };
+type Props = { timers: readonly Timer[]; since: Moment; onStop: () => void };
 
 /** Rings for as long as it is mounted. It also vibrates, as the volume may be down. */
-export function Alarm({ timers, until, onStop }: Props): ReactNode {
+export function Alarm({ timers, since, onStop }: Props): ReactNode {
   const names = timers.map(timerName).join(', ');
   // The minute is read from the clock, since a timeout stands still while the phone sleeps.
-  const buzz = useEffectEvent(() => (Date.now() < until ? vibrate('stop') : onStop()));
+  const rung = { bankedMs: 0, anchor: since, away: true };
+  const buzz = useEffectEvent(() => (readClock(rung, now()) < ringMs ? vibrate('stop') : onStop()));
 
   useEffect(() => announce(`Time’s up: ${names}`), [names]);
   useEffect(() => {

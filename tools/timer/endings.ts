@@ -1,10 +1,10 @@
 import { isAppActive } from '@/lib/device/app-activity';
 import { finish, isDue, ringsOnReturn, soonestFirst, type RunningTimer } from './rules';
-import { changeTimer, currentTimers } from './store';
+import { changeTimer, currentTimers, timerNow } from './store';
 
 /** Marks the timers that have reached zero as done, and returns those that the app must ring. */
 export function finishDueTimers(wasAway: boolean): RunningTimer[] {
-  const now = Date.now();
+  const now = timerNow();
   // Finishing a timer cancels its alert, so in the background one that has an alert is left alone.
   const due = soonestFirst(currentTimers()).filter(
     (timer) => isDue(timer, now) && (isAppActive() || timer.notificationId === null),

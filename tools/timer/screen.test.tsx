@@ -175,6 +175,49 @@ describe('with the timer screen open', () => {
     expect([isRinging(), hasControl('Stop alarm'), rings()]).toEqual([false, false, [5000]]);
   });
 
+  test.each([3_600_000, -3_600_000])(
+    'setting the clock by %i ms changes neither the time left nor the wait for the ring',
+    async (wall) => {
+      await startTimer(60);
+      await wait(10_000);
+      moveClocks({ wall });
+      await wait(1000);
+      expect([timesLeft(), alertTimes(), rings()]).toEqual([['00:49'], [wall + 60_000], []]);
+      await restartApp('timer');
+      expect(timesLeft()).toEqual(['00:49']);
+      await wait(49_000);
+      expect(rings()).toEqual([wall + 60_000]);
+    },
+  );
+
+  test('Pause straight after the clock is set keeps the true time left', async () => {
+    await startTimer(60);
+    await wait(10_000);
+    moveClocks({ wall: 3_600_000 });
+    await press('Pause');
+    expect([timesLeft(), hasControl('Resume')]).toEqual([['00:50'], true]);
+  });
+
+  test('while away, sleep counts down and a clock set back adds nothing', async () => {
+    await startTimer(600);
+    await setActivity('background');
+    moveClocks({ wall: 100_000 });
+    await setActivity('active');
+    expect(timesLeft()).toEqual(['08:20']);
+    await setActivity('background');
+    moveClocks({ wall: -3_600_000, uptime: 20_000 });
+    await setActivity('active');
+    expect(timesLeft()).toEqual(['08:00']);
+  });
+
+  test('a clock set back does not lengthen the ringing', async () => {
+    await startTimer(5);
+    await wait(5000);
+    moveClocks({ wall: -3_600_000 });
+    await wait(60_000);
+    expect([rings(), isRinging()]).toEqual([[5000], false]);
+  });
+
   test('ringing does not go on after the phone has slept', async () => {
     await startTimer(5);
     await wait(5000);

@@ -3,7 +3,8 @@ import { save } from '@/lib/db/save';
 import { deleteById, upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
-import { createTimer, maxTimers, start, type Timer } from './rules';
+import { takeClockChangeMs } from './clock-change';
+import { createTimer, isRunning, maxTimers, start, type Timer } from './rules';
 
 export const timersQuery = createQuery<readonly Timer[]>((db) =>
   db.getAllAsync<Timer>('SELECT * FROM timers ORDER BY rowid'),
@@ -23,13 +24,26 @@ function append(timer: Timer): Outcome {
 
 export function startNewTimer(label: string, durationSec: number): Outcome {
   const created = createTimer(newId(), label, durationSec);
-  return created.ok ? append(start(created.value, Date.now())) : created;
+  return created.ok ? append(start(created.value, timerNow())) : created;
 }
 
 export function changeTimer(id: string, change: (timer: Timer, now: number) => Timer): void {
+  const now = timerNow();
   const before = currentTimers().find((timer) => timer.id === id);
-  const after = before && change(before, Date.now());
-  if (!after || after === before) return;
+  const after = before && change(before, now);
+  if (after && after !== before) replace(after);
+}
+
+/** The wall clock. If it has been set, the running timers' ends are first moved with it. */
+export function timerNow(): number {
+  const changeMs = takeClockChangeMs();
+  const moved = changeMs === 0 ? [] : currentTimers().filter(isRunning);
+  moved.forEach((timer) => replace({ ...timer, endsAt: timer.endsAt + changeMs }));
+  return Date.now();
+}
+
+function replace(after: Timer): void {
+  const { id } = after;
   timersQuery.update((timers) => timers.map((timer) => (timer.id === id ? after : timer)));
   // Not an upsert: a timer that ends during Erase all must not bring its row back.
   void save([

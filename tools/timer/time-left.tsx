@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useInView } from '@/hooks/use-in-view';
 import { isRunning, type Timer } from './rules';
+import { timerNow } from './store';
 import { clockText } from './text';
 
 type Draw = (text: string) => ReactNode;
@@ -23,7 +24,7 @@ function Ticking({ endsAt, draw }: { endsAt: number; draw: Draw }): ReactNode {
     if (!inView) return;
     let timeout = setTimeout(tick, 0);
     function tick(): void {
-      const msLeft = endsAt - Date.now();
+      const msLeft = endsAt - timerNow();
       setText(textAt(endsAt));
       if (msLeft > 0) timeout = setTimeout(tick, msLeft % 1000 || 1000);
     }

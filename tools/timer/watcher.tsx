@@ -2,19 +2,21 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { HueScope } from '@/contexts/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useQuery } from '@/hooks/use-query';
+import { now, type Moment } from '@/lib/clock';
 import { onErase } from '@/lib/db/lifecycle';
 import { muteAlertsInFront, onAlertTap } from '@/lib/device/alerts';
 import { onActivityChange } from '@/lib/device/app-activity';
 import { Alarm } from './alarm';
 import { syncAlerts } from './alert-sync';
+import { forgetClock } from './clock-change';
 import { finishDueTimers } from './endings';
-import { ringMs, soonestFirst, type Timer } from './rules';
-import { currentTimers, timersQuery } from './store';
+import { soonestFirst, type Timer } from './rules';
+import { currentTimers, timerNow, timersQuery } from './store';
 
-// A timeout misses a computer's sleep and a change of its clock, so the clock is also checked.
+// Android's alerts follow the wall clock, so a change to it must be seen soon.
 const clockCheckMs = 1000;
 
-const silence = { ids: [] as readonly string[], until: 0 };
+type Ring = { ids: readonly string[]; since: Moment };
 
 function nowAndOnResume(listener: () => void): () => void {
   listener();
@@ -29,18 +31,20 @@ export function TimerWatcher(): ReactNode {
 
 function Watch({ timers }: { timers: readonly Timer[] }): ReactNode {
   const navigation = useAppNavigation();
-  const [ring, setRing] = useState(silence);
-  const ringing = timers.filter(({ id, state }) => state === 'done' && ring.ids.includes(id));
+  const [ring, setRing] = useState<Ring>();
+  const ringing = timers.filter(({ id, state }) => state === 'done' && ring?.ids.includes(id));
   const nextEnd = soonestFirst(timers)[0]?.endsAt;
   // Changes with all that alerts depend on, but not when a sync notes that it has scheduled one.
   const plan = timers.map(({ id, state, endsAt }) => `${id} ${state} ${endsAt}`).join();
 
   const check = useEffectEvent((wasAway: boolean) => {
     const ids = finishDueTimers(wasAway).map(({ id }) => id);
-    const until = Date.now() + ringMs;
-    if (ids.length > 0) setRing((earlier) => ({ ids: [...earlier.ids, ...ids], until }));
+    const since = now();
+    if (ids.length > 0) setRing((earlier) => ({ ids: [...(earlier?.ids ?? []), ...ids], since }));
   });
 
+  useEffect(() => forgetClock, []);
+  useEffect(() => onActivityChange(timerNow), []);
   useEffect(() => muteAlertsInFront(), []);
   useEffect(() => onAlertTap(() => navigation.navigate('timer')), [navigation]);
   useEffect(() => onErase(() => syncAlerts([])), []);
@@ -57,9 +61,10 @@ function Watch({ timers }: { timers: readonly Timer[] }): ReactNode {
   }, [nextEnd]);
 
   return (
+    ring &&
     ringing.length > 0 && (
       <HueScope hue="pink">
-        <Alarm timers={ringing} until={ring.until} onStop={() => setRing(silence)} />
+        <Alarm timers={ringing} since={ring.since} onStop={() => setRing(undefined)} />
       </HueScope>
     )
   );

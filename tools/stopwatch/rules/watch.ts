@@ -1,4 +1,4 @@
-import { readClock, reanchor, type Clock, type Moment } from './clock';
+import { readClock, reanchor, type Clock, type Moment } from '@/lib/clock';
 import { lastSplit, maxLaps, type Laps } from './laps';
 
 export type Watch = {

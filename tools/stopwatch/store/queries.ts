@@ -1,7 +1,7 @@
+import { now, reanchor } from '@/lib/clock';
 import type { Reader } from '@/lib/db/connection';
 import { createQuery, createQueryFamily } from '@/lib/db/query';
 import { newId } from '@/lib/device/random';
-import { reanchor, type Moment } from '../rules/clock';
 import type { Lap } from '../rules/laps';
 import type { Run } from '../rules/run';
 import { newWatch, type Watch } from '../rules/watch';
@@ -16,10 +16,6 @@ export type SessionRow = Pick<Watch, 'runId' | 'startedAt' | 'stoppedAtMs'> & {
 };
 
 export type RunSummary = Pick<Run, 'id' | 'name' | 'startedAt' | 'totalMs'> & { lapCount: number };
-
-export function now(): Moment {
-  return { wall: Date.now(), mono: performance.now() };
-}
 
 function readLaps(db: Reader, runId: string): Promise<Lap[]> {
   return db.getAllAsync<Lap>(

@@ -1,10 +1,10 @@
+import { clockChangeMs, delaySince, now, reanchor } from '@/lib/clock';
 import { save, type Statement } from '@/lib/db/save';
 import { upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
 import { currentOptions, type Options } from './options';
-import { now, sessionQuery, type Session, type SessionRow } from './queries';
+import { sessionQuery, type Session, type SessionRow } from './queries';
 import { fileRun, unfileRun } from './runs';
-import { delaySince, hasDrifted, reanchor } from '../rules/clock';
 import type { Run } from '../rules/run';
 import * as rules from '../rules/watch';
 
@@ -102,9 +102,10 @@ export function noteActivity(active: boolean): void {
   change((session) => ({ ...session, clock: reanchor(session.clock, now(), !active) }));
 }
 
+/** A changed wall clock would mislead the next launch after a kill. */
 export function noteClockChange(): void {
   change((session) =>
-    hasDrifted(session.clock, now())
+    clockChangeMs(session.clock, now()) !== 0
       ? { ...session, clock: reanchor(session.clock, now()) }
       : session,
   );

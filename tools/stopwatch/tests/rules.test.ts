@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
+import { delaySince } from '@/lib/clock';
 import reference from '@/test/reference/laps.json';
-import { delaySince } from '../rules/clock';
 import { findExtremes, lapMs, markOf, shownLapMs } from '../rules/laps';
 import { chartBars, summarise } from '../rules/statistics';
 import { elapsedMs, lap, newWatch, start, stop } from '../rules/watch';

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
+import { now } from '@/lib/clock';
 import { enqueue } from '@/lib/db/connection';
 import { openStorage } from '@/lib/db/lifecycle';
 import { moveClocks } from '@/test/support/app';
 import { disk } from '@/test/support/native/sqlite';
 import { cutToHundredths, lastSplit, shownLapMs } from '../rules/laps';
 import { elapsedMs, settleMs } from '../rules/watch';
-import { now, runsQuery, savedRunQuery, sessionQuery } from '../store/queries';
+import { runsQuery, savedRunQuery, sessionQuery } from '../store/queries';
 import { removeLap } from '../store/runs';
 import {
   noteActivity,

@@ -12,6 +12,10 @@ export type Clock = {
   away: boolean;
 };
 
+export function now(): Moment {
+  return { wall: Date.now(), mono: performance.now() };
+}
+
 export function readClock({ bankedMs, anchor, away }: Clock, now: Moment): number {
   const monoGap = now.mono - anchor.mono;
   // Even after a reboot the monotonic gap is no more than the true one.
@@ -24,9 +28,10 @@ export function reanchor(clock: Clock, now: Moment, away = clock.away): Clock {
 
 const driftToleranceMs = 250;
 
-/** True once the wall clock has been changed, which would mislead the next launch after a kill. */
-export function hasDrifted({ anchor, away }: Clock, now: Moment): boolean {
-  return !away && Math.abs(now.wall - anchor.wall - (now.mono - anchor.mono)) > driftToleranceMs;
+/** How far the wall clock has been set since the anchor. While away, forward looks like sleep. */
+export function clockChangeMs(clock: Clock, now: Moment): number {
+  const drift = now.wall - clock.anchor.wall - (readClock(clock, now) - clock.bankedMs);
+  return Math.abs(drift) > driftToleranceMs ? Math.round(drift) : 0;
 }
 
 const longestBelievableDelayMs = 1000;

@@ -1,0 +1,16 @@
+import { clockChangeMs, now, type Clock } from '@/lib/clock';
+import { isAppActive } from '@/lib/device/app-activity';
+
+let lastLook: Clock | undefined;
+
+/** How far the phone's clock has been set since the last call. */
+export function takeClockChangeMs(): number {
+  const [earlier, anchor, away] = [lastLook, now(), !isAppActive()];
+  lastLook = { bankedMs: 0, anchor, away };
+  return earlier ? clockChangeMs({ ...earlier, away: earlier.away || away }, anchor) : 0;
+}
+
+/** For when nothing will see the app leave, so that sleep is not taken for a change. */
+export function forgetClock(): void {
+  lastLook = undefined;
+}
