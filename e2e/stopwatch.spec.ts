@@ -122,6 +122,22 @@ test('the big display laps from anywhere, locks, and unlocks on a long press', a
   await expect(page.getByTestId(/^lap-\d/)).toHaveCount(1);
 });
 
+test('a long run scrolls down to its first lap and back, with no row missing', async ({ page }) => {
+  await openWithClockHeld(page);
+  await press(page, 'Start');
+  for (let lap = 1; lap <= 42; lap += 1) {
+    await page.clock.fastForward(1000);
+    await page.keyboard.press('l');
+  }
+  await page.clock.resume();
+  for (const lap of [42, 38, 34, 30, 26, 22, 18, 14, 10, 6, 2, 1, 5, 9, 42]) {
+    const row = page.getByTestId(`lap-${lap}`);
+    await row.scrollIntoViewIfNeeded();
+    await expect(row).toHaveText(new RegExp(`00:${String(lap).padStart(2, '0')}\\.00$`));
+    await expect(row).toBeInViewport();
+  }
+});
+
 test('the CSV downloads', async ({ page }) => {
   await openWithClockHeld(page);
   await runLaps(page, [10_000]);

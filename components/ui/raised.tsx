@@ -21,6 +21,14 @@ export function Raised({
   children,
   ...props
 }: Props): ReactNode {
+  const plate = (
+    <View
+      style={[
+        styles.plate,
+        { top: depth, left: depth, borderRadius: cornerRadius, backgroundColor: shadow },
+      ]}
+    />
+  );
   return (
     <Control
       {...props}
@@ -28,12 +36,7 @@ export function Raised({
     >
       {({ pressed }) => (
         <>
-          <View
-            style={[
-              styles.plate,
-              { top: depth, left: depth, borderRadius: cornerRadius, backgroundColor: shadow },
-            ]}
-          />
+          {plate}
           <Sink
             distance={pressed ? depth : 0}
             style={[styles.face, { borderRadius: cornerRadius }, faceStyle]}

@@ -11,8 +11,10 @@ import { rowPadding, TableLine, type Columns } from './columns';
 import type { Lap, Mark } from '../rules/laps';
 import { signedTime, spokenTime, timeText } from '../text/time';
 
+export type RowLook = Columns & { height: number; onPress: (lap: Lap) => void };
+
 // Only simple values, so that a new lap renders none of the rows already shown.
-type Props = Columns & {
+type Props = RowLook & {
   lap: Lap;
   number: number;
   lapMs: number;
@@ -20,9 +22,8 @@ type Props = Columns & {
   mark: Mark | undefined;
   /** One remark a line. */
   remarks: string;
-  height: number;
+  /** Slides in. */
   fresh: boolean;
-  onPress: (lap: Lap) => void;
 };
 
 const marks = {

@@ -54,6 +54,23 @@ describe('the face', () => {
   });
 });
 
+test('the rows run from the newest lap down, each once, as laps are added and undone', async () => {
+  const listed = () => screen.getAllByTestId(/^lap-\d+$/).map(({ props }) => props.testID);
+  const newest = (count) => [0, 1, 2, 3, 4, 5, 6].map((at) => `lap-${count - at}`).slice(0, count);
+  await touch('Start');
+  for (let count = 1; count <= 12; count += 1) {
+    pass(1000 * count);
+    await touch('Lap');
+    expect(listed().slice(0, 7)).toEqual(newest(count));
+  }
+  for (let count = 11; count >= 4; count -= 1) {
+    await press('Undo lap');
+    expect(listed().slice(0, 7)).toEqual(newest(count));
+    expect(row(count)).toHaveTextContent(/Slowest/);
+  }
+  expect(row(1)).toHaveTextContent(/Fastest/);
+});
+
 describe('no wrong tap costs anything', () => {
   test('Undo lap gives its time back, and can itself be undone', async () => {
     await runLaps([10_000, 3000]);
