@@ -1,9 +1,9 @@
-import NativeSlider from '@react-native-community/slider';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ink, paper } from '@/constants/palette';
 import { depth, radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
+import { SliderTouch } from './slider-touch';
 import { SliderTrack } from './slider-track';
 
 type Props = {
@@ -26,10 +26,7 @@ type KeyEvent = { key: string; preventDefault: () => void };
 const actions = [{ name: 'increment' }, { name: 'decrement' }];
 const stridesInRange = 20;
 
-/**
- * The library's slider lies unseen on top and only follows the finger. It has no keyboard support
- * in a browser, so the view around it is what keys and screen readers adjust.
- */
+/** It draws the track and thumb, and is what keys and screen readers adjust. */
 export function Slider({
   label,
   value,
@@ -105,22 +102,14 @@ export function Slider({
             ]}
           />
         </View>
-        <NativeSlider
-          role="none"
+        <SliderTouch
           value={value}
-          maximumValue={max}
-          step={1}
+          max={max}
+          inset={endInset}
           disabled={disabled}
-          tapToSeek
-          thumbSize={2 * endInset}
-          thumbTintColor="transparent"
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          onSlidingStart={() => setSliding(true)}
-          onSlidingComplete={() => setSliding(false)}
+          onSliding={setSliding}
           // It can echo the value that it was given, which would round the caller's own.
-          onValueChange={(next) => next !== value && moveTo(next)}
-          style={styles.unseen}
+          onMove={(next) => next !== value && moveTo(next)}
         />
       </View>
     </View>
@@ -129,8 +118,6 @@ export function Slider({
 
 /** How far from each end the thumb's centre stops. Android fixes this, so the others follow. */
 const endInset = 16;
-const browserEndInset = 10;
-const iosSliderHeight = 40;
 const thumbWidth = 18;
 
 const styles = StyleSheet.create({
@@ -162,18 +149,6 @@ const styles = StyleSheet.create({
     borderColor: ink,
     borderRadius: radius.control,
   },
-  // The library styles only a wrapper. A row stretches the slider inside to the full height,
-  // except on iOS, where its height is fixed and only scaling makes it taller.
-  unseen: Platform.select({
-    ios: { transform: [{ scaleY: size.target / iosSliderHeight }] },
-    android: { flex: 1, flexDirection: 'row' },
-    default: {
-      flex: 1,
-      flexDirection: 'row',
-      marginHorizontal: endInset - browserEndInset,
-      touchAction: 'none',
-    },
-  }),
   faded: { opacity: 0.45 },
   dashed: { borderStyle: 'dashed' },
 });

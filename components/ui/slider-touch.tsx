@@ -1,0 +1,47 @@
+import NativeSlider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { size } from '@/constants/tokens';
+
+type Props = {
+  value: number;
+  max: number;
+  /** How far from each end the thumb's centre stops. */
+  inset: number;
+  disabled: boolean;
+  onSliding: (sliding: boolean) => void;
+  onMove: (value: number) => void;
+};
+
+/** The system's slider, unseen. It lies on top of ours and only follows the finger. */
+export function SliderTouch({ value, max, inset, disabled, onSliding, onMove }: Props): ReactNode {
+  return (
+    <NativeSlider
+      role="none"
+      value={value}
+      maximumValue={max}
+      step={1}
+      disabled={disabled}
+      tapToSeek
+      thumbSize={2 * inset}
+      thumbTintColor="transparent"
+      minimumTrackTintColor="transparent"
+      maximumTrackTintColor="transparent"
+      onSlidingStart={() => onSliding(true)}
+      onSlidingComplete={() => onSliding(false)}
+      onValueChange={onMove}
+      style={styles.unseen}
+    />
+  );
+}
+
+const iosSliderHeight = 40;
+
+const styles = StyleSheet.create({
+  // The library styles only a wrapper. A row stretches the slider inside to the full height,
+  // except on iOS, where its height is fixed and only scaling makes it taller.
+  unseen:
+    Platform.OS === 'ios'
+      ? { transform: [{ scaleY: size.target / iosSliderHeight }] }
+      : { flex: 1, flexDirection: 'row' },
+});
