@@ -6,10 +6,10 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useNavigationTheme } from '@/components/ui/library-themes';
 import { OverlayHost } from '@/components/ui/overlay';
 import { ToastHost } from '@/components/ui/toast';
-import type { StackParams, TabParams } from '@/constants/routes';
+import { isTab, type StackParams, type TabParams } from '@/constants/routes';
 import { tools } from '@/tools/registry';
 import { HomeScreen } from './home/screen';
-import { isTab } from './open-tool';
+import { readAhead } from './read-ahead';
 import { SaveFailureGuard } from './save-failure-guard';
 import { SettingsScreen } from './settings/screen';
 import { TabBar } from './tab-bar';
@@ -41,6 +41,7 @@ export function Navigator(): ReactNode {
     <NavigationContainer
       theme={useNavigationTheme()}
       linking={linking}
+      onReady={readAhead}
       documentTitle={{
         formatter: (options) => (options?.title ? `${options.title} · Everyday` : 'Everyday'),
       }}

@@ -3,11 +3,11 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { isTab } from '@/constants/routes';
 import { HueScope } from '@/contexts/theme';
 import { ToolContext } from '@/contexts/tool';
 import { recordToolUse } from '@/lib/tool-prefs';
 import type { Tool } from '@/tools/registry';
-import { isTab } from './open-tool';
 
 type Props = { tool: Tool; first: boolean; children: ReactNode };
 

@@ -37,5 +37,10 @@ export type PageParams = {
 
 export type TabParams = { home: undefined; lists: undefined; settings: undefined };
 
+/** Lists has a tab of its own. Every other tool is pushed over the tabs. */
+export function isTab(id: ToolId): id is 'lists' {
+  return id === 'lists';
+}
+
 export type StackParams = Record<Exclude<ToolId, keyof TabParams>, undefined> &
   PageParams & { tabs: { screen: keyof TabParams } | undefined };

@@ -83,6 +83,16 @@ test.each([
   expect(disk.writesTried).toBe(0);
 });
 
+test('a read ahead that fails is made again when its tool opens', async () => {
+  await openApp();
+  disk.rows("INSERT INTO notes VALUES ('a', 0, 'Buy stamps')");
+  disk.rows('ALTER TABLE notes RENAME TO hidden');
+  await restartApp();
+  disk.rows('ALTER TABLE hidden RENAME TO notes');
+  await press('Notes');
+  expect(screen.getByText('Buy stamps')).toBeOnTheScreen();
+});
+
 test('a crash in one tool leaves the others working', async () => {
   await openApp();
   disk.rows('ALTER TABLE stopwatchSession RENAME TO hidden');

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components/ui/icon';
 import type { HueName } from '@/constants/palette';
 import type { PageParams, ToolId } from '@/constants/routes';
+import type { Query } from '@/lib/db/query';
 
 /** Called when the component is first needed, so a tool's code is not evaluated at start-up. */
 type Lazy = () => ComponentType;
@@ -16,6 +17,8 @@ type Entry = {
   words: string;
   screen: Lazy;
   pages?: readonly Page[];
+  /** What its first screen lists, where that can be long. It is read once Home is drawn. */
+  collection?: () => Pick<Query<unknown>, 'load'>;
   /** Mounted for the life of the app, for work that must go on while the tool is closed. */
   watcher?: Lazy;
   /** Shown above the tabs. It draws nothing unless the tool is running. */
@@ -152,6 +155,7 @@ export const groups: readonly Group[] = [
       icon: 'cake',
       words: 'days until birthday trip holiday event date anniversary',
       screen: () => require('./countdowns/screen').CountdownsScreen,
+      collection: () => require('./countdowns/store').countdownsQuery,
     },
   ]),
   group('Lists', 'green', [
@@ -161,6 +165,7 @@ export const groups: readonly Group[] = [
       icon: 'checklist',
       words: 'shopping groceries grocery todo to-do tasks chores packing checklist',
       screen: () => require('./lists/screen').ListsScreen,
+      collection: () => require('./lists/store/queries').listsQuery,
       pages: [
         {
           name: 'list',
@@ -175,6 +180,7 @@ export const groups: readonly Group[] = [
       icon: 'sticky-note-2',
       words: 'quick memo notepad write text',
       screen: () => require('./notes/screen').NotesScreen,
+      collection: () => require('./notes/store').previewsQuery,
       pages: [
         {
           name: 'note',
@@ -226,6 +232,7 @@ export const groups: readonly Group[] = [
       icon: 'palette',
       words: 'colours colors swatches',
       screen: () => require('./palettes/screen').PalettesScreen,
+      collection: () => require('@/lib/colour/palette-store').paletteQuery,
     },
     {
       id: 'contrast',

@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,10 +10,10 @@ import { FormScroll } from '@/components/ui/keyboard';
 import { Stack, useContentWidth } from '@/components/ui/layout';
 import { scaledSize } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import type { ToolId } from '@/constants/routes';
 import { depth, size, space } from '@/constants/tokens';
 import { HueScope, useTheme } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useQuery } from '@/hooks/use-query';
 import { useSettings } from '@/hooks/use-settings';
 import { announce } from '@/lib/device/announce';
@@ -21,7 +22,6 @@ import { changeSettings } from '@/lib/settings';
 import { plural } from '@/lib/text/plural';
 import { favouritesQuery, toggleFavourite } from '@/lib/tool-prefs';
 import { groups, tools, type Tool } from '@/tools/registry';
-import { openTool } from '../open-tool';
 import { planGrid } from './grid';
 import { matchesSearch } from './search';
 import { Section } from './section';
@@ -41,7 +41,7 @@ function dismissHint(): void {
 }
 
 export function HomeScreen(): ReactNode {
-  const navigation = useAppNavigation();
+  const navigation = useNavigation<NavigationProp<Record<ToolId, undefined>>>();
   const { top } = useSafeAreaInsets();
   const { width, margin } = useContentWidth(size.gridWidth);
   const grid = planGrid(width + depth.tile, scaledSize('name', useTheme().textScale), titles);
@@ -56,7 +56,7 @@ export function HomeScreen(): ReactNode {
 
   function open(tool: Tool): void {
     Keyboard.dismiss();
-    openTool(navigation, tool.id);
+    navigation.navigate(tool.id);
   }
   const tile = (tool: Tool): ReactNode => (
     <Tile

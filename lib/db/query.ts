@@ -57,7 +57,8 @@ export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<
     reading.catch((error: Error) => {
       if (latest !== reading) return;
       latest = missedChanges = undefined;
-      state.set({ error });
+      // With no screen to show the failure, the next one to open tries the read afresh.
+      state.set(subscribers > 0 ? { error } : {});
     });
     latest = reading;
     return reading;
