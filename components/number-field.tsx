@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { size } from '@/constants/tokens';
 import type { NumberInput } from '@/hooks/use-number-input';
 import { flipSign } from '@/lib/numbers/parse';
+import { withSteadyPress } from './ui/steady-press';
 import { Text } from './ui/text';
 import { TextField, type TextFieldProps } from './ui/text-field';
-import { Touchable } from './ui/touchable';
+import { Touchable, type ControlProps } from './ui/touchable';
 
 export type NumberFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText'> & {
   input: NumberInput;
@@ -27,17 +28,14 @@ export function NumberField({
   const readingError =
     reading.kind === 'error' && !(typing && reading.unfinished) ? reading.error : undefined;
   const signButton = (
-    <Touchable
+    <SignButton
       label="Change sign"
       accessibilityHint={field.label}
       onPress={() => {
         setTyping(true);
         setText(flipSign(text));
       }}
-      style={styles.sign}
-    >
-      <Text variant="large">±</Text>
-    </Touchable>
+    />
   );
   return (
     <TextField
@@ -52,6 +50,16 @@ export function NumberField({
       trailing={signed ? signButton : trailing}
       {...field}
     />
+  );
+}
+
+const SignButton = withSteadyPress(SignButtonFace);
+
+function SignButtonFace(props: ControlProps): ReactNode {
+  return (
+    <Touchable {...props} style={styles.sign}>
+      <Text variant="large">±</Text>
+    </Touchable>
   );
 }
 

@@ -45,13 +45,13 @@ export function ResultCard({
   const { textScale } = useTheme();
   const width = useContentWidth().width - heroInset;
   useAnnouncement(value === undefined || silent ? undefined : `${caption}: ${value}`);
-  // The answer is painted before its details are.
+  // The answer is painted before the words and details under it are.
+  const words = useDeferredValue(value === undefined ? hint : note);
   const settledDetails = useDeferredValue(details);
 
   const shown = value ?? noAnswer;
   const variant = pinned ? 'large' : 'display';
   const { lineHeight } = typeFace(variant, scaledSize(variant, textScale));
-  const words = value === undefined ? hint : note;
   const wraps =
     wrap && fittedSize(shown, width, variant, textScale) < scaledSize('figure', textScale);
   const captionSize = Math.min(
@@ -79,9 +79,12 @@ export function ResultCard({
       )}
       {!pinned && words ? <Text variant="caption">{words}</Text> : null}
       {!pinned && settledDetails && <Details details={settledDetails} width={width} />}
-      <View style={[styles.copy, (pinned || value === undefined) && styles.hidden]}>
-        <IconButton icon="content-copy" label="Copy" onPress={() => void copyWithNotice(shown)} />
-      </View>
+      <IconButton
+        icon="content-copy"
+        label="Copy"
+        onPress={() => void copyWithNotice(shown)}
+        style={pinned || value === undefined ? styles.hidden : styles.copy}
+      />
     </HeroCard>
   );
 }
