@@ -65,6 +65,17 @@ test('after a reload it shows on Home, and a refused sound raises no error', asy
   expect(await audible(page)).toEqual([false]);
 });
 
+test('a timer counts the time that a computer slept with the tab in front', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-06T12:00:00Z' });
+  await page.goto('/timer');
+  await choose(page, '30');
+  await page.clock.pauseAt('2027-01-06T13:00:00Z');
+  await press(page, 'Start');
+  await page.clock.setSystemTime('2027-01-06T13:10:00Z');
+  await page.clock.runFor(1000);
+  await expect(timeLeft(page)).toHaveText('19:59');
+});
+
 for (const { colorScheme, textScale } of [
   { colorScheme: 'light', textScale: 1 },
   { colorScheme: 'dark', textScale: 2 },

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { clockChangeMs, now, type Clock } from '@/lib/clock';
 import { isAppActive } from '@/lib/device/app-activity';
 
@@ -5,7 +6,9 @@ let lastLook: Clock | undefined;
 
 /** How far the phone's clock has been set since the last call. */
 export function takeClockChangeMs(): number {
-  const [earlier, anchor, away] = [lastLook, now(), !isAppActive()];
+  // A computer can sleep with the tab in front.
+  const away = !isAppActive() || Platform.OS === 'web';
+  const [earlier, anchor] = [lastLook, now()];
   lastLook = { bankedMs: 0, anchor, away };
   return earlier ? clockChangeMs({ ...earlier, away: earlier.away || away }, anchor) : 0;
 }
