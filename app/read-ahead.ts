@@ -1,6 +1,6 @@
 import { tools } from '@/tools/registry';
 
-/** Loads the long collections while the user looks for a tile, so that they open already full. */
+/** Loads the tools' collections while the user looks for a tile, so that they open already full. */
 export function readAhead(): void {
   for (const { collection } of tools) {
     // The tool's own screen reads again, and shows the failure.

@@ -17,7 +17,7 @@ type Entry = {
   words: string;
   screen: Lazy;
   pages?: readonly Page[];
-  /** What its first screen lists, where that can be long. It is read once Home is drawn. */
+  /** What its first screen lists. It is read once Home is drawn. */
   collection?: () => Pick<Query<unknown>, 'load'>;
   /** Mounted for the life of the app, for work that must go on while the tool is closed. */
   watcher?: Lazy;
@@ -99,6 +99,7 @@ export const groups: readonly Group[] = [
       icon: 'schedule',
       words: 'converter meeting call utc gmt daylight saving',
       screen: () => require('./time-zones/screen').TimeZonesScreen,
+      collection: () => require('@/lib/zones/store').zonesQuery,
     },
   ]),
   group('Time', 'pink', [
@@ -148,6 +149,7 @@ export const groups: readonly Group[] = [
       icon: 'public',
       words: 'time zones city cities utc gmt travel',
       screen: () => require('./world-clock/screen').WorldClockScreen,
+      collection: () => require('@/lib/zones/store').zonesQuery,
     },
     {
       id: 'countdowns',
