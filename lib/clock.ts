@@ -4,22 +4,27 @@
  */
 export type Moment = { wall: number; mono: number };
 
-export type Clock = {
-  /** What the clock read at its anchor. */
-  bankedMs: number;
+export type Since = {
   anchor: Moment;
   /** The app has been in the background, or not running, since the anchor. */
   away: boolean;
 };
 
+/** `bankedMs` is what the clock read at its anchor. */
+export type Clock = Since & { bankedMs: number };
+
 export function now(): Moment {
   return { wall: Date.now(), mono: performance.now() };
 }
 
-export function readClock({ bankedMs, anchor, away }: Clock, now: Moment): number {
+export function msSince({ anchor, away }: Since, now: Moment): number {
   const monoGap = now.mono - anchor.mono;
   // Even after a reboot the monotonic gap is no more than the true one.
-  return bankedMs + Math.max(0, monoGap, away ? now.wall - anchor.wall : 0);
+  return Math.max(0, monoGap, away ? now.wall - anchor.wall : 0);
+}
+
+export function readClock(clock: Clock, now: Moment): number {
+  return clock.bankedMs + msSince(clock, now);
 }
 
 export function reanchor(clock: Clock, now: Moment, away = clock.away): Clock {
@@ -29,8 +34,8 @@ export function reanchor(clock: Clock, now: Moment, away = clock.away): Clock {
 const driftToleranceMs = 250;
 
 /** How far the wall clock has been set since the anchor. While away, forward looks like sleep. */
-export function clockChangeMs(clock: Clock, now: Moment): number {
-  const drift = now.wall - clock.anchor.wall - (readClock(clock, now) - clock.bankedMs);
+export function clockChangeMs(since: Since, now: Moment): number {
+  const drift = now.wall - since.anchor.wall - msSince(since, now);
   return Math.abs(drift) > driftToleranceMs ? Math.round(drift) : 0;
 }
 

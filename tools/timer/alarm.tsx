@@ -3,7 +3,7 @@ import alarmSound from '@/assets/sounds/timer_alarm.wav';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { now, readClock, type Moment } from '@/lib/clock';
+import { msSince, now, type Moment } from '@/lib/clock';
 import { announce } from '@/lib/device/announce';
 import { vibrate } from '@/lib/device/haptics';
 import { loadSound } from '@/lib/device/sound';
@@ -18,8 +18,8 @@ type Props = { timers: readonly Timer[]; since: Moment; onStop: () => void };
 export function Alarm({ timers, since, onStop }: Props): ReactNode {
   const names = timers.map(timerName).join(', ');
   // The minute is read from the clock, since a timeout stands still while the phone sleeps.
-  const rung = { bankedMs: 0, anchor: since, away: true };
-  const buzz = useEffectEvent(() => (readClock(rung, now()) < ringMs ? vibrate('stop') : onStop()));
+  const rung = { anchor: since, away: true };
+  const buzz = useEffectEvent(() => (msSince(rung, now()) < ringMs ? vibrate('stop') : onStop()));
 
   useEffect(() => announce(`Time’s up: ${names}`), [names]);
   useEffect(() => {
