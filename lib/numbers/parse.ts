@@ -7,16 +7,18 @@ export type NumberRule = {
   /** An exclusive lower bound, for values that must not be zero. */
   above?: BigNumber.Value;
   whole?: boolean;
+  /** The symbol or code of the field's unit, which may be typed with the number. */
+  unit?: string;
   /** Shown when the number breaks the rule. */
   message: string;
 };
 
 export type NumberReading =
-  | { kind: 'empty' }
+  | { kind: 'empty'; value?: undefined; reason?: undefined }
   /** `note` says how an ambiguous "1,234" was read. */
-  | { kind: 'number'; value: BigNumber; note?: string }
+  | { kind: 'number'; value: BigNumber; note?: string; reason?: undefined }
   /** `unfinished` marks a lone sign or separator, which may be the start of a number. */
-  | { kind: 'error'; error: string; unfinished?: boolean };
+  | { kind: 'error'; error: string; reason: string; value?: undefined; unfinished?: boolean };
 
 const maxWholeDigits = 15;
 const maxDecimalDigits = 20;
@@ -60,7 +62,7 @@ function findDecimalMark(body: string): number {
 }
 
 function failure(error: string): NumberReading {
-  return { kind: 'error', error };
+  return { kind: 'error', error, reason: error };
 }
 
 function parse(text: string, locale: NumberLocale): NumberReading {
@@ -73,7 +75,8 @@ function parse(text: string, locale: NumberLocale): NumberReading {
   if (!parts) return failure(notANumber);
   const [, outerSign, before, innerSign, body = '', after] = parts;
   if ((outerSign && innerSign) || (before && after)) return failure(notANumber);
-  if (/^[.,]?$/.test(body)) return { kind: 'error', error: notANumber, unfinished: true };
+  if (/^[.,]?$/.test(body))
+    return { kind: 'error', error: notANumber, reason: notANumber, unfinished: true };
 
   const ambiguousMark = text.includes('٫') ? undefined : threeDigitsAfterOneMark.exec(body)?.[1];
   const mark = ambiguousMark === locale.group ? -1 : findDecimalMark(body);
