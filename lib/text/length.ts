@@ -5,7 +5,17 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+/**
+ * One character can carry any number of accents, so a limit bounds code units too. A short text
+ * may be all family emoji, of up to 15 units each, but no long one averages over four.
+ */
+function maxCodeUnits(limit: number): number {
+  return Math.min(32 * limit, 4 * limit + 12_000);
+}
+
+/** Whether the text is past a limit in characters, or takes far more room than real text would. */
 export function isLongerThan(text: string, limit: number): boolean {
   // A character is at least one code unit, so short text needs no counting.
-  return text.length > limit && countCharacters(text) > limit;
+  if (text.length <= limit) return false;
+  return text.length > maxCodeUnits(limit) || countCharacters(text) > limit;
 }
