@@ -45,7 +45,7 @@ export function ChannelField({ channel, picking, onChange }: Props): ReactNode {
         text,
         setText: (next) => onChange((current) => typeChannel(current, channel, next, locale)),
         reading,
-        value: reading.kind === 'number' ? reading.value : undefined,
+        value: reading.value,
       }}
       leading={
         <Slider

@@ -48,8 +48,8 @@ export function typeChannel(
   locale: NumberLocale,
 ): Picking {
   const reading = readChannel(channel, text, locale);
-  const valid = reading.kind === 'number';
-  const { hsb } = valid ? slide(picking, channel, reading.value.toNumber()) : picking;
+  const valid = reading.value !== undefined;
+  const { hsb } = reading.value ? slide(picking, channel, reading.value.toNumber()) : picking;
   return { hsb, typed: { field: channel, text, valid } };
 }
 
