@@ -30,9 +30,9 @@ export const secondsRule: NumberRule = { min: 0, max: 9999, message: 'Enter 0 to
 
 /** The target lap time in whole hundredths, or null when there is none. An empty field is zero. */
 export function targetFrom(minutes: NumberReading, seconds: NumberReading): number | null {
-  if (minutes.kind === 'error' || seconds.kind === 'error') return null;
+  if (minutes.reason || seconds.reason) return null;
   const inMs = (reading: NumberReading, unitMs: number): number =>
-    reading.kind === 'number' ? reading.value.times(unitMs).toNumber() : 0;
+    reading.value?.times(unitMs).toNumber() ?? 0;
   return cutToHundredths(inMs(minutes, 60_000) + inMs(seconds, 1000)) || null;
 }
 
