@@ -1,3 +1,5 @@
+// Written by scripts/make-glyph-widths.ts.
+
 /** Advance widths of Archivo Black with tabular figures, per 1,000 em, from U+0020 to U+007E. */
 export const asciiGlyphWidths: readonly number[] = [
   180, 333, 497, 660, 611, 1000, 889, 278, 389, 389, 407, 660, 333, 333, 333, 306, 667, 667, 667,
