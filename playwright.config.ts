@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     launchOptions: launchOptions(),
     viewport: { width: 390, height: 844 },
+    // Each test would otherwise copy the whole site into its cache. offline.spec.ts allows them.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'UTC',
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -1,13 +1,8 @@
 import type { LaunchOptions } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { onPath } from './on-path';
 
-export function chromiumOnPath(): string | undefined {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
-  return ['chromium', 'chromium-browser']
-    .flatMap((name) => folders.map((folder) => join(folder, name)))
-    .find((file) => existsSync(file));
-}
+export const chromiumOnPath = (): string | undefined =>
+  onPath('chromium') ?? onPath('chromium-browser');
 
 /** With no Chromium on PATH, Playwright uses its own. */
 export function launchOptions(): LaunchOptions {

@@ -31,7 +31,7 @@ function drawing(style: Style): string {
 
 /** `share` is how much of the image's side the drawing takes. */
 function write(
-  name: string,
+  path: string,
   pixels: number,
   share: number,
   style: Style,
@@ -45,15 +45,18 @@ function write(
     fitTo: { mode: 'width', value: pixels },
     font: { loadSystemFonts: false },
   });
-  writeFileSync(`assets/images/${name}.png`, image.render().asPng());
+  writeFileSync(`${path}.png`, image.render().asPng());
 }
 
 mkdirSync('assets/images', { recursive: true });
-write('icon', 1024, 0.7, { outline: ink }, paper);
+write('assets/images/icon', 1024, 0.7, { outline: ink }, paper);
 // Android may crop an adaptive icon or a splash image to the circle in its middle two thirds.
-write('adaptive-foreground', 1024, 0.44, { outline: ink });
-write('adaptive-monochrome', 1024, 0.44, { silhouette: ink });
-write('splash', 600, 0.64, { outline: schemes.light.outline });
-write('splash-dark', 600, 0.64, { outline: schemes.dark.outline });
-write('notification', 96, 0.9, { silhouette: paper });
-write('favicon', 96, 1, { outline: ink });
+write('assets/images/adaptive-foreground', 1024, 0.44, { outline: ink });
+write('assets/images/adaptive-monochrome', 1024, 0.44, { silhouette: ink });
+write('assets/images/splash', 600, 0.64, { outline: schemes.light.outline });
+write('assets/images/splash-dark', 600, 0.64, { outline: schemes.dark.outline });
+write('assets/images/notification', 96, 0.9, { silhouette: paper });
+write('assets/images/favicon', 96, 1, { outline: ink });
+write('public/icon-192', 192, 0.7, { outline: ink }, paper);
+// A launcher may crop the website's large icon to the circle in its middle four fifths.
+write('public/icon-512', 512, 0.56, { outline: ink }, paper);
