@@ -1,6 +1,7 @@
 import type { OpenResult } from '@/lib/db/connection';
 import { openStorage } from '@/lib/db/lifecycle';
 import { holdSplash, loadFonts } from '@/lib/device/start-up';
+import { loadKept } from '@/lib/kept';
 import { settingsQuery } from '@/lib/settings';
 import { createSignal } from '@/lib/signal';
 import { favouritesQuery } from '@/lib/tool-prefs';
@@ -10,7 +11,7 @@ export const launchState = createSignal<OpenResult | 'launching'>('launching');
 async function loadData(): Promise<OpenResult> {
   const result = await openStorage();
   if (result !== 'ready') return result;
-  return Promise.all([settingsQuery.load(), favouritesQuery.load()]).then(
+  return Promise.all([settingsQuery.load(), favouritesQuery.load(), loadKept()]).then(
     () => 'ready',
     () => 'unreadable',
   );

@@ -2,6 +2,7 @@ import { createQuery, createQueryFamily } from '@/lib/db/query';
 import { save, type Statement } from '@/lib/db/save';
 import { upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
+import { clearAllKept } from '@/lib/kept';
 
 export type HistoryEntry = { id: string; input: string; output: string; createdAt: number };
 export type PickEntry = { id: string; result: string; createdAt: number };
@@ -44,14 +45,33 @@ export function addHistoryEntry(toolId: HistoryTool, input: string, output: stri
 export function addPick(options: readonly string[], result: string): void {
   const pick = { id: newId(), result, createdAt: Date.now() };
   picksQuery.update((picks) => [pick, ...picks].slice(0, entriesKept));
+  const list = JSON.stringify(options);
   void save(
-    upsert('pickerEntries', { ...pick, options: JSON.stringify(options) }),
+    [
+      `INSERT INTO pickerLists (options) SELECT ?1
+       WHERE NOT EXISTS (SELECT 1 FROM pickerLists WHERE options = ?1)`,
+      list,
+    ],
+    [
+      `INSERT INTO pickerEntries (id, createdAt, result, listId)
+       VALUES (?, ?, ?, (SELECT id FROM pickerLists WHERE options = ? ORDER BY id DESC))`,
+      pick.id,
+      pick.createdAt,
+      result,
+      list,
+    ],
     dropOldest('pickerEntries'),
+    ['DELETE FROM pickerLists WHERE id NOT IN (SELECT listId FROM pickerEntries)'],
   );
 }
 
 export function clearHistory(): Promise<boolean> {
+  clearAllKept();
   toolsWithHistory.forEach((toolId) => historyQuery(toolId).update(() => []));
   picksQuery.update(() => []);
-  return save(['DELETE FROM historyEntries'], ['DELETE FROM pickerEntries']);
+  return save(
+    ['DELETE FROM historyEntries'],
+    ['DELETE FROM pickerEntries'],
+    ['DELETE FROM pickerLists'],
+  );
 }

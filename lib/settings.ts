@@ -2,6 +2,7 @@ import { createQuery } from '@/lib/db/query';
 import { save } from '@/lib/db/save';
 import { upsert, type Stored } from '@/lib/db/statements';
 import { readRegion, type UnitSystem } from '@/lib/device/region';
+import { yieldToDefault } from '@/lib/kept';
 
 export type Settings = {
   unitSystem: UnitSystem;
@@ -31,7 +32,14 @@ export const settingsQuery = createQuery<Settings>(async (db) => {
 });
 
 export function changeSettings(changes: Partial<Settings>): void {
-  settingsQuery.update((settings) => ({ ...settings, ...changes }));
-  const settings = settingsQuery.peek();
-  if (settings) void save(upsert('settings', { ...settings, id: 1 }));
+  const before = settingsQuery.peek();
+  if (!before) return;
+  const settings = { ...before, ...changes };
+  settingsQuery.update(() => settings);
+  void save(upsert('settings', { ...settings, id: 1 }));
+
+  if (settings.unitSystem !== before.unitSystem) yieldToDefault('unitSystem');
+  if (settings.defaultFrom !== before.defaultFrom || settings.defaultTo !== before.defaultTo) {
+    yieldToDefault('currencyPair');
+  }
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
-import { migrations } from '../lib/db/migrations';
+import { migrations } from '../lib/db/migrations/versions';
 
 /** A database file in today's format, filled by the SQL. */
 export async function buildDatabase(sql: string): Promise<Buffer> {

@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { migrations } from './migrations';
+import { migrations } from './migrations/versions';
 
 export type Reader = Pick<SQLiteDatabase, 'getAllAsync' | 'getFirstAsync'>;
 export type OpenResult = 'ready' | 'newer' | 'other-tab' | 'unreadable';

@@ -1,9 +1,4 @@
-/**
- * Migration n takes the database from `user_version` n − 1 to n. Released migrations never change.
- * Times are epoch milliseconds, dates are YYYY-MM-DD, and exact decimals are text.
- */
-export const migrations: readonly string[] = [
-  `
+export const versionOne = `
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     unitSystem TEXT NOT NULL CHECK (unitSystem IN ('metric', 'imperial')),
@@ -139,5 +134,4 @@ export const migrations: readonly string[] = [
     name TEXT,
     sortOrder INTEGER NOT NULL
   );
-  `,
-];
+  `;

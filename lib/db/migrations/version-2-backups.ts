@@ -1,0 +1,4 @@
+export const backupsPart = `
+  ALTER TABLE settings ADD COLUMN lastBackupAt INTEGER;
+  ALTER TABLE settings ADD COLUMN backupHintSeen INTEGER NOT NULL DEFAULT 0;
+`;
