@@ -5,13 +5,20 @@ import { newId } from '@/lib/device/random';
 import { clearAllKept } from '@/lib/kept';
 
 export type HistoryEntry = { id: string; input: string; output: string; createdAt: number };
-export type PickEntry = { id: string; result: string; createdAt: number };
+export type PickEntry = {
+  id: string;
+  result: string;
+  createdAt: number;
+  optionCount: number;
+  firstOptions: string[];
+};
 
 /** The tools whose entries Clear history empties. Passwords are never among them. */
 const toolsWithHistory = ['calculator'] as const;
 type HistoryTool = (typeof toolsWithHistory)[number];
 
 const entriesKept = 200;
+const optionsNamed = 3;
 
 // Newest first by row order, which a changed clock cannot shuffle.
 export const historyQuery = createQueryFamily((db, toolId) =>
@@ -21,9 +28,19 @@ export const historyQuery = createQueryFamily((db, toolId) =>
   ),
 );
 
-export const picksQuery = createQuery((db) =>
-  db.getAllAsync<PickEntry>('SELECT id, result, createdAt FROM pickerEntries ORDER BY rowid DESC'),
-);
+export const picksQuery = createQuery<PickEntry[]>(async (db) => {
+  // Materialised, so that a long list is parsed once however many picks share it.
+  const rows = await db.getAllAsync<Omit<PickEntry, 'firstOptions'> & { firstOptions: string }>(
+    `WITH summaries AS MATERIALIZED (
+       SELECT id AS listId, json_array_length(options) AS optionCount,
+         (SELECT json_group_array(value)
+          FROM (SELECT value FROM json_each(options) LIMIT ${optionsNamed})) AS firstOptions
+       FROM pickerLists)
+     SELECT id, result, createdAt, optionCount, firstOptions
+     FROM pickerEntries JOIN summaries USING (listId) ORDER BY pickerEntries.rowid DESC`,
+  );
+  return rows.map((row) => ({ ...row, firstOptions: JSON.parse(row.firstOptions) as string[] }));
+});
 
 function dropOldest(table: string, filter = 'TRUE', ...values: string[]): Statement {
   return [
@@ -44,7 +61,12 @@ export function addHistoryEntry(toolId: HistoryTool, input: string, output: stri
 
 export function addPick(options: readonly string[], result: string): void {
   const pick = { id: newId(), result, createdAt: Date.now() };
-  picksQuery.update((picks) => [pick, ...picks].slice(0, entriesKept));
+  const entry = {
+    ...pick,
+    optionCount: options.length,
+    firstOptions: options.slice(0, optionsNamed),
+  };
+  picksQuery.update((picks) => [entry, ...picks].slice(0, entriesKept));
   const list = JSON.stringify(options);
   void save(
     [
