@@ -1,12 +1,12 @@
-import { copyText } from '@/lib/device/clipboard';
+import { copyText, type CopyOptions } from '@/lib/device/clipboard';
 import { shareFile, type SharedFile } from '@/lib/device/share-file';
 import { shareText } from '@/lib/device/share-text';
 import { showToast } from './ui/toast';
 
 // Each says what happened only after it has.
 
-export async function copyWithNotice(text: string): Promise<void> {
-  showToast((await copyText(text)) ? 'Copied' : "Couldn't copy");
+export async function copyWithNotice(text: string, options?: CopyOptions): Promise<void> {
+  showToast((await copyText(text, options)) ? 'Copied' : "Couldn't copy");
 }
 
 export async function shareOrCopy(text: string): Promise<void> {

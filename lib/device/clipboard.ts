@@ -1,6 +1,18 @@
 import { setStringAsync } from 'expo-clipboard';
+import { system } from './system';
+
+export type CopyOptions = {
+  /** Keeps the text out of clipboard previews and histories, and off the user's other devices. */
+  secret?: boolean;
+};
+
+const secretLifeSec = 120;
 
 /** Resolves to whether the text reached the clipboard. */
-export function copyText(text: string): Promise<boolean> {
-  return setStringAsync(text).catch(() => false);
+export function copyText(text: string, { secret }: CopyOptions = {}): Promise<boolean> {
+  const copying =
+    secret && system
+      ? system.copyPrivately(text, secretLifeSec).then(() => true)
+      : setStringAsync(text);
+  return copying.catch(() => false);
 }

@@ -1,6 +1,8 @@
 import { Asset } from 'expo-asset';
 import type * as Phone from './sound';
 
+export const prepareAudio: typeof Phone.prepareAudio = async () => undefined;
+
 // A browser refuses to play before the first tap, and when a pause overtakes the play. expo-audio
 // drops the promise that says so, which would leave an unhandled error.
 export const loadSound: typeof Phone.loadSound = (source, { loop = false } = {}) => {
@@ -11,7 +13,6 @@ export const loadSound: typeof Phone.loadSound = (source, { loop = false } = {})
       audio.currentTime = 0;
       audio.play().catch(() => undefined);
     },
-    stop: () => audio.pause(),
     release: () => audio.pause(),
   };
 };

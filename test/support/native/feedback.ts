@@ -1,11 +1,24 @@
-/** What the user felt, heard and copied, in order. */
-export const feedback = {
+const fresh = () => ({
   haptics: [],
   sounds: [],
+  /** The words of each utterance, and the options that the last was given. */
+  spoken: [],
+  spokenWith: undefined,
   clipboard: [],
   awakeHolds: new Set(),
   players: [],
-};
+  /** During a call, the audio session will not activate. */
+  inCall: false,
+  clipboardRefuses: false,
+  voices: [
+    { identifier: 'en-us-x-tpf-network', language: 'en-US' },
+    { identifier: 'de-de-x-deb-local', language: 'de-DE' },
+    { identifier: 'en-us-x-tpf-local', language: 'en-US' },
+  ],
+});
+
+/** What the user felt, heard and copied, in order. */
+export const feedback = fresh();
 const mockFeedback = feedback;
 
 jest.mock('expo-haptics', () => ({
@@ -16,7 +29,10 @@ jest.mock('expo-haptics', () => ({
 }));
 
 jest.mock('expo-clipboard', () => ({
-  setStringAsync: jest.fn(async (text) => mockFeedback.clipboard.push(text) > 0),
+  setStringAsync: jest.fn(async (text) => {
+    if (mockFeedback.clipboardRefuses) throw new Error('The clipboard is unavailable');
+    return mockFeedback.clipboard.push(text) > 0;
+  }),
 }));
 
 jest.mock('expo-keep-awake', () => ({
@@ -24,19 +40,42 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag) => mockFeedback.awakeHolds.delete(tag),
 }));
 
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: async () => mockFeedback.voices,
+  stop: jest.fn(async () => undefined),
+  speak(words, options) {
+    mockFeedback.spoken.push(words);
+    mockFeedback.spokenWith = options;
+  },
+}));
+
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
   createAudioPlayer(name) {
+    let atEnd = false;
+    function mustBeAlive() {
+      if (!mockFeedback.players.includes(player)) throw new Error('The player was released');
+    }
     const player = {
       name,
       playing: false,
-      seekTo: async () => undefined,
+      async seekTo() {
+        mustBeAlive();
+        await Promise.resolve();
+        atEnd = false;
+      },
       play() {
-        player.playing = true;
+        mustBeAlive();
+        if (mockFeedback.inCall) throw new Error('Session activation failed');
+        if (atEnd) return;
+        atEnd = player.playing = true;
         mockFeedback.sounds.push({ name, at: Date.now() });
       },
-      pause: () => (player.playing = false),
-      remove: () => undefined,
+      pause() {
+        mustBeAlive();
+        player.playing = false;
+      },
+      remove: mustBeAlive,
       release: () => mockFeedback.players.splice(mockFeedback.players.indexOf(player), 1),
     };
     mockFeedback.players.push(player);
@@ -47,12 +86,4 @@ jest.mock('@/assets/sounds/beep.wav', () => 'beep');
 jest.mock('@/assets/sounds/go.wav', () => 'go');
 jest.mock('@/assets/sounds/timer_alarm.wav', () => 'alarm');
 
-beforeEach(() =>
-  Object.assign(feedback, {
-    haptics: [],
-    sounds: [],
-    clipboard: [],
-    awakeHolds: new Set(),
-    players: [],
-  }),
-);
+beforeEach(() => Object.assign(feedback, fresh()));
