@@ -124,7 +124,7 @@ export function storedAnchor(row: AnchorColumns): Moment {
   return { wall, mono, boot: id === null || ms === null ? undefined : { id, ms } };
 }
 
-const longestBelievableDelayMs = 1000;
+const longestBelievableDelayMs = 5000;
 
 /** How long ago a finger landed. A touch's timestamp is on the monotonic clock. */
 export function delaySince(timestamp: number | undefined, now: Moment): number {

@@ -27,8 +27,8 @@ export const partRule: NumberRule = { min: 0, whole: true, message: 'Enter a who
 export function durationFrom(
   ...parts: [hours: NumberReading, minutes: NumberReading, seconds: NumberReading]
 ): number | undefined {
-  if (parts.some(({ kind }) => kind === 'error')) return undefined;
-  return parts.reduce((sum, part) => sum * 60 + (part.kind === 'number' ? +part.value : 0), 0);
+  if (parts.some(({ reason }) => reason)) return undefined;
+  return parts.reduce((sum, part) => sum * 60 + (part.value?.toNumber() ?? 0), 0);
 }
 
 export function checkDuration(seconds: number): string | undefined {
