@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { schemes } from '@/constants/palette';
 import { depth, radius, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
@@ -19,6 +19,7 @@ type Props = {
 };
 
 const widest = 420;
+const armingMs = 600;
 
 export function ConfirmDialog({
   title,
@@ -52,22 +53,39 @@ export function ConfirmDialog({
         <Text>{message}</Text>
         <Row wrap gap="md" align="flex-start">
           <Button variant="plain" grow label={cancelLabel} onPress={onClose} />
-          <Button
-            variant="danger"
-            grow
-            label={confirmLabel}
-            onPress={() => {
-              onClose();
-              onConfirm();
-            }}
-          />
+          <SlowToArm>
+            <Button
+              variant="danger"
+              label={confirmLabel}
+              onPress={() => {
+                onClose();
+                onConfirm();
+              }}
+            />
+          </SlowToArm>
         </Row>
       </ScrollView>
     </Overlay>
   );
 }
 
+/** Out of a finger's reach until the question can have been seen. Keys and screen readers pass. */
+function SlowToArm({ children }: { children: ReactNode }): ReactNode {
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const arming = setTimeout(() => setArmed(true), armingMs);
+    return () => clearTimeout(arming);
+  }, []);
+  return (
+    <View collapsable={false} style={[styles.grow, !armed && styles.unarmed]}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1, flexShrink: 1 },
+  unarmed: { pointerEvents: 'box-only' },
   dialog: { borderWidth: stroke.thick, borderRadius: radius.card },
   content: { padding: space.lg, gap: space.lg },
 });

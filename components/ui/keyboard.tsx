@@ -40,4 +40,4 @@ export function useKeyboardOpen(): boolean {
   return useKeyboardState((state) => state.isVisible);
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, pointerEvents: 'box-none' } });

@@ -15,4 +15,4 @@ export const FormScroll: typeof Phone.FormScroll = (props) => (
 
 export const useKeyboardOpen: typeof Phone.useKeyboardOpen = () => false;
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, pointerEvents: 'box-none' } });

@@ -1,13 +1,20 @@
-import { useEffect, type RefObject } from 'react';
-import { AccessibilityInfo, type View } from 'react-native';
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { AccessibilityInfo, BackHandler, type View } from 'react-native';
 
-/** Moves the screen reader into a panel that has just opened. `onEscape` is for hardware keys. */
+/** Moves the screen reader into a panel that has just opened. The top one takes Back and Escape. */
 export function useOverlayFocus(
   panel: RefObject<View | null>,
-  _onEscape: (() => void) | undefined,
+  onTop: boolean,
+  onEscape: (() => void) | undefined,
 ): void {
+  const onBack = useEffectEvent(() => {
+    if (onTop) onEscape?.();
+    return onTop;
+  });
   useEffect(() => {
     if (panel.current) AccessibilityInfo.sendAccessibilityEvent(panel.current, 'focus');
+    const back = BackHandler.addEventListener('hardwareBackPress', () => onBack());
+    return () => back.remove();
   }, [panel]);
 }
 

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type * as Phone from './overlay-focus';
 
-export const useOverlayFocus: typeof Phone.useOverlayFocus = (panel, onEscape) => {
+export const useOverlayFocus: typeof Phone.useOverlayFocus = (panel, onTop, onEscape) => {
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   const onKey = useEffectEvent((event: KeyboardEvent) => {
-    if (event.key === 'Escape') onEscape?.();
+    if (onTop && event.key === 'Escape') onEscape?.();
   });
 
   useEffect(() => {

@@ -7,9 +7,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { schemes } from '@/constants/palette';
+import { backdrop, schemes } from '@/constants/palette';
 import { space } from '@/constants/tokens';
 import { ThemeContext, useTheme } from '@/contexts/theme';
 import { useSignal } from '@/hooks/use-signal';
@@ -17,6 +17,8 @@ import { createSignal } from '@/lib/signal';
 import { AboveKeyboard } from './keyboard';
 import { Enter } from './motion';
 import { coveredProps, useOverlayFocus } from './overlay-focus';
+import { TapShield } from './tap-shield';
+import { Control } from './touchable';
 
 const openOverlays = createSignal<readonly string[]>([]);
 
@@ -28,11 +30,14 @@ export function useOverlayOpen(): boolean {
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const covered = useOverlayOpen();
   return (
-    <Portal.Host>
-      <View style={styles.fill} {...coveredProps(covered)}>
-        {children}
-      </View>
-    </Portal.Host>
+    <>
+      <Portal.Host>
+        <View style={styles.fill} {...coveredProps(covered)}>
+          {children}
+        </View>
+      </Portal.Host>
+      <TapShield />
+    </>
   );
 }
 
@@ -41,7 +46,8 @@ type Props = {
   role?: 'dialog' | 'alertdialog';
   placement: 'bottom' | 'centre';
   style?: StyleProp<ViewStyle>;
-  onDismiss: () => void;
+  /** For the backdrop, Back and Escape. Without it, only the panel's own buttons close it. */
+  onDismiss?: () => void;
   children: ReactNode;
 };
 
@@ -76,30 +82,36 @@ function Panel({
   const { top } = useSafeAreaInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
   const panel = useRef<View>(null);
-  useOverlayFocus(panel, onTop ? onDismiss : undefined);
+  useOverlayFocus(panel, onTop, onDismiss);
   return (
-    <View style={styles.fill} {...coveredProps(!onTop)}>
+    <View style={styles.dimmed} onAccessibilityEscape={onDismiss} {...coveredProps(!onTop)}>
+      {onDismiss && (
+        <Control
+          label="Dismiss"
+          testID="modal-backdrop"
+          haptic="none"
+          importantForAccessibility="no"
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <AboveKeyboard>
-        <View style={styles.fill} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
-          <Modal
-            visible
-            onDismiss={onDismiss}
-            overlayAccessibilityLabel="Dismiss"
-            style={styles[placement]}
-          >
-            <Enter effect="rise">
-              <View
-                ref={panel}
-                role={role}
-                aria-modal
-                aria-label={label}
-                tabIndex={-1}
-                style={[styles.panel, { maxHeight: room - top - 2 * space.xl }, style]}
-              >
-                {children}
-              </View>
-            </Enter>
-          </Modal>
+        <View
+          style={[styles.stage, styles[placement]]}
+          onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+        >
+          <Enter effect="rise">
+            <View
+              ref={panel}
+              role={role}
+              aria-modal
+              aria-label={label}
+              tabIndex={-1}
+              style={[styles.panel, { maxHeight: room - top - 2 * space.xl }, style]}
+            >
+              {children}
+            </View>
+          </Enter>
         </View>
       </AboveKeyboard>
     </View>
@@ -108,7 +120,9 @@ function Panel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bottom: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0, overflow: 'hidden' },
-  centre: { justifyContent: 'center', alignItems: 'center' },
+  dimmed: { flex: 1, backgroundColor: backdrop },
+  stage: { flex: 1, alignItems: 'center', overflow: 'hidden', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center' },
   panel: { outlineStyle: 'solid', outlineWidth: 0 },
 });

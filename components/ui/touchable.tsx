@@ -1,22 +1,27 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { onFill, paper } from '@/constants/palette';
 import { OnFill, useTheme } from '@/contexts/theme';
 import { vibrate, type Haptic } from '@/lib/device/haptics';
+import { admitLanding, admitPress } from './press-rule';
 
 export type ControlProps = Omit<PressableProps, 'onPress' | 'style' | 'children' | 'disabled'> & {
   /** What a screen reader says. */
   label: string;
-  onPress: (event: GestureResponderEvent) => void;
+  onPress: () => void;
+  /** Meant to be tapped in a burst, as a key is, or has a rule of its own for quick taps. */
+  repeatable?: boolean;
   disabled?: boolean;
   haptic?: Haptic | 'none';
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 };
 
 type BareProps = Omit<ControlProps, 'style'> & Pick<PressableProps, 'style' | 'children'>;
@@ -28,12 +33,14 @@ export function Control({
   label,
   role = 'button',
   haptic = 'press',
+  repeatable = false,
   onPress,
+  onPressIn,
   ...props
 }: BareProps): ReactNode {
-  function press(event: GestureResponderEvent): void {
+  function press(): void {
     if (haptic !== 'none') vibrate(haptic);
-    onPress(event);
+    onPress();
   }
   // react-native-web waits 50 ms before a press begins, and answers Space on buttons only.
   const browserProps = {
@@ -41,10 +48,21 @@ export function Control({
     onKeyDown(event: KeyEvent) {
       if (event.key !== ' ' || role === 'button' || props.disabled) return;
       event.preventDefault();
-      press(event);
+      press();
     },
   };
-  return <Pressable role={role} aria-label={label} onPress={press} {...browserProps} {...props} />;
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      onPressIn={(event) => admitLanding(event, repeatable) && onPressIn?.(event)}
+      onPress={(event) => admitPress(event, repeatable) && press()}
+      // Without this, VoiceOver presses by faking a touch.
+      onAccessibilityTap={props.disabled ? undefined : press}
+      {...browserProps}
+      {...props}
+    />
+  );
 }
 
 type Props = ControlProps & {

@@ -17,13 +17,13 @@ export const test = base.extend({
   /** Outside addresses that the test itself answers with `page.route`. */
   standIns: [[], { option: true }],
   problems: [
-    async ({ context, site, standIns }, provide) => {
+    async ({ context, baseURL, standIns }, provide) => {
       const problems = [];
       context.on('request', (request) => {
         const url = request.url();
         if (
           !url.startsWith('data:') &&
-          new URL(url).origin !== site.origin &&
+          new URL(url).origin !== baseURL &&
           !standIns.includes(url)
         ) {
           problems.push(`Outside request: ${url}`);

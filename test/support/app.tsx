@@ -1,10 +1,11 @@
 // Drives the whole app as a user would. Importing this puts the test file on fake timers.
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Dimensions, Linking, Share } from 'react-native';
+import { AccessibilityInfo, AppState, Dimensions, Linking, Platform, Share } from 'react-native';
 import { launch } from '@/app/launch';
 import { Root } from '@/app/root';
 import { enqueue } from '@/lib/db/connection';
 import { disk } from './native/sqlite';
+import { canBeTouched, freshSpot, land } from './touch';
 
 require('react-native-reanimated').setUpTests();
 
@@ -91,8 +92,39 @@ export function moveClocks({ wall = 0, uptime = 0 }) {
 export const control = (name, role = 'button') => screen.getByRole(role, { name });
 export const hasControl = (name, role = 'button') => screen.queryByRole(role, { name }) !== null;
 
-export async function press(name, role = 'button') {
-  fireEvent.press(control(name, role));
+/** A button's name, or any element. */
+const targetOf = (target, role) =>
+  typeof target === 'string' || target instanceof RegExp ? control(target, role) : target;
+
+/** One deliberate tap. It lands away from the last, and waits for a dialog's button to arm. */
+export async function press(target, role = 'button') {
+  const element = targetOf(target, role);
+  if (!canBeTouched(element)) await wait(600);
+  land(element).lift();
+  await settle();
+}
+
+/** Two taps on one spot. `second` is what lies there by then: a target, or a function that finds it. */
+export async function doubleTap(first, second = first, gapMs = 120) {
+  const spot = freshSpot();
+  land(targetOf(first), spot).lift();
+  await settle();
+  await wait(gapMs);
+  land(typeof second === 'function' ? second() : targetOf(second), spot).lift();
+  await settle();
+}
+
+export async function hold(target, ms) {
+  const finger = land(targetOf(target));
+  await wait(ms);
+  finger.lift();
+  await settle();
+}
+
+/** A screen reader's press, which is no touch. */
+export async function activate(target, role = 'button') {
+  const { onAccessibilityTap, onClick } = targetOf(target, role).props;
+  act(() => void (Platform.OS === 'ios' ? onAccessibilityTap : onClick)?.({ nativeEvent: {} }));
   await settle();
 }
 
