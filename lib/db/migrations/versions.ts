@@ -2,6 +2,7 @@ import { versionOne } from './version-1';
 import { backupsPart } from './version-2-backups';
 import { keptPart } from './version-2-kept';
 import { picksPart } from './version-2-picks';
+import { timerPart } from './version-2-timer';
 
 /**
  * Migration n takes the database from `user_version` n − 1 to n. Released migrations never change.
@@ -9,5 +10,5 @@ import { picksPart } from './version-2-picks';
  */
 export const migrations: readonly string[] = [
   versionOne,
-  [keptPart, picksPart, backupsPart].join('\n'),
+  [keptPart, picksPart, timerPart, backupsPart].join('\n'),
 ];
