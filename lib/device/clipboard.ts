@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { system } from './system';
 
 export type CopyOptions = {
@@ -15,4 +15,9 @@ export function copyText(text: string, { secret }: CopyOptions = {}): Promise<bo
       ? system.copyPrivately(text, secretLifeSec).then(() => true)
       : setStringAsync(text);
   return copying.catch(() => false);
+}
+
+/** Empty when the clipboard holds no text, or the user refuses the paste. */
+export function readClipboard(): Promise<string> {
+  return getStringAsync().catch(() => '');
 }

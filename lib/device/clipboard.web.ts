@@ -6,3 +6,6 @@ export const copyText: typeof Phone.copyText = (text) =>
     () => true,
     () => false,
   );
+
+export const readClipboard: typeof Phone.readClipboard = () =>
+  navigator.clipboard.readText().catch(() => '');

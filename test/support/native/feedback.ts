@@ -29,6 +29,10 @@ jest.mock('expo-haptics', () => ({
 }));
 
 jest.mock('expo-clipboard', () => ({
+  async getStringAsync() {
+    if (mockFeedback.clipboardRefuses) throw new Error('The clipboard is unavailable');
+    return mockFeedback.clipboard.at(-1) ?? '';
+  },
   setStringAsync: jest.fn(async (text) => {
     if (mockFeedback.clipboardRefuses) throw new Error('The clipboard is unavailable');
     return mockFeedback.clipboard.push(text) > 0;
