@@ -9,7 +9,7 @@ export function countCharacters(text: string): number {
  * One character can carry any number of accents, so a limit bounds code units too. A short text
  * may be all family emoji, of up to 15 units each, but no long one averages over four.
  */
-function maxCodeUnits(limit: number): number {
+export function maxCodeUnits(limit: number): number {
   return Math.min(32 * limit, 4 * limit + 12_000);
 }
 
