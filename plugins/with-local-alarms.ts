@@ -1,10 +1,20 @@
-import { withAndroidManifest, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 // Without these, Android may ring a 20-minute timer 15 minutes late. Android 12 uses the second.
 const exactAlarmPermissions = [
   { $: { 'android:name': 'android.permission.USE_EXACT_ALARM' } },
   {
-    $: { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM', 'android:maxSdkVersion': '32' },
+    $: {
+      'android:name': 'android.permission.SCHEDULE_EXACT_ALARM',
+      'android:maxSdkVersion': '32',
+      // react-native-notify-kit asks for it on every version.
+      'tools:node': 'replace',
+    },
   },
 ];
 
@@ -24,7 +34,21 @@ const withoutPush: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** List it before expo-notifications: mods run last to first, and this undoes one of theirs. */
-const withLocalAlarms: ConfigPlugin = (config) => withoutPush(withExactAlarms(config));
+// expo-notifications links firebase-messaging, which must never start by itself.
+const withoutFirebase: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(mod.modResults);
+    for (const name of [
+      'firebase_messaging_auto_init_enabled',
+      'firebase_analytics_collection_enabled',
+    ])
+      addMetaDataItemToMainApplication(application, name, 'false');
+    return mod;
+  });
+
+/** List it first: mods run last to first, and this undoes the push entitlement that others add. */
+const withLocalAlarms: ConfigPlugin = (config) =>
+  withoutFirebase(withoutPush(withExactAlarms(config)));
 
 export default withLocalAlarms;

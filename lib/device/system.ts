@@ -4,8 +4,8 @@ export type VolumeKeyEvent = { up: boolean; eventTime: number; repeatCount: numb
 
 /** The calls of modules/everyday-system. The optional ones exist on one platform only. */
 type System = {
-  /** Two readings of `msSinceBoot` with the same id have no reboot between them. */
-  bootId: string | null;
+  /** Two readings of `msSinceBoot` with the same id have no reboot between them. Empty if unknown. */
+  bootId: string;
   msSinceBoot: () => number;
   copyPrivately: (text: string, lifeSec: number) => Promise<void>;
   excludeFromBackup?: (path: string) => Promise<void>;
