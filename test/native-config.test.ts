@@ -78,7 +78,7 @@ describe('the local module', () => {
   test.each([
     ['a lost brace', /\}\s*$/, ''],
     ['a lost bracket', 'Name("EverydaySystem")', 'Name("EverydaySystem"'],
-    ['a doubled operator', ' / ', ' / = '],
+    ['a lost quote', '"bootId"', '"bootId'],
   ])('would not parse with %s', (_, right, wrong) => {
     expect(syntaxFaults(language, source.replace(right, wrong))).not.toEqual([]);
   });
