@@ -1,17 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useEffect, type ReactNode } from 'react';
 import { useNavigationTheme } from '@/components/ui/library-themes';
 import { OverlayHost } from '@/components/ui/overlay';
 import { ToastHost } from '@/components/ui/toast';
 import { isTab, type StackParams, type TabParams } from '@/constants/routes';
+import { OtherToolsContext } from '@/contexts/tool';
+import { onErase } from '@/lib/db/lifecycle';
 import { tools } from '@/tools/registry';
+import { AfterFirstPaint, FirstPaint } from './first-paint';
 import { HomeScreen } from './home/screen';
-import { readAhead } from './read-ahead';
+import { IconShortcuts } from './icon-shortcuts';
+import { forgetPlaces, navigationRef, notePlace } from './open-tool';
+import { ReadAhead } from './read-ahead';
+import { Watchers } from './running';
 import { SaveFailureGuard } from './save-failure-guard';
 import { SettingsScreen } from './settings/screen';
+import { SwitchTool } from './switch-tool';
 import { TabBar } from './tab-bar';
 import { ToolFrame } from './tool-frame';
 
@@ -21,7 +27,16 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const stackRoutes = tools.flatMap((tool) => [
   ...(isTab(tool.id)
     ? []
-    : [{ name: tool.id, path: tool.id, screen: tool.screen, tool, first: true }]),
+    : [
+        {
+          name: tool.id,
+          path: tool.id,
+          screen: tool.screen,
+          tool,
+          first: true,
+          noSwipeBack: false,
+        },
+      ]),
   ...(tool.pages ?? []).map((page) => ({ ...page, tool, first: false })),
 ]);
 
@@ -36,46 +51,57 @@ const linking: LinkingOptions<StackParams> = {
   },
 };
 
+const fromSettings = { switcher: <SwitchTool /> };
+
 export function Navigator(): ReactNode {
+  useEffect(() => onErase(forgetPlaces), []);
+  useEffect(() => forgetPlaces, []);
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={useNavigationTheme()}
       linking={linking}
-      onReady={readAhead}
+      onReady={notePlace}
+      onStateChange={notePlace}
       documentTitle={{
         formatter: (options) => (options?.title ? `${options.title} · Everyday` : 'Everyday'),
       }}
     >
-      <OverlayHost>
-        <SaveFailureGuard>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="tabs" component={TabNavigator} />
-            {stackRoutes.map(({ name, screen, tool, first }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                getComponent={screen}
-                options={{ title: tool.title }}
-                layout={({ children }) => (
-                  <ToolFrame tool={tool} first={first}>
-                    {children}
-                  </ToolFrame>
-                )}
-              />
-            ))}
-          </Stack.Navigator>
-        </SaveFailureGuard>
-        {tools.map(
-          ({ id, watcher }) =>
-            watcher && (
-              <ErrorBoundary key={id} fallback={null}>
-                {createElement(watcher())}
-              </ErrorBoundary>
-            ),
-        )}
-      </OverlayHost>
+      <FirstPaint>
+        <OverlayHost>
+          <SaveFailureGuard>
+            <StackNavigator />
+          </SaveFailureGuard>
+          <Watchers />
+          <AfterFirstPaint>
+            <ReadAhead />
+            <IconShortcuts />
+          </AfterFirstPaint>
+        </OverlayHost>
+      </FirstPaint>
       <ToastHost />
     </NavigationContainer>
+  );
+}
+
+function StackNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="tabs" component={TabNavigator} />
+      {stackRoutes.map(({ name, screen, tool, first, noSwipeBack }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={screen}
+          options={{ title: tool.title, gestureEnabled: !noSwipeBack }}
+          layout={({ children }) => (
+            <ToolFrame tool={tool} first={first}>
+              {children}
+            </ToolFrame>
+          )}
+        />
+      ))}
+    </Stack.Navigator>
   );
 }
 
@@ -106,6 +132,9 @@ function TabNavigator(): ReactNode {
         name="settings"
         getComponent={() => SettingsScreen}
         options={{ title: 'Settings' }}
+        layout={({ children }) => (
+          <OtherToolsContext value={fromSettings}>{children}</OtherToolsContext>
+        )}
       />
     </Tabs.Navigator>
   );

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createElement, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/layout';
@@ -9,8 +8,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { hues, ink, type HueName } from '@/constants/palette';
 import type { TabParams } from '@/constants/routes';
 import { radius, space, stroke } from '@/constants/tokens';
-import { HueScope, useTheme } from '@/contexts/theme';
-import { tools } from '@/tools/registry';
+import { useTheme } from '@/contexts/theme';
+import { RunningStrips } from './running';
 
 const tabs: Record<keyof TabParams, { label: string; icon: IconName; hue: HueName }> = {
   home: { label: 'Tools', icon: 'apps', hue: 'yellow' },
@@ -37,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           {
             borderColor: colours.outline,
             paddingHorizontal: margin,
-            paddingBottom: insets.bottom + space.sm,
+            paddingBottom: insets.bottom + space.xs,
           },
         ]}
       >
@@ -54,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               onPress={() => navigation.navigate(route.name)}
               style={[styles.tab, current && styles.current]}
             >
-              <Icon name={icon} size={26} tone="quiet" />
+              <Icon name={icon} tone="quiet" />
               <Text variant="label" tone="quiet" size={labelSize}>
                 {label}
               </Text>
@@ -66,19 +65,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 }
 
-function RunningStrips(): ReactNode {
-  return tools.map(
-    ({ id, hue, strip }) =>
-      strip && (
-        <ErrorBoundary key={id} fallback={null}>
-          <HueScope hue={hue}>{createElement(strip())}</HueScope>
-        </ErrorBoundary>
-      ),
-  );
-}
-
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: space.sm, paddingTop: space.sm, borderTopWidth: stroke.thick },
+  bar: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs, borderTopWidth: stroke.thick },
   tab: {
     flex: 1,
     alignItems: 'center',

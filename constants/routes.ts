@@ -31,9 +31,14 @@ export type PageParams = {
   'saved-runs': undefined;
   'saved-run': { id: string };
   'compare-runs': { id: string; otherId: string };
-  list: { id: string };
+  /** `item` is the one to scroll to. */
+  list: { id: string; item?: string };
   note: { id: string };
 };
+
+export type PageRoute = {
+  [Name in keyof PageParams]: { name: Name; params: PageParams[Name] };
+}[keyof PageParams];
 
 export type TabParams = { home: undefined; lists: undefined; settings: undefined };
 

@@ -10,6 +10,14 @@ export const favouritesQuery = createQuery<readonly ToolId[]>(async (db) => {
   return rows.map((row) => row.toolId);
 });
 
+/** The tools that have been opened, latest first. */
+export const recentsQuery = createQuery<readonly ToolId[]>(async (db) => {
+  const rows = await db.getAllAsync<{ toolId: ToolId }>(
+    'SELECT toolId FROM toolPrefs WHERE lastUsedAt IS NOT NULL ORDER BY lastUsedAt DESC',
+  );
+  return rows.map((row) => row.toolId);
+});
+
 /** Returns whether the tool is now a favourite. */
 export function toggleFavourite(toolId: ToolId): boolean {
   const favourite = !favouritesQuery.peek()?.includes(toolId);
@@ -21,5 +29,6 @@ export function toggleFavourite(toolId: ToolId): boolean {
 }
 
 export function recordToolUse(toolId: ToolId): void {
+  recentsQuery.update((ids) => [toolId, ...ids.filter((id) => id !== toolId)]);
   void save(upsert('toolPrefs', { toolId, lastUsedAt: Date.now() }));
 }

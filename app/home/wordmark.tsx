@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/layout';
-import { FitText } from '@/components/ui/text';
+import { fittedSize, Text } from '@/components/ui/text';
 import { hues } from '@/constants/palette';
-import { stroke } from '@/constants/tokens';
+import { space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 
+const name = 'Everyday';
+const blockWidth = 14;
 const blocks = [
   { fill: hues.yellow.to, height: 16 },
   { fill: hues.blue.to, height: 26 },
@@ -14,13 +16,19 @@ const blocks = [
   { fill: hues.violet.to, height: 22 },
 ];
 
-export function Wordmark(): ReactNode {
-  const { colours } = useTheme();
+export function Wordmark({ width }: { width: number }): ReactNode {
+  const { colours, textScale } = useTheme();
+  const room = width - space.sm - blocks.length * (blockWidth + space.xs);
   return (
     <Row>
-      <FitText variant="wordmark" role="heading" grow>
-        Everyday
-      </FitText>
+      <Text
+        variant="wordmark"
+        role="heading"
+        size={fittedSize(name, room, 'wordmark', textScale)}
+        grow
+      >
+        {name}
+      </Text>
       <Row gap="xs">
         {blocks.map(({ fill, height }) => (
           <View
@@ -33,4 +41,4 @@ export function Wordmark(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ block: { width: 14, borderWidth: stroke.thin } });
+const styles = StyleSheet.create({ block: { width: blockWidth, borderWidth: stroke.thin } });

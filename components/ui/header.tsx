@@ -4,43 +4,81 @@ import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToolId } from '@/constants/routes';
-import { space, stroke } from '@/constants/tokens';
+import { size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
-import { ToolContext } from '@/contexts/tool';
+import { OtherToolsContext, ToolContext } from '@/contexts/tool';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useQuery } from '@/hooks/use-query';
 import { favouritesQuery, toggleFavourite } from '@/lib/tool-prefs';
 import { Fill } from './fill';
 import { IconButton } from './icon-button';
 import { useContentWidth } from './layout';
-import { FitText } from './text';
+import { fittedSize, Text } from './text';
 
 type Props = { title?: string; actions?: ReactNode; inTabs?: boolean };
 
+/** The largest size at which two lines are no taller than the buttons beside them. */
+const twoLineSize = 17;
+
 export function Header({ title, actions, inTabs }: Props): ReactNode {
   const tool = use(ToolContext);
+  const { switcher, strips } = use(OtherToolsContext);
   const navigation = useAppNavigation();
   const { colours } = useTheme();
   const { top } = useSafeAreaInsets();
   const { width, margin } = useContentWidth();
+  const buttons = [!inTabs, actions, switcher, tool].filter(Boolean).length;
   return (
-    <View style={[styles.rule, { borderColor: colours.outline }]}>
-      {useIsFocused() && <StatusBar style="dark" />}
-      <Fill
-        style={[styles.bar, { paddingTop: top + space.sm, paddingHorizontal: margin - space.md }]}
-      >
-        {!inTabs && (
-          <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-        )}
-        <View style={[styles.title, inTabs && styles.firstInBar]}>
-          <FitText variant="title" role="heading" width={width - 2 * space.xxl}>
-            {title ?? tool?.title ?? ''}
-          </FitText>
-        </View>
-        {tool && <FavouriteStar toolId={tool.id} />}
-        {actions}
-      </Fill>
-    </View>
+    <>
+      <View style={[styles.rule, { borderColor: colours.outline }]}>
+        <InkStatusBar />
+        <Fill
+          style={[styles.bar, { paddingTop: top + space.xs, paddingHorizontal: margin - space.md }]}
+        >
+          {!inTabs && (
+            <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+          )}
+          <View style={[styles.title, inTabs && styles.firstInBar]}>
+            <Title likelyWidth={width + space.lg - buttons * size.target}>
+              {title ?? tool?.title ?? ''}
+            </Title>
+          </View>
+          {actions}
+          {switcher}
+          {tool && <FavouriteStar toolId={tool.id} />}
+        </Fill>
+      </View>
+      {!inTabs && strips}
+    </>
+  );
+}
+
+function InkStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar style="dark" />;
+}
+
+/** A title shrinks to fit one line, or takes two where that keeps it larger. */
+function titleSize(title: string, width: number, textScale: number): number {
+  const fit = (line: string): number => fittedSize(line, width, 'title', textScale);
+  const twoLines = [...title.matchAll(/ /g)].map(({ index }) =>
+    Math.min(twoLineSize, fit(title.slice(0, index)), fit(title.slice(index + 1))),
+  );
+  return Math.max(fit(title), ...twoLines);
+}
+
+function Title({ likelyWidth, children }: { likelyWidth: number; children: string }): ReactNode {
+  const { textScale } = useTheme();
+  const [measured, setMeasured] = useState(0);
+  return (
+    <Text
+      variant="title"
+      role="heading"
+      size={titleSize(children, measured || likelyWidth, textScale)}
+      numberOfLines={2}
+      onLayout={(event) => setMeasured(event.nativeEvent.layout.width)}
+    >
+      {children}
+    </Text>
   );
 }
 
@@ -59,7 +97,7 @@ function FavouriteStar({ toolId }: { toolId: ToolId }): ReactNode {
 
 const styles = StyleSheet.create({
   rule: { borderBottomWidth: stroke.thick },
-  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.sm },
-  title: { flex: 1, minHeight: 44, justifyContent: 'center', paddingLeft: space.xs },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.xs },
+  title: { flex: 1, minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.xs },
   firstInBar: { paddingLeft: space.md },
 });

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Row, Stack } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Heading } from '@/components/ui/text';
 import { hues, type HueName } from '@/constants/palette';
 import { stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
-import { tileGap } from './grid';
 
-/** A titled grid of tiles. With no hue it is the favourites, marked by a star. */
+/** A titled part of Home. With no hue it is the favourites, marked by a star. */
 export function Section({
   title,
   hue,
@@ -20,7 +19,7 @@ export function Section({
 }): ReactNode {
   const { colours } = useTheme();
   return (
-    <Stack gap="sm" testID={`section-${title}`}>
+    <View style={styles.section} testID={`section-${title}`}>
       <Row>
         {hue ? (
           <View
@@ -31,12 +30,12 @@ export function Section({
         )}
         <Heading>{title}</Heading>
       </Row>
-      <View style={styles.grid}>{children}</View>
-    </Stack>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 16, height: 16, borderWidth: stroke.thin },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: tileGap },
+  swatch: { width: 14, height: 14, borderWidth: stroke.thin },
+  section: { gap: 6 },
 });

@@ -1,0 +1,49 @@
+import { CommonActions, createNavigationContainerRef, type Route } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+import { isTab, type StackParams, type ToolId } from '@/constants/routes';
+import { recordToolUse } from '@/lib/tool-prefs';
+import { tools } from '@/tools/registry';
+
+type Page = Pick<Route<string>, 'name' | 'params'>;
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+const pagesLeftOpen = new Map<ToolId, readonly Page[]>();
+let toolInFront: ToolId | undefined;
+
+/** Called at every change of screen. */
+export function notePlace(): void {
+  const front = navigationRef.getCurrentRoute()?.name;
+  const tool = tools.find(
+    ({ id, pages }) => id === front || pages?.some(({ name }) => name === front),
+  );
+  if (tool && tool.id !== toolInFront) recordToolUse(tool.id);
+  toolInFront = tool?.id;
+  if (!tool) return;
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  pagesLeftOpen.set(
+    tool.id,
+    routes.filter((route) => tool.pages?.some(({ name }) => name === route.name)),
+  );
+}
+
+export function forgetPlaces(): void {
+  pagesLeftOpen.clear();
+  toolInFront = undefined;
+}
+
+/** Shows a tool, and these pages over it, in place of whatever is open. Back then leads Home. */
+export function openTool(id: ToolId, pages: readonly Page[] = []): void {
+  Keyboard.dismiss();
+  const tab = isTab(id) ? id : 'home';
+  if (navigationRef.getCurrentRoute()?.name !== (tab as string))
+    navigationRef.navigate('tabs', { screen: tab }, { pop: true });
+  if (!isTab(id)) navigationRef.navigate(id);
+  for (const { name, params } of pages)
+    navigationRef.dispatch(CommonActions.navigate(name, params));
+}
+
+/** Goes back into a tool at the page where it was left, such as the list that was open. */
+export function returnToTool(id: ToolId): void {
+  if (id !== toolInFront) openTool(id, pagesLeftOpen.get(id));
+}

@@ -1,0 +1,19 @@
+import type { ToolAnswer } from './answers';
+import type { Found, Hit } from './search';
+import { openTool } from '../open-tool';
+
+export function openAnswer({ tool, open }: ToolAnswer): void {
+  open();
+  openTool(tool.id);
+}
+
+export async function openHit({ tool, locate }: Hit, terms: readonly string[]): Promise<void> {
+  openTool(tool.id, locate && [await locate(terms)]);
+}
+
+/** Opens whatever stands first in the results. */
+export function openBest({ answer, tools: [tool], hits: [hit], terms }: Found): void {
+  if (answer) openAnswer(answer);
+  else if (tool) openTool(tool.id);
+  else if (hit) void openHit(hit, terms);
+}

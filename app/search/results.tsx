@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useSignal } from '@/hooks/use-signal';
+import { plural } from '@/lib/text/plural';
+import { AnswerCard, answerText } from './answer-card';
+import { Hits } from './hits';
+import type { Found, Search } from './search';
+import { openTool } from '../open-tool';
+import { toggleWithFeedback } from '../tiles/favourite';
+import { Section } from '../tiles/section';
+import { TileGrid } from '../tiles/tile-grid';
+
+function summarise({ answer, tools, hits }: Found): string {
+  if (answer) return `${answer.caption} ${answerText(answer) ?? answer.note}`;
+  const saved = hits.length > 0 ? ` and ${plural(hits.length, 'saved item')}` : '';
+  return `${plural(tools.length, 'tool')}${saved} found`;
+}
+
+export function Results({ search, width }: { search: Search; width: number }): ReactNode {
+  const found = useSignal(search.found);
+  const { answer, tools, hits, terms, stored } = found;
+  useAnnouncement(summarise(found));
+  return (
+    <>
+      {answer && <AnswerCard answer={answer} width={width} />}
+      {tools.length > 0 && (
+        <Section title="Tools" hue={tools[0]?.hue}>
+          <TileGrid
+            tools={tools}
+            width={width}
+            reflows
+            onOpen={openTool}
+            onToggleFavourite={toggleWithFeedback}
+          />
+        </Section>
+      )}
+      {hits.length > 0 && <Hits hits={hits} terms={terms} />}
+      {stored === 'unreadable' && (
+        <Banner tone="error" message="Couldn't search your notes and lists." />
+      )}
+      {tools.length + hits.length === 0 && !stored && (
+        <EmptyState
+          icon="search-off"
+          title="Nothing found"
+          message="Try a job such as “laps”, a word from a note, or a question such as “5 km in miles”."
+          action={<Button label="Show all tools" onPress={() => search.type('')} />}
+        />
+      )}
+    </>
+  );
+}

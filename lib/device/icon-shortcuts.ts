@@ -1,0 +1,22 @@
+import { addListener, initial, setItems } from 'expo-quick-actions';
+
+export type IconShortcut = { id: string; title: string; icon: 'time' | 'favorite' };
+
+// Android can build the app's screen again in the same process, which is not a second launch.
+let launchHandled = false;
+
+/** Sets what a long press on the app's icon offers. A browser and Expo Go have no such menu. */
+export function setIconShortcuts(shortcuts: IconShortcut[]): void {
+  // Android refuses while the app has no screen. They are set again at the next start.
+  setItems(shortcuts).catch(() => undefined);
+}
+
+/** Also hears, once, of the shortcut that launched the app. */
+export function onIconShortcut(listener: (id: string) => void): () => void {
+  if (initial && !launchHandled) {
+    launchHandled = true;
+    listener(initial.id);
+  }
+  const subscription = addListener(({ id }) => listener(id));
+  return () => subscription.remove();
+}
