@@ -187,6 +187,8 @@ export const groups: readonly Group[] = [
       words: 'time zones city cities utc gmt travel',
       screen: () =>
         (require('./world-clock/screen') as typeof import('./world-clock/screen')).WorldClockScreen,
+      glance: () =>
+        (require('./world-clock/glance') as typeof import('./world-clock/glance')).worldClockGlance,
       collection: () =>
         (require('@/lib/zones/store') as typeof import('@/lib/zones/store')).zonesQuery,
     },
@@ -197,6 +199,10 @@ export const groups: readonly Group[] = [
       words: 'days until birthday trip holiday event date anniversary',
       screen: () =>
         (require('./countdowns/screen') as typeof import('./countdowns/screen')).CountdownsScreen,
+      glance: () =>
+        (require('./countdowns/glance') as typeof import('./countdowns/glance')).countdownsGlance,
+      find: () =>
+        (require('./countdowns/find') as typeof import('./countdowns/find')).findCountdowns,
       collection: () =>
         (require('./countdowns/store') as typeof import('./countdowns/store')).countdownsQuery,
     },
@@ -208,6 +214,8 @@ export const groups: readonly Group[] = [
       icon: 'checklist',
       words: 'shopping groceries grocery todo to-do tasks chores packing checklist',
       screen: () => (require('./lists/screen') as typeof import('./lists/screen')).ListsScreen,
+      glance: () => (require('./lists/glance') as typeof import('./lists/glance')).listsGlance,
+      find: () => (require('./lists/find') as typeof import('./lists/find')).findLists,
       collection: () =>
         (require('./lists/store/queries') as typeof import('./lists/store/queries')).listsQuery,
       pages: [
@@ -225,6 +233,8 @@ export const groups: readonly Group[] = [
       icon: 'sticky-note-2',
       words: 'quick memo notepad write text',
       screen: () => (require('./notes/screen') as typeof import('./notes/screen')).NotesScreen,
+      glance: () => (require('./notes/glance') as typeof import('./notes/glance')).notesGlance,
+      find: () => (require('./notes/find') as typeof import('./notes/find')).findNotes,
       collection: () => (require('./notes/store') as typeof import('./notes/store')).previewsQuery,
       pages: [
         {

@@ -7,8 +7,12 @@ export function openAnswer({ tool, open }: ToolAnswer): void {
   openTool(tool.id);
 }
 
-export async function openHit({ tool, locate }: Hit, terms: readonly string[]): Promise<void> {
-  openTool(tool.id, locate && [await locate(terms)]);
+export async function openHit(
+  { tool, foldedTitle, locate }: Hit,
+  terms: readonly string[],
+): Promise<void> {
+  const inText = terms.filter((term) => !foldedTitle.includes(term));
+  openTool(tool.id, locate && [await locate(inText)]);
 }
 
 /** Opens whatever stands first in the results. */

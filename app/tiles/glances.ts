@@ -32,7 +32,7 @@ function follow(id: ToolId, source: GlanceSource, clock: LocalClock): (() => voi
     if (next?.figure !== shown?.figure || next?.caption !== shown?.caption) glance.set(next);
   }
   update();
-  return source.follows.map((followed) => followed.subscribe(update));
+  return source.follows.map((subscribe) => subscribe(update));
 }
 
 /** Keeps the tiles' figures current while its screen is in view, so covered tiles never redraw. */

@@ -8,7 +8,7 @@ export type Findable = {
   title: string;
   /** Its words besides the title. */
   text: string;
-  /** The page that shows the terms. Without one, a hit opens the tool's first screen. */
+  /** The page that shows these terms of `text`. Without one, a hit opens the tool's first screen. */
   locate?: (terms: readonly string[]) => PageRoute | Promise<PageRoute>;
 };
 

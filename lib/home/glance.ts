@@ -5,7 +5,7 @@ import type { Readable } from '@/lib/signal';
 export type Glance = { figure: string; caption?: string };
 
 export type GlanceSource = {
-  /** While the tile is in view, it is read again when one of these changes, and each minute. */
-  follows: readonly Readable<unknown>[];
+  /** While the tile is in view, it is read again when one of these tells of a change, and each minute. */
+  follows: readonly Readable<unknown>['subscribe'][];
   read: (clock: LocalClock) => Glance | undefined;
 };
