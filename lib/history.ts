@@ -1,3 +1,4 @@
+import { scrubFile } from '@/lib/db/connection';
 import { createQuery, createQueryFamily } from '@/lib/db/query';
 import { save, type Statement } from '@/lib/db/save';
 import { upsert } from '@/lib/db/statements';
@@ -87,13 +88,16 @@ export function addPick(options: readonly string[], result: string): void {
   );
 }
 
-export function clearHistory(): Promise<boolean> {
+export async function clearHistory(): Promise<boolean> {
   clearAllKept();
   toolsWithHistory.forEach((toolId) => historyQuery(toolId).update(() => []));
   picksQuery.update(() => []);
-  return save(
+  const cleared = await save(
     ['DELETE FROM historyEntries'],
     ['DELETE FROM pickerEntries'],
     ['DELETE FROM pickerLists'],
   );
+  // Without this the space comes back later, when SQLite next folds its log.
+  await scrubFile().catch(() => undefined);
+  return cleared;
 }

@@ -1,5 +1,5 @@
 import type { ToolId } from '@/constants/routes';
-import { withDatabase } from '@/lib/db/connection';
+import { enqueue, withDatabase } from '@/lib/db/connection';
 import { onErase } from '@/lib/db/lifecycle';
 import { save } from '@/lib/db/save';
 import { upsert } from '@/lib/db/statements';
@@ -24,7 +24,10 @@ type Row = { toolId: ToolId; name: string; follows: Default | null; value: strin
 
 // Not a query: what is being typed must stay on screen whatever happens to the disk.
 const entries = createSignal<readonly Entry[]>([]);
-onErase(() => entries.set([]));
+onErase(() => {
+  entries.set([]);
+  void loadKept();
+});
 
 export const onKeptChange = entries.subscribe;
 
@@ -84,6 +87,12 @@ function forget(matches: (entry: Entry) => boolean): readonly Entry[] {
   return forgotten;
 }
 
+function saveIfCurrent(entry: Entry): void {
+  if (!entries.get().includes(entry)) return;
+  const { toolId, name, follows = null, value } = entry;
+  void save(upsert('keptValues', { toolId, name, follows, value: JSON.stringify(value) }));
+}
+
 /** Sets one of a tool's values, whether or not the tool is open. Undefined forgets it. */
 export function keep(
   toolId: ToolId,
@@ -96,10 +105,10 @@ export function keep(
   if (value === undefined) return void forget((entry) => entry === previous);
 
   const others = entries.get().filter((entry) => entry !== previous);
-  entries.set([...others, { toolId, name, value, memoryOnly, follows }]);
-  if (memoryOnly) return;
-  const row: Row = { toolId, name, follows: follows ?? null, value: JSON.stringify(value) };
-  void save(upsert('keptValues', row));
+  const entry = { toolId, name, value, memoryOnly, follows };
+  entries.set([...others, entry]);
+  // Waiting its turn means that keys which outrun the disk cost one write, not one each.
+  if (!memoryOnly) void enqueue(async () => saveIfCurrent(entry));
 }
 
 /** Returns a tool to how it first opened. The function that it returns undoes that. */

@@ -5,7 +5,9 @@ import { migrations } from '../lib/db/migrations/versions';
 /** A database file in today's format, filled by the SQL. */
 export async function buildDatabase(sql: string): Promise<Buffer> {
   const database = new (await initSqlJs()).Database();
-  database.exec(`${migrations.join('\n')} PRAGMA user_version = ${migrations.length}; ${sql}`);
+  database.exec(
+    `PRAGMA auto_vacuum = FULL; ${migrations.join('\n')} PRAGMA user_version = ${migrations.length}; ${sql}`,
+  );
   return Buffer.from(database.export());
 }
 

@@ -95,7 +95,13 @@ test('a kill at any point in a stream of edits leaves every finished edit, and n
       for (const calls of kills) {
         await launchOn(file);
         disk.killAfter(calls);
-        const finished = (await Promise.all(steps.map(make))).filter(Boolean).length;
+        // In bursts of one, two and three, so that some edits share a transaction.
+        const stored = [];
+        for (let burst = calls; stored.length < steps.length; burst += 1) {
+          const next = steps.slice(stored.length, stored.length + 1 + (burst % 3));
+          stored.push(...(await Promise.all(next.map(make))));
+        }
+        const finished = stored.filter(Boolean).length;
         disk.kill();
         expect(await openStorage()).toBe('ready');
         expect(contents()).toEqual(stages[finished]);

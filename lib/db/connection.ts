@@ -1,8 +1,21 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { migrations } from './migrations/versions';
+import {
+  backupDatabaseAsync,
+  defaultDatabaseDirectory,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
+import { keepOutOfCloudBackup } from '@/lib/device/cloud-backup';
+import { isDamage } from './failure';
+import { formatVersion, migrate } from './schema';
 
 export type Reader = Pick<SQLiteDatabase, 'getAllAsync' | 'getFirstAsync'>;
 export type OpenResult = 'ready' | 'newer' | 'other-tab' | 'unreadable';
+
+export const databaseName = 'everyday.db';
+
+const connectionSettings =
+  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL;';
 
 let database: SQLiteDatabase | undefined;
 let lastJob: Promise<unknown> = Promise.resolve();
@@ -23,53 +36,66 @@ export function withDatabase<Result>(
   );
 }
 
-function migrationScript(fromVersion: number): string {
-  return `${migrations.slice(fromVersion).join('\n')} PRAGMA user_version = ${migrations.length};`;
+/** Deleted text stays readable, and its space taken, until the log has been folded into the file. */
+export function scrubFile(): Promise<void> {
+  return withDatabase((db) => db.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
+}
+
+async function close(): Promise<void> {
+  const closing = database;
+  database = undefined;
+  await closing?.closeAsync();
 }
 
 async function prepare(db: SQLiteDatabase): Promise<OpenResult> {
-  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-  const version = row?.user_version ?? 0;
-  if (version > migrations.length) return 'newer';
-  await db.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+  const file = await db.getFirstAsync<{ user_version: number; auto_vacuum: number }>(
+    'SELECT * FROM pragma_user_version, pragma_auto_vacuum',
   );
-  if (version < migrations.length) {
-    await db.withTransactionAsync(() => db.execAsync(migrationScript(version)));
+  const version = file?.user_version ?? 0;
+  if (version > formatVersion) return 'newer';
+  if (!file?.auto_vacuum) {
+    // This makes deletions shrink the file. If there is no room to rewrite it, the next start tries.
+    const rewrite = version > 0 ? 'VACUUM;' : '';
+    await db.execAsync(`PRAGMA auto_vacuum = FULL; ${rewrite}`).catch(() => undefined);
   }
+  await db.execAsync(connectionSettings);
+  await migrate(db, version);
   return 'ready';
 }
 
-/** Opens and migrates the database. A file that it cannot use is left exactly as it was. */
-export function connect(): Promise<OpenResult> {
-  return enqueue(async () => {
-    try {
-      const previous = database;
-      database = undefined;
-      await previous?.closeAsync();
-      const db = await openDatabaseAsync('everyday.db');
-      const result = await prepare(db).catch((): OpenResult => 'unreadable');
-      if (result === 'ready') database = db;
-      else await db.closeAsync();
-      return result;
-    } catch (error) {
-      // A browser gives the file's access handle to one tab at a time.
-      return /access ?handle/i.test(String(error)) ? 'other-tab' : 'unreadable';
-    }
-  });
+/** Opens and migrates the database, within a job. A file that it cannot use keeps its contents. */
+export async function connect(): Promise<OpenResult> {
+  try {
+    await close();
+    database = await openDatabaseAsync(databaseName);
+    void keepOutOfCloudBackup(defaultDatabaseDirectory);
+    const result = await prepare(database).catch((): OpenResult => 'unreadable');
+    if (result !== 'ready') await close();
+    return result;
+  } catch (error) {
+    // A browser gives the file's access handle to one tab at a time.
+    return /access ?handle/i.test(String(error)) ? 'other-tab' : 'unreadable';
+  }
 }
 
-export function recreateTables(): Promise<void> {
-  return withDatabase(async (db) => {
-    const tables = await db.getAllAsync<{ name: string }>(
-      "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%' ORDER BY rowid DESC",
-    );
-    const drops = tables.map(({ name }) => `DROP TABLE "${name}";`).join('');
-    await db.withTransactionAsync(() => db.execAsync(drops + migrationScript(0)));
-  });
+async function copyPages(source: SQLiteDatabase): Promise<void> {
+  const wasOpen = database !== undefined;
+  database ??= await openDatabaseAsync(databaseName);
+  await backupDatabaseAsync({ sourceDatabase: source, destDatabase: database });
+  if (!wasOpen) await database.execAsync(connectionSettings);
 }
 
-/** Deleted text stays readable in the file and its log until both are rewritten. */
-export function scrubFile(): Promise<void> {
-  return withDatabase((db) => db.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'));
+/**
+ * Makes the file a copy of `source`, within a job. It is one transaction and reads no old table,
+ * so damage to one does not stop it. Only a file that is no longer a database is deleted first.
+ */
+export async function overwriteFile(source: SQLiteDatabase): Promise<void> {
+  try {
+    await copyPages(source);
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+    await close();
+    await deleteDatabaseAsync(databaseName);
+    await copyPages(source);
+  }
 }

@@ -1,6 +1,6 @@
 import { createSignal, type Readable } from '@/lib/signal';
-import { withDatabase, type Reader } from './connection';
-import { saveFailed } from './save';
+import { enqueue, withDatabase, type Reader } from './connection';
+import { noteEdit, saveFailed, withWaitingEdits } from './save';
 
 type Change<Value> = (value: Value) => Value;
 
@@ -12,7 +12,7 @@ export type Query<Value> = {
   /** The cached value, or undefined until it has loaded. */
   peek: () => Value | undefined;
   load: () => Promise<Value>;
-  /** Shows a change at once. Call `save` with the same change straight after. */
+  /** Shows a change at once, or on the first read. Call `save` with the same change straight after. */
   update: (change: Change<Value>) => void;
   /** Reads again, after the saves already made, for values that are awkward to `update`. */
   refresh: () => void;
@@ -21,42 +21,29 @@ export type Query<Value> = {
 /** One function per query in use, which forgets its value and reloads it if it is on screen. */
 const resets = new Set<() => void>();
 
+/** The refreshes that ran ahead of saves which the disk would not take. */
+const overtaken = new Set<() => void>();
+saveFailed.subscribe(() => {
+  overtaken.forEach((refresh) => refresh());
+  overtaken.clear();
+});
+
 export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<Value> {
   const state = createSignal<QueryState<Value>>({});
   let subscribers = 0;
   let latest: Promise<Value> | undefined;
-  // Changes made while a read is queued are saved after it, so its answer lacks them.
-  let missedChanges: Change<Value>[] | undefined;
-  let stopAwaitingRetry: (() => void) | undefined;
-
-  function readAgainOnceSaved(): void {
-    stopAwaitingRetry ??= saveFailed.subscribe(() => {
-      stopAwaitingRetry?.();
-      stopAwaitingRetry = undefined;
-      refresh();
-    });
-  }
 
   function startRead(): Promise<Value> {
     resets.add(reset);
-    const missed: Change<Value>[] = [];
-    missedChanges = missed;
-    const reading: Promise<Value> = withDatabase(read).then((stored) => {
-      if (latest !== reading) return latest ?? stored;
-      missedChanges = undefined;
-      const cached = state.get().value;
-      // While a save is failing, the cache knows more than the disk.
-      if (saveFailed.get()) readAgainOnceSaved();
-      const value =
-        saveFailed.get() && cached !== undefined
-          ? cached
-          : missed.reduce((sofar, change) => change(sofar), stored);
-      state.set({ value });
+    // Within one job the disk stands still, so it lacks exactly the changes that wait.
+    const reading: Promise<Value> = withDatabase(async (db) => {
+      const value = withWaitingEdits(query, await read(db));
+      if (latest === reading) state.set({ value });
       return value;
     });
     reading.catch((error: Error) => {
       if (latest !== reading) return;
-      latest = missedChanges = undefined;
+      latest = undefined;
       // With no screen to show the failure, the next one to open tries the read afresh.
       state.set(subscribers > 0 ? { error } : {});
     });
@@ -64,17 +51,13 @@ export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<
     return reading;
   }
 
-  function refresh(): void {
-    if (latest) void startRead();
-  }
-
   function reset(): void {
-    latest = missedChanges = undefined;
+    latest = undefined;
     if (subscribers > 0) void startRead();
-    else state.set({});
+    state.set({});
   }
 
-  return {
+  const query: Query<Value> = {
     state: {
       get: state.get,
       subscribe(listener) {
@@ -92,12 +75,16 @@ export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<
     peek: () => state.get().value,
     load: () => (latest ?? startRead()).then((loaded) => state.get().value ?? loaded),
     update(change) {
-      missedChanges?.push(change);
+      noteEdit(query, change);
       const { value } = state.get();
       if (value !== undefined) state.set({ value: change(value) });
     },
-    refresh,
+    refresh() {
+      if (latest) void startRead();
+      void enqueue(async () => saveFailed.get() && overtaken.add(query.refresh));
+    },
   };
+  return query;
 }
 
 /** One query per key, such as the items of each list. */

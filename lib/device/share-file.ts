@@ -12,7 +12,7 @@ export type SharedFile = {
 const outbox = (): Directory => new Directory(Paths.cache, 'shared');
 
 /** Shared copies hold the user's data, so Erase all removes them too. */
-export function deleteSharedFiles(): void {
+export function deleteCachedFiles(): void {
   const folder = outbox();
   if (folder.exists) folder.delete();
 }
