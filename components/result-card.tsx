@@ -1,5 +1,5 @@
-import { use, useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { size, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -7,9 +7,10 @@ import { widthInEms } from '@/lib/text/fit';
 import { copyWithNotice } from './share';
 import { HeroCard, heroInset } from './ui/card';
 import { IconButton } from './ui/icon-button';
+import { KeptRoom } from './ui/kept-room';
 import { Row, Rule, useContentWidth } from './ui/layout';
 import { AnswerPinned } from './ui/screen';
-import { FitText, fittedSize, scaledSize, Text, typeFace } from './ui/text';
+import { fittedSize, lineHeightAt, lineHeightOf, scaledSize, Text } from './ui/text';
 
 /** A detail keeps its place while it has no value, so the fields below do not jump. */
 export type Detail = { label: string; value: string | undefined };
@@ -18,42 +19,40 @@ type Props = {
   caption: string;
   /** Undefined when there is no answer. */
   value: string | undefined;
-  /** What to do to get an answer. */
+  /** What to do to get an answer. It stands in the answer's place. */
   hint?: string;
-  /** A sentence under the answer. */
+  /** A sentence under the answer. Naming it keeps a line for it, even while it is undefined. */
   note?: string;
+  noteLines?: number;
+  /** Shows the note above the keyboard too. */
+  pinNote?: boolean;
   details?: readonly Detail[];
-  /** For words rather than a number: long text wraps instead of shrinking further. */
+  /** What Copy gives, in place of the value as shown. */
+  copy?: string;
+  onCopy?: () => void;
+  /** For words rather than a number: long text wraps, and then scrolls, within the same room. */
   wrap?: boolean;
   /** Never read aloud unless the user moves to it. */
   silent?: boolean;
+  /** Ends the card, under a rule. */
+  footer?: ReactNode;
+  /** Draws the value in place of the card's own text. */
+  children?: ReactNode;
 };
 
-const noAnswer = '–';
 const roomForCopy = size.target - space.md;
 
-export function ResultCard({
-  caption,
-  value,
-  hint,
-  note,
-  details,
-  wrap,
-  silent,
-}: Props): ReactNode {
+export function ResultCard(props: Props): ReactNode {
+  const { caption, value, hint, note, details, copy, onCopy, footer } = props;
   const pinned = use(AnswerPinned);
   const { textScale } = useTheme();
   const width = useContentWidth().width - heroInset;
-  useAnnouncement(value === undefined || silent ? undefined : `${caption}: ${value}`);
-  // The answer is painted before the words and details under it are.
-  const words = useDeferredValue(value === undefined ? hint : note);
-  const settledDetails = useDeferredValue(details);
+  useAnnouncement(value === undefined || props.silent ? undefined : `${caption}: ${value}`);
 
-  const shown = value ?? noAnswer;
   const variant = pinned ? 'large' : 'display';
-  const { lineHeight } = typeFace(variant, scaledSize(variant, textScale));
-  const wraps =
-    wrap && fittedSize(shown, width, variant, textScale) < scaledSize('figure', textScale);
+  const noteLines = pinned
+    ? Number(props.pinNote ?? 0)
+    : (props.noteLines ?? Number('note' in props));
   const captionSize = Math.min(
     ...caption.split(' ').map((word) => fittedSize(word, width - roomForCopy, 'label', textScale)),
   );
@@ -62,30 +61,69 @@ export function ResultCard({
       <Text variant="label" size={captionSize} style={styles.caption}>
         {caption}
       </Text>
-      {wraps ? (
-        <Text
-          variant="figure"
-          testID="result"
-          numberOfLines={pinned ? 2 : undefined}
-          // As tall as the one-line answer, so that the controls below stay under the thumb.
-          style={[styles.wrapped, !pinned && { minHeight: lineHeight }]}
-        >
-          {shown}
-        </Text>
-      ) : (
-        <FitText variant={variant} width={width} testID="result">
-          {shown}
-        </FitText>
+      <KeptRoom height={lineHeightOf(variant, textScale)} style={styles.answer}>
+        {value === undefined ? (
+          <>
+            <View testID="result" style={StyleSheet.absoluteFill} />
+            <Text variant={pinned ? 'caption' : 'body'}>
+              {hint ?? 'The answer appears as you type'}
+            </Text>
+          </>
+        ) : (
+          (props.children ?? (
+            <Answer value={value} variant={variant} width={width} wrap={props.wrap} />
+          ))
+        )}
+      </KeptRoom>
+      {noteLines > 0 && (
+        <KeptRoom height={noteLines * lineHeightOf('caption', textScale)}>
+          {value !== undefined && note ? <Text variant="caption">{note}</Text> : null}
+        </KeptRoom>
       )}
-      {!pinned && words ? <Text variant="caption">{words}</Text> : null}
-      {!pinned && settledDetails && <Details details={settledDetails} width={width} />}
+      {!pinned && details && <Details details={details} width={width} />}
+      {!pinned && footer && (
+        <>
+          <Rule />
+          {footer}
+        </>
+      )}
       <IconButton
         icon="content-copy"
         label="Copy"
-        onPress={() => void copyWithNotice(shown)}
+        onPress={onCopy ?? (() => void copyWithNotice(copy ?? value ?? ''))}
         style={pinned || value === undefined ? styles.hidden : styles.copy}
       />
     </HeroCard>
+  );
+}
+
+type AnswerProps = { value: string; variant: 'large' | 'display'; width: number; wrap?: boolean };
+
+// Lines that break between words are never quite full.
+const lineFullness = 0.9;
+
+function Answer({ value, variant, width, wrap }: AnswerProps): ReactNode {
+  const { textScale } = useTheme();
+  const oneLineSize = fittedSize(value, width, variant, textScale);
+  if (!wrap || oneLineSize >= scaledSize('large', textScale)) {
+    return (
+      <Text variant={variant} size={oneLineSize} numberOfLines={1} testID="result">
+        {value}
+      </Text>
+    );
+  }
+  const maxHeight = lineHeightOf(variant, textScale);
+  const ems = widthInEms(value);
+  const sizes = (['large', 'figure', 'name'] as const).map((each) => scaledSize(each, textScale));
+  const fitting = sizes.find(
+    (each) => Math.ceil((ems * each) / (width * lineFullness)) * lineHeightAt(each) <= maxHeight,
+  );
+  return (
+    <ScrollView nestedScrollEnabled tabIndex={0} style={{ maxHeight, flexGrow: 0 }}>
+      <Text variant="figure" size={fitting ?? sizes.at(-1)} testID="result">
+        {value}
+      </Text>
+    </ScrollView>
   );
 }
 
@@ -102,12 +140,13 @@ function Details({ details, width }: { details: readonly Detail[]; width: number
   );
 }
 
-function DetailColumn({ label, value = noAnswer, widest }: Detail & { widest: number }): ReactNode {
+function DetailColumn({ label, value, widest }: Detail & { widest: number }): ReactNode {
   const { textScale } = useTheme();
-  const valueSize = fittedSize(value, widest, 'figure', textScale);
+  const shown = value ?? '–';
+  const valueSize = fittedSize(shown, widest, 'figure', textScale);
   const labelWidth =
     widthInEms(label.toUpperCase()) * scaledSize('label', textScale) + label.length;
-  const needed = Math.max(widthInEms(value) * valueSize, labelWidth) + 1;
+  const needed = Math.max(widthInEms(shown) * valueSize, labelWidth) + 1;
   return (
     <View
       accessible
@@ -115,8 +154,8 @@ function DetailColumn({ label, value = noAnswer, widest }: Detail & { widest: nu
       style={[styles.detail, { minWidth: Math.min(needed, widest) }]}
     >
       <Text variant="label">{label}</Text>
-      <Text variant="figure" size={valueSize}>
-        {value}
+      <Text variant={value === undefined ? 'body' : 'figure'} size={valueSize}>
+        {shown}
       </Text>
     </View>
   );
@@ -127,7 +166,7 @@ const styles = StyleSheet.create({
   copy: { position: 'absolute', top: 0, right: 0 },
   // Cheaper than mounting the button at the key that completes an answer.
   hidden: { display: 'none' },
-  wrapped: { paddingVertical: space.sm },
+  answer: { justifyContent: 'center' },
   details: { paddingTop: space.xs },
   detail: { flexGrow: 1, flexBasis: 0, gap: space.xs },
 });

@@ -11,6 +11,8 @@ export const size = {
   target: 44,
   control: 48,
   mainButton: 76,
+  toastRoom: 60,
+  dialogWidth: 420,
   readableWidth: 640,
   gridWidth: 960,
 } as const;

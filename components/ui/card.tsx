@@ -4,7 +4,6 @@ import { ink } from '@/constants/palette';
 import { depth, radius, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Fill } from './fill';
-import { withSteadyFrame } from './steady-frame';
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
   const { colours } = useTheme();
@@ -23,14 +22,26 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
 /** How much narrower a hero card's content is than the card's place on screen. */
 export const heroInset = depth.hero + 2 * (stroke.thick + space.lg);
 
-/** The one card of a screen that holds its answer. */
-export const HeroCard = withSteadyFrame(HeroCardBox);
+type HeroProps = {
+  /** A plain colour in place of the hue's gradient. */
+  fill?: string;
+  compact?: boolean;
+  children: ReactNode;
+};
 
-function HeroCardBox({ children, compact }: { children: ReactNode; compact?: boolean }): ReactNode {
+/** The one card of a screen that holds its answer. */
+export function HeroCard({ fill, compact, children }: HeroProps): ReactNode {
   const { hue } = useTheme();
+  const face = [styles.heroFill, compact && styles.compact];
   return (
     <View style={[styles.hero, { boxShadow: `${depth.hero}px ${depth.hero}px 0 ${hue.shadow}` }]}>
-      <Fill style={[styles.heroFill, compact && styles.compact]}>{children}</Fill>
+      {fill ? (
+        <View testID="swatch" style={[face, { backgroundColor: fill }]}>
+          {children}
+        </View>
+      ) : (
+        <Fill style={face}>{children}</Fill>
+      )}
     </View>
   );
 }

@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { schemes } from '@/constants/palette';
-import { depth, radius, space, stroke } from '@/constants/tokens';
+import { depth, radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Button } from './button';
 import { Row, useContentWidth } from './layout';
 import { Overlay } from './overlay';
+import { SlowToArm } from './slow-to-arm';
 import { Text } from './text';
 
 type Props = {
@@ -18,9 +19,6 @@ type Props = {
   onClose: () => void;
 };
 
-const widest = 420;
-const armingMs = 600;
-
 export function ConfirmDialog({
   title,
   message,
@@ -31,7 +29,7 @@ export function ConfirmDialog({
 }: Props): ReactNode {
   const { scheme, hue } = useTheme();
   const colours = schemes[scheme];
-  const { width } = useContentWidth(widest);
+  const { width } = useContentWidth(size.dialogWidth);
   const look = {
     width: width - depth.hero,
     backgroundColor: colours.background,
@@ -69,23 +67,7 @@ export function ConfirmDialog({
   );
 }
 
-/** Out of a finger's reach until the question can have been seen. Keys and screen readers pass. */
-function SlowToArm({ children }: { children: ReactNode }): ReactNode {
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const arming = setTimeout(() => setArmed(true), armingMs);
-    return () => clearTimeout(arming);
-  }, []);
-  return (
-    <View collapsable={false} style={[styles.grow, !armed && styles.unarmed]}>
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1, flexShrink: 1 },
-  unarmed: { pointerEvents: 'box-only' },
   dialog: { borderWidth: stroke.thick, borderRadius: radius.card },
   content: { padding: space.lg, gap: space.lg },
 });

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { depth, radius, size, stroke } from '@/constants/tokens';
+import { depth, radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { Icon } from './icon';
-import { Row, Stack } from './layout';
-import { withSteadyFrame } from './steady-frame';
-import { Text } from './text';
+import { KeptRoom } from './kept-room';
+import { Row } from './layout';
+import { lineHeightOf, Text } from './text';
 
 export type FieldProps = {
   /** Shown above the control, and its accessible name. */
@@ -14,37 +14,51 @@ export type FieldProps = {
   hideLabel?: boolean;
   error?: string;
   note?: string;
+  /** The lines kept under the control for its note or error, so that nothing below it moves. */
+  messageLines?: number;
   disabled?: boolean;
 };
 
 /** A label, a control, and the words under it. */
-export const Field = withSteadyFrame(FieldBox);
-
-function FieldBox({
+export function Field({
   label,
   hideLabel,
   error,
   note,
+  messageLines = 0,
   grow,
   children,
 }: FieldProps & { grow?: boolean; children: ReactNode }): ReactNode {
+  const keptHeight = messageLines * lineHeightOf('caption', useTheme().textScale);
   useAnnouncement(error);
+  const message = error ? (
+    <ErrorText>{error}</ErrorText>
+  ) : note ? (
+    <Text variant="caption" tone="quiet">
+      {note}
+    </Text>
+  ) : null;
   return (
-    <Stack gap="sm" grow={grow}>
+    <View style={grow && styles.grow}>
       {!hideLabel && (
-        <Text variant="label" accessible={false} importantForAccessibility="no">
+        <Text
+          variant="label"
+          accessible={false}
+          importantForAccessibility="no"
+          style={styles.label}
+        >
           {label}
         </Text>
       )}
       {children}
-      {error ? (
-        <ErrorText>{error}</ErrorText>
-      ) : note ? (
-        <Text variant="caption" tone="quiet">
-          {note}
-        </Text>
-      ) : null}
-    </Stack>
+      {keptHeight > 0 ? (
+        <KeptRoom height={keptHeight} style={[styles.message, styles.kept]}>
+          {message}
+        </KeptRoom>
+      ) : (
+        message && <View style={styles.message}>{message}</View>
+      )}
+    </View>
   );
 }
 
@@ -62,9 +76,7 @@ export function ErrorText({ children }: { children: string }): ReactNode {
 type FrameProps = ViewProps & { focused?: boolean; invalid?: boolean; disabled?: boolean };
 
 /** The outlined box of a field. Focus gives it a shadow in the tool's hue. */
-export const FieldFrame = withSteadyFrame(FieldFrameBox);
-
-function FieldFrameBox({ focused, invalid, disabled, style, ...props }: FrameProps): ReactNode {
+export function FieldFrame({ focused, invalid, disabled, style, ...props }: FrameProps): ReactNode {
   const { colours, hue } = useTheme();
   return (
     <View
@@ -84,6 +96,11 @@ function FieldFrameBox({ focused, invalid, disabled, style, ...props }: FramePro
 }
 
 const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  label: { marginBottom: space.sm },
+  message: { marginTop: space.xs },
+  // Most of a kept line lies in the gap before the next field.
+  kept: { marginBottom: -space.md, pointerEvents: 'none' },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

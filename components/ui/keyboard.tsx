@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, type ScrollView, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
   useKeyboardState,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { space } from '@/constants/tokens';
 
@@ -26,9 +27,13 @@ export function AboveKeyboard({ children }: Parent): ReactNode {
 }
 
 /** Scrolls the focused field, and the message under it, clear of the keyboard. */
-export function FormScroll(props: ScrollViewProps): ReactNode {
+export function FormScroll({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
       bottomOffset={2 * space.xxl}
       keyboardDismissMode="on-drag"
       {...props}
@@ -38,6 +43,10 @@ export function FormScroll(props: ScrollViewProps): ReactNode {
 
 export function useKeyboardOpen(): boolean {
   return useKeyboardState((state) => state.isVisible);
+}
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState((state) => (state.isVisible ? state.height : 0));
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1, pointerEvents: 'box-none' } });

@@ -15,4 +15,6 @@ export const FormScroll: typeof Phone.FormScroll = (props) => (
 
 export const useKeyboardOpen: typeof Phone.useKeyboardOpen = () => false;
 
+export const useKeyboardHeight: typeof Phone.useKeyboardHeight = () => 0;
+
 const styles = StyleSheet.create({ fill: { flex: 1, pointerEvents: 'box-none' } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -58,14 +58,18 @@ export function Rule(): ReactNode {
   return <View style={{ height: stroke.thin, backgroundColor: useTheme().colours.outline }} />;
 }
 
+/** The most that content may take: a readable column, one pane, or both. */
+export const ContentWidth = createContext<number>(size.readableWidth);
+
 /** The width that a screen's content gets, and the margin on each side of it. */
-export function useContentWidth(widest: number = size.readableWidth): {
+export function useContentWidth(widest?: number): {
   width: number;
   margin: number;
 } {
+  const allowed = use(ContentWidth);
   const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const width = Math.min(window.width - 2 * (Math.max(left, right) + space.lg), widest);
+  const width = Math.min(window.width - 2 * (Math.max(left, right) + space.lg), widest ?? allowed);
   return { width, margin: (window.width - width) / 2 };
 }
 

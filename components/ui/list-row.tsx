@@ -4,8 +4,9 @@ import { radius, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Icon, type IconName } from './icon';
 import { useContentWidth } from './layout';
+import { ProgressBar } from './progress';
 import { fittedSize, Text } from './text';
-import { Touchable } from './touchable';
+import { scrollGraceMs, Touchable } from './touchable';
 
 type Props = {
   title: string;
@@ -15,6 +16,8 @@ type Props = {
   leading?: ReactNode;
   /** A short figure at the end of the row. */
   value?: string;
+  /** A bar under the words, from 0 to 1. */
+  progress?: number;
   /** Buttons after the row, outside its own press area. */
   actions?: ReactNode;
   /** Shortens a long title, for rows that open the whole of it. */
@@ -23,15 +26,13 @@ type Props = {
   testID?: string;
 };
 
-// Long enough that the start of a scroll does not light the row up.
-const scrollGraceMs = 60;
-
 export function ListRow({
   title,
   detail,
   icon,
   leading,
   value,
+  progress,
   actions,
   titleLines,
   onPress,
@@ -62,6 +63,11 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
+        {progress !== undefined && (
+          <View style={styles.progress}>
+            <ProgressBar fraction={progress} />
+          </View>
+        )}
       </View>
     </>
   );
@@ -105,6 +111,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
+  progress: { width: '100%', paddingVertical: space.xs },
   main: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1, maxWidth: '100%' },
 });

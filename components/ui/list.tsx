@@ -1,5 +1,15 @@
-import type { ReactNode } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { createSignal } from '@/lib/signal';
+import { createRowLayout } from './row-layout';
+import { ScrollThumb, type Scrolled } from './scroll-thumb';
 
 /** Also for lists that a library draws. */
 export const listDefaults = {
@@ -11,7 +21,78 @@ export const listDefaults = {
   strictMode: true,
 } as const;
 
-/** A list that draws only the rows near the screen. Put it in a Screen or Sheet with `scroll={false}`. */
-export function List<Item>(props: FlatListProps<Item>): ReactNode {
-  return <FlatList {...listDefaults} {...props} />;
+const fewestRowsForThumb = 60;
+
+type Props<Item> = Omit<FlatListProps<Item>, 'data' | 'ListHeaderComponent' | 'getItemLayout'> & {
+  data: readonly Item[] | undefined;
+  ListHeaderComponent?: ReactElement | null;
+  ref?: Ref<FlatList<Item>>;
+};
+
+/**
+ * Draws only the rows near the screen, and can jump to any of thousands, whatever their heights.
+ * Put it in a Screen or Sheet with `scroll={false}`.
+ */
+export function List<Item>({
+  data,
+  keyExtractor,
+  renderItem,
+  ListHeaderComponent: header,
+  onScroll,
+  ref,
+  ...props
+}: Props<Item>): ReactNode {
+  const list = useRef<FlatList<Item>>(null);
+  useImperativeHandle(ref, () => list.current as FlatList<Item>, []);
+  const [layout] = useState(createRowLayout);
+  const [scrolled] = useState(() => createSignal<Scrolled | undefined>(undefined));
+  const keyOf = keyExtractor ?? idOrIndex;
+  const keys = data?.map(keyOf) ?? [];
+  return (
+    <View style={styles.list}>
+      <FlatList
+        {...listDefaults}
+        {...props}
+        ref={list}
+        data={data}
+        keyExtractor={keyOf}
+        getItemLayout={(_, index) => layout.placeOf(keys, index)}
+        renderItem={(row) => (
+          <View
+            onLayout={({ nativeEvent }) =>
+              layout.measureRow(keyOf(row.item, row.index), nativeEvent.layout.height)
+            }
+          >
+            {renderItem?.(row)}
+          </View>
+        )}
+        ListHeaderComponent={
+          <View onLayout={({ nativeEvent }) => layout.measureHeader(nativeEvent.layout.height)}>
+            {header}
+          </View>
+        }
+        onScroll={(event) => {
+          const {
+            contentOffset,
+            contentSize,
+            layoutMeasurement: { height },
+          } = event.nativeEvent;
+          scrolled.set({ offset: contentOffset.y, range: contentSize.height - height, height });
+          onScroll?.(event);
+        }}
+      />
+      {keys.length >= fewestRowsForThumb && (
+        <ScrollThumb
+          scrolled={scrolled}
+          onDrag={(offset) => list.current?.scrollToOffset({ offset, animated: false })}
+        />
+      )}
+    </View>
+  );
 }
+
+function idOrIndex(item: unknown, index: number): string {
+  return String((item as { id?: unknown }).id ?? index);
+}
+
+const styles = StyleSheet.create({ list: { flexGrow: 1, flexShrink: 1 } });

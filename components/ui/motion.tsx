@@ -2,29 +2,21 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { duration } from '@/constants/tokens';
-import { entrances } from './entrances';
 
-type Props = { style?: StyleProp<ViewStyle>; children: ReactNode };
+const entrances = {
+  pop: {
+    '0%': { transform: [{ scale: 0.4 }] },
+    '60%': { transform: [{ scale: 1.4 }] },
+    '100%': { transform: [{ scale: 1 }] },
+  },
+  drop: { '0%': { transform: [{ translateY: -20 }] }, '100%': { transform: [{ translateY: 0 }] } },
+  rise: { '0%': { transform: [{ translateY: 96 }] }, '100%': { transform: [{ translateY: 0 }] } },
+};
 
-/** Slides down and right by `distance`, into the shadow behind it. */
-export function Sink({ distance, style, children }: Props & { distance: number }): ReactNode {
-  const transitionDuration = useReducedMotion() ? 0 : duration.press;
-  const transform = [{ translateX: distance }, { translateY: distance }];
-  return (
-    <Animated.View
-      style={[style, { transform, transitionProperty: 'transform', transitionDuration }]}
-    >
-      {children}
-    </Animated.View>
-  );
-}
+type Props = { effect?: keyof typeof entrances; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** Plays once when `effect` is first given. The content is usable from the first frame. */
-export function Enter({
-  effect,
-  style,
-  children,
-}: Props & { effect?: keyof typeof entrances }): ReactNode {
+export function Enter({ effect, style, children }: Props): ReactNode {
   const still = useReducedMotion() || !effect;
   return (
     <Animated.View

@@ -10,7 +10,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { backdrop, schemes } from '@/constants/palette';
-import { space } from '@/constants/tokens';
+import { size, space } from '@/constants/tokens';
 import { ThemeContext, useTheme } from '@/contexts/theme';
 import { useSignal } from '@/hooks/use-signal';
 import { createSignal } from '@/lib/signal';
@@ -81,6 +81,8 @@ function Panel({
   const onTop = useSignal(openOverlays).at(-1) === id;
   const { top } = useSafeAreaInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
+  const margin = top + size.toastRoom + space.xs;
+  const maxHeight = room - (placement === 'centre' ? 2 : 1) * margin;
   const panel = useRef<View>(null);
   useOverlayFocus(panel, onTop, onDismiss);
   return (
@@ -107,7 +109,7 @@ function Panel({
               aria-modal
               aria-label={label}
               tabIndex={-1}
-              style={[styles.panel, { maxHeight: room - top - 2 * space.xl }, style]}
+              style={[styles.panel, { maxHeight }, style]}
             >
               {children}
             </View>

@@ -28,6 +28,9 @@ function spotOf({ pageX, pageY, timestamp, timeStamp, detail }: Pointing): Spot 
   return { x: pageX, y: pageY, at };
 }
 
+export const isPointed = (event: GestureResponderEvent): boolean =>
+  spotOf(pointingOf(event)) !== undefined;
+
 function isSecondTap(spot: Spot, repeatable: boolean): boolean {
   if (!lastPress || (repeatable && lastPress.repeatable)) return false;
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Sink } from './motion';
+import { Sink } from './sink';
 import { Control, type ControlProps } from './touchable';
 
 type Props = ControlProps & {

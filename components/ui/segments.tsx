@@ -19,7 +19,7 @@ export type ChoiceProps<Value> = FieldProps & {
 /** One choice of a few, all in sight. */
 export function Segments<Value>(props: ChoiceProps<Value>): ReactNode {
   return (
-    <Field label={props.label} hideLabel={props.hideLabel} error={props.error} note={props.note}>
+    <Field {...props}>
       <SegmentBar {...props} role="radio" />
     </Field>
   );

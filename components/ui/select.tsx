@@ -13,9 +13,8 @@ import { Touchable } from './touchable';
 
 /** One choice of many, through the system's own picker. */
 export function Select<Value extends string>(props: ChoiceProps<Value>): ReactNode {
-  const { label, hideLabel, error, note } = props;
   return (
-    <Field label={label} hideLabel={hideLabel} error={error} note={note}>
+    <Field {...props}>
       {Platform.OS === 'ios' ? <WheelSelect {...props} /> : <DropDownSelect {...props} />}
     </Field>
   );

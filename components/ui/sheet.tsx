@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { schemes } from '@/constants/palette';
-import { radius, space, stroke } from '@/constants/tokens';
+import { radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { ConfirmDialog } from './confirm-dialog';
 import { Fill } from './fill';
@@ -14,7 +14,8 @@ import { Text } from './text';
 
 type Props = {
   title: string;
-  onClose: () => void;
+  /** Without it there is no Close, and the backdrop, Back and Escape do nothing. */
+  onClose?: () => void;
   /** Typed text would be lost, so closing asks first. */
   unsaved?: boolean;
   /** False when the content is a List. */
@@ -37,11 +38,11 @@ export function Sheet({
   children,
 }: Props): ReactNode {
   const colours = schemes[useTheme().scheme];
-  const { width } = useContentWidth();
+  const { width } = useContentWidth(size.readableWidth);
   const { bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const [asking, setAsking] = useState(false);
-  const close = (): void => (unsaved ? setAsking(true) : onClose());
+  const close = onClose && unsaved ? (): void => setAsking(true) : onClose;
   const end = { paddingBottom: space.lg + (keyboardOpen ? 0 : bottom) };
   return (
     <>
@@ -63,7 +64,7 @@ export function Sheet({
           <Text variant="heading" role="heading" aria-level={2} grow>
             {title}
           </Text>
-          <IconButton icon="close" label="Close" onPress={close} />
+          {close && <IconButton icon="close" label="Close" onPress={close} />}
         </Fill>
         <View style={[styles.rule, { backgroundColor: colours.outline }]} />
         {scroll ? (
@@ -77,7 +78,7 @@ export function Sheet({
           <View style={[styles.content, styles.flexible, end]}>{children}</View>
         )}
       </Overlay>
-      {asking && (
+      {asking && onClose && (
         <ConfirmDialog
           title="Discard changes?"
           message="What you typed has not been saved."
@@ -99,7 +100,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   tall: { height: 720 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.target + 2 * space.xs,
+    padding: space.xs,
+    paddingLeft: space.lg,
+  },
   rule: { height: stroke.thick },
   content: { padding: space.lg, gap: space.lg },
   flexible: { flexGrow: 1, flexShrink: 1 },

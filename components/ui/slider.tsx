@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ink, paper } from '@/constants/palette';
 import { depth, radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
-import { SliderTouch } from './slider-touch';
+import { endInset, SliderTouch } from './slider-touch';
 import { SliderTrack } from './slider-track';
 
 type Props = {
@@ -105,7 +105,6 @@ export function Slider({
         <SliderTouch
           value={value}
           max={max}
-          inset={endInset}
           disabled={disabled}
           onSliding={setSliding}
           // It can echo the value that it was given, which would round the caller's own.
@@ -116,8 +115,6 @@ export function Slider({
   );
 }
 
-/** How far from each end the thumb's centre stops. Android fixes this, so the others follow. */
-const endInset = 16;
 const thumbWidth = 18;
 
 const styles = StyleSheet.create({

@@ -1,12 +1,16 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { font, size, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
+import { isLongerThan } from '@/lib/text/length';
 import { Field, FieldFrame, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
+import { noteFieldTap } from './press-rule';
 import { scaledSize, Text } from './text';
+import { useEarlyLimit } from './text-limit';
 
-// There is no `maxLength`: text past a limit gets a message, never a silent cut.
+const defaultLimits = { oneLine: 10_000, multiline: 100_000 };
+
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style' | 'maxLength' | 'editable'> & {
     icon?: IconName;
@@ -17,6 +21,9 @@ export type TextFieldProps = FieldProps &
     trailing?: ReactNode;
     /** The height of a multiline field in lines, or all the free height. */
     lines?: number | 'fill';
+    /** An edit that takes `value` past this many characters is refused whole, never cut. */
+    limit?: number;
+    limitMessage?: string;
     centred?: boolean;
     ref?: Ref<TextInput>;
   };
@@ -24,7 +31,7 @@ export type TextFieldProps = FieldProps &
 export function TextField({
   label,
   hideLabel,
-  error,
+  error: ownError,
   note,
   disabled,
   icon,
@@ -32,7 +39,11 @@ export function TextField({
   leading,
   trailing,
   lines,
+  limit: ownLimit,
+  limitMessage = 'That is too much text for this field.',
+  messageLines,
   centred,
+  ref,
   onFocus,
   onBlur,
   onChangeText,
@@ -43,8 +54,28 @@ export function TextField({
   const fontSize = scaledSize('body', textScale);
   const fill = lines === 'fill';
   const lineHeight = fontSize * 1.25;
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current as TextInput, []);
+
+  const limit = ownLimit ?? defaultLimits[lines === undefined ? 'oneLine' : 'multiline'];
+  const text = input.value ?? '';
+  const [refusedAt, setRefusedAt] = useState<string>();
+  const error = refusedAt === text ? limitMessage : ownError;
+  function admit(typed: string): boolean {
+    // Text that is already too long can still be shortened.
+    const refused =
+      isLongerThan(typed, limit) && !(typed.length < text.length && isLongerThan(text, limit));
+    setRefusedAt(refused ? text : undefined);
+    return !refused;
+  }
+  const earlyLimit = useEarlyLimit(box, limit, admit);
+
   return (
-    <Field label={label} hideLabel={hideLabel} error={error} note={note} grow={fill}>
+    <Field
+      {...{ label, hideLabel, error, note }}
+      messageLines={messageLines ?? (hideLabel ? 0 : 1)}
+      grow={fill}
+    >
       <FieldFrame
         focused={focused}
         invalid={Boolean(error)}
@@ -58,6 +89,8 @@ export function TextField({
           </View>
         )}
         <TextInput
+          {...earlyLimit}
+          ref={box}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? note}
@@ -70,7 +103,8 @@ export function TextField({
           placeholderTextColor={colours.quiet}
           cursorColor={hue.shadow}
           // SQLite would drop all that follows a pasted NUL, which nobody can see.
-          onChangeText={(text) => onChangeText?.(text.replaceAll('\0', ''))}
+          onChangeText={(typed) => admit(typed) && onChangeText?.(typed.replaceAll('\0', ''))}
+          onTouchEnd={noteFieldTap}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -81,6 +115,7 @@ export function TextField({
           }}
           style={[
             styles.input,
+            earlyLimit.style,
             { fontSize, color: colours[disabled ? 'quiet' : 'text'] },
             lines !== undefined && [styles.multiline, { lineHeight }],
             typeof lines === 'number' && { height: lines * lineHeight + 2 * space.md },

@@ -34,15 +34,23 @@ export function fittedSize(
     : sizeToFit(text, width, largest);
 }
 
+export function lineHeightAt(fontSize: number): number {
+  return Math.ceil(fontSize * (fontSize > 20 ? 1.12 : 1.25));
+}
+
 export function typeFace(variant: TypeVariant, fontSize: number): TextStyle {
   const { family, uppercase }: TypeStyle = typeStyles[variant];
   return {
     fontFamily: family,
     fontSize,
-    lineHeight: Math.ceil(fontSize * (fontSize > 20 ? 1.12 : 1.25)),
+    lineHeight: lineHeightAt(fontSize),
     fontVariant: ['tabular-nums'],
     ...(uppercase && { textTransform: 'uppercase', letterSpacing: 1 }),
   };
+}
+
+export function lineHeightOf(variant: TypeVariant, textScale: number): number {
+  return lineHeightAt(scaledSize(variant, textScale));
 }
 
 export function Text({
@@ -88,7 +96,7 @@ export function FitText({
 }: FitProps): ReactNode {
   const { textScale } = useTheme();
   const [measured, setMeasured] = useState(0);
-  const height = typeFace(variant, scaledSize(variant, textScale)).lineHeight;
+  const height = lineHeightOf(variant, textScale);
   return (
     <View
       style={[styles.line, { height }, grow && styles.grow]}

@@ -5,7 +5,7 @@ import { radius, size, space, stroke } from '@/constants/tokens';
 import { OnFill, useTheme } from '@/contexts/theme';
 import { Icon } from './icon';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { scrollGraceMs, Touchable, type ControlProps } from './touchable';
 
 type Props = {
   label: string;
@@ -35,33 +35,45 @@ export function Switch({ label, value, onChange, disabled }: Props): ReactNode {
   );
 }
 
-/** `hideLabel` leaves only the box, for a row whose text has its own action. */
+type CheckboxProps = Props &
+  Omit<ControlProps, 'onPress'> & {
+    hideLabel?: boolean;
+    /** Shown in place of the label. */
+    children?: ReactNode;
+  };
+
 export function Checkbox({
   label,
   value,
   onChange,
   disabled,
   hideLabel,
-}: Props & { hideLabel?: boolean }): ReactNode {
+  style,
+  children,
+  ...control
+}: CheckboxProps): ReactNode {
   return (
     <Touchable
+      {...control}
+      unstable_pressDelay={scrollGraceMs}
       role="checkbox"
       label={label}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, hideLabel && styles.boxOnly]}
+      style={[styles.row, hideLabel && styles.boxOnly, style]}
     >
       <Box on={value} disabled={disabled} shape="box">
         <View style={!value && styles.unticked}>
           <Icon name="check" size={22} />
         </View>
       </Box>
-      {!hideLabel && (
-        <Text variant="strong" tone={disabled ? 'quiet' : 'text'} grow>
-          {label}
-        </Text>
-      )}
+      {children ??
+        (!hideLabel && (
+          <Text variant="strong" tone={disabled ? 'quiet' : 'text'} grow>
+            {label}
+          </Text>
+        ))}
     </Touchable>
   );
 }

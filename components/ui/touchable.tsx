@@ -10,12 +10,14 @@ import {
 import { onFill, paper } from '@/constants/palette';
 import { OnFill, useTheme } from '@/contexts/theme';
 import { vibrate, type Haptic } from '@/lib/device/haptics';
-import { admitLanding, admitPress } from './press-rule';
+import { admitLanding, admitPress, isPointed } from './press-rule';
 
 export type ControlProps = Omit<PressableProps, 'onPress' | 'style' | 'children' | 'disabled'> & {
   /** What a screen reader says. */
   label: string;
   onPress: () => void;
+  /** Takes the place of `onPress` for a key or a screen reader, where fingers are followed apart. */
+  onActivate?: () => void;
   /** Meant to be tapped in a burst, as a key is, or has a rule of its own for quick taps. */
   repeatable?: boolean;
   disabled?: boolean;
@@ -23,6 +25,9 @@ export type ControlProps = Omit<PressableProps, 'onPress' | 'style' | 'children'
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };
+
+/** For a control in a list: long enough that the start of a scroll does not light it up. */
+export const scrollGraceMs = 60;
 
 type BareProps = Omit<ControlProps, 'style'> & Pick<PressableProps, 'style' | 'children'>;
 
@@ -35,12 +40,14 @@ export function Control({
   haptic = 'press',
   repeatable = false,
   onPress,
+  onActivate,
   onPressIn,
   ...props
 }: BareProps): ReactNode {
-  function press(): void {
+  function press(pointed: boolean): void {
     if (haptic !== 'none') vibrate(haptic);
-    onPress();
+    if (pointed || !onActivate) onPress();
+    else onActivate();
   }
   // react-native-web waits 50 ms before a press begins, and answers Space on buttons only.
   const browserProps = {
@@ -48,7 +55,7 @@ export function Control({
     onKeyDown(event: KeyEvent) {
       if (event.key !== ' ' || role === 'button' || props.disabled) return;
       event.preventDefault();
-      press();
+      press(false);
     },
   };
   return (
@@ -56,9 +63,9 @@ export function Control({
       role={role}
       aria-label={label}
       onPressIn={(event) => admitLanding(event, repeatable) && onPressIn?.(event)}
-      onPress={(event) => admitPress(event, repeatable) && press()}
+      onPress={(event) => admitPress(event, repeatable) && press(isPointed(event))}
       // Without this, VoiceOver presses by faking a touch.
-      onAccessibilityTap={props.disabled ? undefined : press}
+      onAccessibilityTap={props.disabled ? undefined : () => press(false)}
       {...browserProps}
       {...props}
     />

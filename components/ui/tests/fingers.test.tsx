@@ -1,11 +1,14 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { activate, control, doubleTap, hasControl, press, wait } from '@/test/support/app';
-import { land } from '@/test/support/touch';
-import { Button } from './button';
-import { ConfirmDialog } from './confirm-dialog';
-import { OverlayHost } from './overlay';
-import { Switch } from './toggle';
+import { activate, control, doubleTap, hasControl, press, wait } from '../test/support/app';
+import { setKeyboardHeight } from '@/test/support/native/interface';
+import { land } from '../test/support/touch';
+import { Button } from '../button';
+import { ConfirmDialog } from '../confirm-dialog';
+import { OverlayHost } from '../overlay';
+import { showToast } from '../toast';
+import { ToastHost } from '../toast-host';
+import { Switch } from '../toggle';
 
 let done;
 
@@ -36,7 +39,12 @@ function Controls() {
 
 beforeEach(() => {
   done = [];
-  render(<Controls />);
+  render(
+    <>
+      <Controls />
+      <ToastHost />
+    </>,
+  );
 });
 
 test.each([
@@ -115,4 +123,56 @@ test('a screen reader’s presses are never dropped', async () => {
   await press('Add');
   for (const name of ['Add', 'Add', 'Ask', 'Erase']) await activate(name);
   expect(done).toEqual(['Add', 'Add', 'Add', 'Erase']);
+});
+
+describe('toasts', () => {
+  const deleted = (name) => act(() => showToast(name, () => done.push(name)));
+  const toasts = () => screen.queryAllByTestId('toast');
+  const undoOf = (name) =>
+    within(toasts().find((toast) => within(toast).queryByText(name))).getByRole('button');
+  const stack = () => screen.getByTestId('toastAnimatedContainer');
+
+  test('each Undo lives its own five seconds, whatever follows it', async () => {
+    deleted('Milk');
+    await wait(2000);
+    deleted('Eggs');
+    act(() => showToast('Copied'));
+    expect(toasts()).toHaveLength(3);
+    await wait(2900);
+    await press(undoOf('Milk'));
+    expect(done).toEqual(['Milk']);
+    await wait(2000);
+    expect(undoOf('Eggs')).toBeOnTheScreen();
+    await wait(200);
+    expect(toasts()).toEqual([]);
+  });
+
+  test('an Undo fired twice in one tick runs once', () => {
+    deleted('Milk');
+    const { onAccessibilityTap } = undoOf('Milk').props;
+    act(() => {
+      onAccessibilityTap();
+      onAccessibilityTap();
+    });
+    expect(done).toEqual(['Milk']);
+  });
+
+  test('more deletions than the stack shows can all be undone', async () => {
+    const names = ['A', 'B', 'C', 'D', 'E'];
+    names.forEach(deleted);
+    expect(toasts()).toHaveLength(3);
+    for (const name of names.toReversed()) await press(undoOf(name));
+    expect(done).toEqual(names.toReversed());
+  });
+
+  test('they stand above the keyboard, and at the top while a panel is open', async () => {
+    deleted('Milk');
+    act(() => setKeyboardHeight(400));
+    await wait(100);
+    expect(screen.UNSAFE_getByProps({ position: 'bottom' }).props.bottomOffset).toBeGreaterThan(
+      400,
+    );
+    await press('Ask');
+    expect(stack()).toHaveStyle({ top: 0 });
+  });
 });

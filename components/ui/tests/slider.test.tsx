@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Slider } from './slider';
+import { Slider } from '../slider';
 
 function adjust(props, actionName) {
   const onChange = jest.fn();
