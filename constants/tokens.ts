@@ -40,6 +40,7 @@ export const typeStyles = {
   heading: { family: font.black, size: 14, maxScale: 2, uppercase: true },
   label: { family: font.black, size: 12, maxScale: 2, uppercase: true },
   display: { family: font.black, size: 64, maxScale: 1.2 },
+  reading: { family: font.black, size: 32, maxScale: 1.4 },
   large: { family: font.black, size: 24, maxScale: 1.6 },
   figure: { family: font.black, size: 18, maxScale: 2 },
   name: { family: font.black, size: 14, maxScale: 2 },

@@ -7,9 +7,8 @@ import {
   type Ref,
 } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { createSignal } from '@/lib/signal';
 import { createRowLayout } from './row-layout';
-import { ScrollThumb, type Scrolled } from './scroll-thumb';
+import { useScrollThumb } from './scroll-thumb';
 
 /** Also for lists that a library draws. */
 export const listDefaults = {
@@ -20,8 +19,6 @@ export const listDefaults = {
   // Without this, a change to one item renders the cell of every row that is drawn.
   strictMode: true,
 } as const;
-
-const fewestRowsForThumb = 60;
 
 type Props<Item> = Omit<FlatListProps<Item>, 'data' | 'ListHeaderComponent' | 'getItemLayout'> & {
   data: readonly Item[] | undefined;
@@ -45,7 +42,7 @@ export function List<Item>({
   const list = useRef<FlatList<Item>>(null);
   useImperativeHandle(ref, () => list.current as FlatList<Item>, []);
   const [layout] = useState(createRowLayout);
-  const [scrolled] = useState(() => createSignal<Scrolled | undefined>(undefined));
+  const { thumb, follow } = useScrollThumb(list);
   const keyOf = keyExtractor ?? idOrIndex;
   const keys = data?.map(keyOf) ?? [];
   return (
@@ -72,21 +69,11 @@ export function List<Item>({
           </View>
         }
         onScroll={(event) => {
-          const {
-            contentOffset,
-            contentSize,
-            layoutMeasurement: { height },
-          } = event.nativeEvent;
-          scrolled.set({ offset: contentOffset.y, range: contentSize.height - height, height });
+          follow(event.nativeEvent);
           onScroll?.(event);
         }}
       />
-      {keys.length >= fewestRowsForThumb && (
-        <ScrollThumb
-          scrolled={scrolled}
-          onDrag={(offset) => list.current?.scrollToOffset({ offset, animated: false })}
-        />
-      )}
+      {thumb}
     </View>
   );
 }

@@ -11,10 +11,10 @@ import { duration } from '@/constants/tokens';
 
 type Props = { distance: number; style?: StyleProp<ViewStyle>; children: ReactNode };
 
-async function slide(offset: Animated.Value, toValue: number): Promise<void> {
+function slide(offset: Animated.Value, toValue: number, still: boolean): void {
   Animated.timing(offset, {
     toValue,
-    duration: (await AccessibilityInfo.isReduceMotionEnabled()) ? 0 : duration.press,
+    duration: still ? 0 : duration.press,
     easing: Easing.out(Easing.exp),
     useNativeDriver: Platform.OS !== 'web',
   }).start();
@@ -28,8 +28,15 @@ export function Sink({ distance, style, children }: Props): ReactNode {
   const [offset] = useState(() => new Animated.Value(distance));
   const goal = useRef(distance);
   useEffect(() => {
-    if (goal.current !== distance) void slide(offset, distance);
+    if (goal.current === distance) return;
     goal.current = distance;
+    let wanted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then(
+      (still) => wanted && slide(offset, distance, still),
+    );
+    return () => {
+      wanted = false;
+    };
   }, [offset, distance]);
   return (
     <Animated.View style={[style, { transform: [{ translateX: offset }, { translateY: offset }] }]}>

@@ -1,8 +1,8 @@
 import { act, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { activate, control, doubleTap, hasControl, press, wait } from '../test/support/app';
+import { activate, control, doubleTap, hasControl, press, wait } from '@/test/support/app';
 import { setKeyboardHeight } from '@/test/support/native/interface';
-import { land } from '../test/support/touch';
+import { land } from '@/test/support/touch';
 import { Button } from '../button';
 import { ConfirmDialog } from '../confirm-dialog';
 import { OverlayHost } from '../overlay';
