@@ -23,7 +23,7 @@ export function BigTimes({
       (wide ? Math.min(height * 0.9, width * 0.28) : Math.min(width * 0.66, height * 0.38)) / 2,
     );
   const textWidth = wide ? width - dialSize - space.xxl : width;
-  const dial = <Dial watch={session} targetMs={options.targetMs} size={dialSize} />;
+  const dial = <Dial watch={session} targetMs={session.plan.targetMs} size={dialSize} />;
   const main = (
     <Digits
       clock={big.clock}

@@ -44,7 +44,7 @@ export function UndoButtons({ session, width }: { session: Session; width: numbe
   const stopped = session.startedAt !== null && session.stoppedAtMs !== null;
   return (
     <Row gap="md" align="stretch" style={styles.undo}>
-      {session.laps.length > 0 && (
+      {session.marks.length > 0 && (
         <Button
           variant="plain"
           icon={icon}

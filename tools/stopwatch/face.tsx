@@ -14,7 +14,7 @@ import { plural } from '@/lib/text/plural';
 import { Dial } from './live/dial';
 import { Digits } from './live/digits';
 import { readouts } from './readouts';
-import { unfinishedLapMs } from './rules/laps';
+import { lastMarkMs } from './rules/timing';
 import { elapsedMs } from './rules/watch';
 import { changeOptions } from './store/options';
 import { distanceText } from './text/figures';
@@ -40,7 +40,7 @@ export function Face({ stopwatch, width, compact, summary }: Props): ReactNode {
   function sayTime(): void {
     const totalMs = elapsedMs(session, now());
     announce(
-      `Total ${spokenTime(totalMs)}. This lap ${spokenTime(unfinishedLapMs(session.laps, totalMs))}.`,
+      `Total ${spokenTime(totalMs)}. This lap ${spokenTime(totalMs - lastMarkMs(session))}.`,
     );
   }
   function swap(): void {
@@ -74,13 +74,13 @@ export function Face({ stopwatch, width, compact, summary }: Props): ReactNode {
       </Control>
       {summary ? (
         <Text variant="label" align="center" style={styles.summary}>
-          {['Stopped', plural(run.laps.length, 'lap'), distanceText(run, numbers)]
+          {['Stopped', plural(run.marks.length, 'lap'), distanceText(run, numbers)]
             .filter(Boolean)
             .join(' · ')}
         </Text>
       ) : (
         <Row gap={compact ? 'md' : 'lg'} style={styles.below}>
-          <Dial watch={session} targetMs={options.targetMs} size={scale.dial} />
+          <Dial watch={session} targetMs={session.plan.targetMs} size={scale.dial} />
           <Stack gap="none">
             <Text variant="label" size={scale.label}>
               {small.label}

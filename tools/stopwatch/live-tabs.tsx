@@ -2,8 +2,10 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { UnfinishedLap } from './laps/unfinished-lap';
-import { pressLap } from './presses';
-import { lapLimitMessage, maxLaps, unfinishedLapMs } from './rules/laps';
+import { unfinishedMs } from './rules/run';
+import { maxMarks } from './rules/timing';
+import { countLastLap } from './store/marks';
+import { markLimitMessage } from './text/kinds';
 import { RunTabs } from './run-tabs';
 import { useStopwatch, type Stopwatch } from './use-stopwatch';
 
@@ -18,11 +20,9 @@ export function LiveTabs({ compact, ...tabs }: Props): ReactNode {
 }
 
 function aboveLaps({ run, running }: Stopwatch, compact: boolean): ReactElement | undefined {
-  if (run.laps.length >= maxLaps)
-    return <Banner message={running ? lapLimitMessage : 'A run holds 10,000 laps.'} />;
-  if (unfinishedLapMs(run.laps, run.totalMs) > 0)
-    return <UnfinishedLap run={run} onCount={() => pressLap()} />;
-  if (run.laps.length > 0 || compact) return undefined;
+  if (run.marks.length >= maxMarks) return <Banner message={markLimitMessage(run.plan, running)} />;
+  if (unfinishedMs(run) > 0) return <UnfinishedLap run={run} onCount={() => countLastLap(run)} />;
+  if (run.marks.length > 0 || compact) return undefined;
   return (
     <EmptyState
       icon="flag"

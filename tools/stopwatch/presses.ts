@@ -3,12 +3,12 @@ import { now } from '@/lib/clock';
 import { announce } from '@/lib/device/announce';
 import { vibrate } from '@/lib/device/haptics';
 import { playBeep } from './beeps';
-import { lapLimitMessage, maxLaps, shownLapMs } from './rules/laps';
+import { markLimitMessage } from './text/kinds';
 import { elapsedMs, isRunning } from './rules/watch';
 import { currentOptions } from './store/options';
 import { sessionQuery } from './store/queries';
-import { removeLap } from './store/runs';
-import { recordLap, resetWatch, startWatch, stopWatch } from './store/session';
+import { undoMark } from './store/marks';
+import { recordMark, resetWatch, startWatch, stopWatch } from './store/session';
 import { spokenTime } from './text/time';
 
 // What each press does, and how it is felt and heard by someone who is not looking.
@@ -29,9 +29,11 @@ export function pressStartOrStop(timestamp?: number): void {
 
 /** Also counts the unfinished lap of a stopped run. */
 export function pressLap(timestamp?: number): void {
-  if (sessionQuery.peek()?.laps.length === maxLaps) return showToast(lapLimitMessage);
-  const laps = recordLap(timestamp)?.laps;
-  if (laps) confirm('lap', `Lap ${laps.length}, ${spokenTime(shownLapMs(laps, laps.length - 1))}`);
+  const result = recordMark({ timestamp });
+  const plan = sessionQuery.peek()?.plan;
+  if (plan && result.kind === 'full') showToast(markLimitMessage(plan, true));
+  if (result.kind === 'lap')
+    confirm('lap', `Lap ${result.lap.number}, ${spokenTime(result.lap.ms)}`);
 }
 
 export function pressLapIfRunning(timestamp?: number): void {
@@ -46,8 +48,6 @@ export function pressReset(timestamp?: number): void {
 }
 
 export function pressUndoLap(): void {
-  const session = sessionQuery.peek();
-  const lap = session?.laps.at(-1);
-  if (session && lap)
-    showToast(`Lap ${session.laps.length} removed`, removeLap(session.runId, lap));
+  const count = sessionQuery.peek()?.marks.length;
+  if (count) showToast(`Lap ${count} removed`, undoMark());
 }

@@ -1,5 +1,4 @@
 import { lapClock, totalClock, type LiveClock } from './live/live-clock';
-import { shownLapMs } from './rules/laps';
 import type { Watch } from './rules/watch';
 import type { Options } from './store/options';
 import { timeText } from './text/time';
@@ -11,7 +10,7 @@ export function readouts(
   watch: Watch,
   bigFigure: Options['bigFigure'],
 ): { big: Readout; small: Readout; lastLap: string } {
-  const { laps } = watch;
+  const { laps } = watch.lanes[0];
   const total = { label: 'Total', clock: totalClock(watch), isLap: false, testID: 'elapsed' };
   const lap = {
     label: `Lap ${laps.length + 1}`,
@@ -22,6 +21,6 @@ export function readouts(
   return {
     big: bigFigure === 'total' ? total : lap,
     small: bigFigure === 'total' ? lap : total,
-    lastLap: `Last ${laps.length > 0 ? timeText(shownLapMs(laps, laps.length - 1)) : '–'}`,
+    lastLap: `Last ${laps.length > 0 ? timeText(laps.at(-1)?.ms ?? 0) : '–'}`,
   };
 }

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { Stack } from '@/components/ui/layout';
 import { Tabs, type Option } from '@/components/ui/segments';
 import { LapList } from './laps/lap-list';
-import type { Laps } from './rules/laps';
 import type { Run } from './rules/run';
 import { StatsPanel } from './stats/stats-panel';
 
@@ -10,7 +9,7 @@ export type RunTab = 'laps' | 'stats';
 
 type Props = {
   run: Run;
-  rival?: Laps;
+  rival?: Run | null;
   width: number;
   tab: RunTab;
   onTab: (tab: RunTab) => void;

@@ -22,9 +22,9 @@ export function StopwatchScreen(): ReactNode {
 }
 
 function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
-  const { session, options, running, run } = stopwatch;
+  const { session, running, run } = stopwatch;
   const [tab, setTab] = useState<RunTab>('laps');
-  const rival = useQuery(savedRunQuery(options.rivalRunId ?? ''));
+  const rival = useQuery(savedRunQuery(session.rivalId ?? ''));
   const { sideBySide, width, room } = useFixedLayout();
   const { textScale } = useTheme();
   useHandsFree(running);
@@ -46,9 +46,7 @@ function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
       <Standing run={run} rival={rival} />
     </TextScaleLimit>
   );
-  const tabs = (
-    <LiveTabs rival={rival?.laps} width={width} tab={tab} onTab={setTab} compact={compact} />
-  );
+  const tabs = <LiveTabs rival={rival} width={width} tab={tab} onTab={setTab} compact={compact} />;
   const undo = (
     <TextScaleLimit max={controlScale}>
       <UndoButtons session={session} width={width} />

@@ -1,32 +1,27 @@
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';
-import { gapsToTarget, gapToRival, type Run } from './rules/run';
+import { gapsToTarget, raceGapMs, type Run } from './rules/run';
 import { aheadOrBehind, shortTime } from './text/time';
 
 /** Ahead or behind in total at the last split, against the target and the run being raced. */
-export function Standing({
-  run: { laps, targetMs },
-  rival,
-}: {
-  run: Run;
-  rival?: Run | null;
-}): ReactNode {
+export function Standing({ run, rival }: { run: Run; rival?: Run | null }): ReactNode {
+  const { targetMs } = run.plan;
   if (targetMs === null && !rival) return null;
-  const last = laps.length - 1;
+  const last = run.lanes[0].laps.at(-1);
   return (
     <Row wrap>
       {targetMs !== null && (
         <Gap
           name="Target"
-          gapMs={last < 0 ? undefined : gapsToTarget(laps, last, targetMs).totalMs}
+          gapMs={last && gapsToTarget(run.plan, last)?.totalMs}
           otherwise={shortTime(targetMs)}
         />
       )}
       {rival && (
         <Gap
           name="Race"
-          gapMs={gapToRival(laps, rival.laps, Math.min(last, rival.laps.length - 1))}
+          gapMs={raceGapMs(run, rival, false)}
           otherwise={`to beat ${shortTime(rival.totalMs)}`}
         />
       )}

@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuButton } from '@/components/ui/menu';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { RunPicker } from './saved/run-picker';
-import { SetupSheet } from './setup-sheet';
-import { ShareMenu } from './share-menu';
-import { changeOptions } from './store/options';
+import { RunPicker } from './picker/run-picker';
+import { SetupSheet } from './plan/setup-sheet';
+import { ShareMenu } from './sharing/share-menu';
+import { raceAgainst } from './store/plan';
 import type { Stopwatch } from './use-stopwatch';
 
 /** The header's buttons, and the sheets that they open. */
 export function StopwatchActions({
-  stopwatch: { session, options, run },
+  stopwatch: { session, run },
   racing,
 }: {
   stopwatch: Stopwatch;
@@ -21,14 +21,8 @@ export function StopwatchActions({
   return (
     <>
       <Buttons begun={session.startedAt !== null} racing={racing} onOpen={setSheet} />
-      {sheet === 'setup' && <SetupSheet options={options} onClose={close} />}
-      {sheet === 'race' && (
-        <RunPicker
-          title="Race against"
-          onPick={(rivalRunId) => changeOptions({ rivalRunId })}
-          onClose={close}
-        />
-      )}
+      {sheet === 'setup' && <SetupSheet onClose={close} />}
+      {sheet === 'race' && <RunPicker title="Race against" onPick={raceAgainst} onClose={close} />}
       {sheet === 'share' && <ShareMenu run={run} onClose={close} />}
     </>
   );
@@ -57,7 +51,7 @@ function Buttons({ begun, racing, onOpen }: Props): ReactNode {
           racing && {
             label: 'End the race',
             icon: 'close',
-            onPress: () => changeOptions({ rivalRunId: null }),
+            onPress: () => raceAgainst(null),
           },
           begun && { label: 'Share', icon: 'share', onPress: () => onOpen('share') },
         ]}

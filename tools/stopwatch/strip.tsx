@@ -43,7 +43,7 @@ function Readout({ watch, onStop }: { watch: Watch; onStop: () => void }): React
     onStop();
     pressStartOrStop(timestamp);
   });
-  const status = running ? `Lap ${watch.laps.length + 1}` : 'Stopped';
+  const status = running ? `Lap ${watch.marks.length + 1}` : 'Stopped';
   return (
     <Strip
       icon="timer"

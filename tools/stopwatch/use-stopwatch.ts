@@ -4,12 +4,10 @@ import { useKeyboardShortcuts } from '@/hooks/use-keyboard-shortcuts';
 import { useQuery } from '@/hooks/use-query';
 import { keepScreenOn } from '@/lib/device/keep-awake';
 import { pressLapIfRunning, pressStartOrStop } from './presses';
-import { lastSplit } from './rules/laps';
 import type { Run } from './rules/run';
-import { isRunning } from './rules/watch';
+import { isRunning, runOf } from './rules/watch';
 import { optionsQuery, type Options } from './store/options';
 import { sessionQuery, type Session } from './store/queries';
-import { liveRun } from './store/session';
 
 /** While the clock runs, `run` reaches only to the last split. */
 export type Stopwatch = { session: Session; options: Options; running: boolean; run: Run };
@@ -18,7 +16,7 @@ export function useStopwatch(): Stopwatch | undefined {
   const session = useQuery(sessionQuery);
   const options = useQuery(optionsQuery);
   if (!session || !options) return undefined;
-  const run = liveRun(session, options, session.stoppedAtMs ?? lastSplit(session.laps));
+  const run = runOf(session);
   return { session, options, running: isRunning(session), run };
 }
 

@@ -1,16 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 import { useQuery } from '@/hooks/use-query';
-import { now, readClock } from '@/lib/clock';
+import { now, readClock, watchClock } from '@/lib/clock';
 import { announce } from '@/lib/device/announce';
-import { onActivityChange } from '@/lib/device/app-activity';
 import { vibrate } from '@/lib/device/haptics';
 import { loadBeeps, playBeep } from './beeps';
 import { isRunning } from './rules/watch';
 import { optionsQuery } from './store/options';
 import { sessionQuery } from './store/queries';
-import { noteActivity, noteClockChange } from './store/session';
+import { renewAnchor } from './store/session';
 
-const clockCheckMs = 2000;
 const latestUsefulBeepMs = 250;
 
 function reading(): number {
@@ -43,13 +41,8 @@ export function StopwatchWatcher(): ReactNode {
   const running = session !== undefined && isRunning(session);
   const audible = options !== undefined && (options.beep || options.countInSec > 0);
 
-  useEffect(() => onActivityChange(noteActivity), []);
+  useEffect(() => watchClock(renewAnchor), []);
   useEffect(() => (audible ? loadBeeps() : undefined), [audible]);
   useEffect(() => (running ? scheduleCountIn() : undefined), [running]);
-  useEffect(() => {
-    if (!running) return;
-    const interval = setInterval(noteClockChange, clockCheckMs);
-    return () => clearInterval(interval);
-  }, [running]);
   return null;
 }

@@ -2,6 +2,7 @@ import { versionOne } from './version-1';
 import { backupsPart } from './version-2-backups';
 import { keptPart } from './version-2-kept';
 import { picksPart } from './version-2-picks';
+import { stopwatchPart } from './version-2-stopwatch';
 import { timerPart } from './version-2-timer';
 
 /**
@@ -10,5 +11,5 @@ import { timerPart } from './version-2-timer';
  */
 export const migrations: readonly string[] = [
   versionOne,
-  [keptPart, picksPart, timerPart, backupsPart].join('\n'),
+  [keptPart, picksPart, stopwatchPart, timerPart, backupsPart].join('\n'),
 ];

@@ -6,11 +6,11 @@ import { rowHeight } from './lap-row';
 import { LapSheet } from './lap-sheet';
 import { LapTable } from './lap-table';
 import { rowMaker } from './row-maker';
-import type { Lap, Laps } from '../rules/laps';
+import type { Lap } from '../rules/timing';
 import type { Run } from '../rules/run';
 import { lapRemarks } from '../text/figures';
 
-type Props = { run: Run; rival?: Laps; width: number; above?: ReactElement };
+type Props = { run: Run; rival?: Run | null; width: number; above?: ReactElement };
 
 // The newest laps stand above the table's own rows, and join them this many at a time.
 // A new lap then redraws no older row, and the table follows a frame later.
@@ -20,11 +20,16 @@ export function LapList({ run, rival, width, above }: Props): ReactNode {
   const { textScale } = useTheme();
   const [editing, setEditing] = useState<Lap>();
   const [aboveHeight, setAboveHeight] = useState(0);
+  const { laps } = run.lanes[0];
   const settled = useDeferredValue(run);
-  const settledCount = settled.laps.length;
+  const settledCount = settled.lanes[0].laps.length;
   const olderCount = Math.floor(Math.max(0, settledCount - 1) / batch) * batch;
-  const columns = planColumns(width, run.laps.length, run.totalMs, textScale);
-  const height = rowHeight(columns.fontSize, lapRemarks(run.laps, 0, run, rival).length, textScale);
+  const columns = planColumns(width, laps.length, run.totalMs, textScale);
+  const height = rowHeight(
+    columns.fontSize,
+    laps[0] ? lapRemarks(run.plan, laps[0], rival).length : 0,
+    textScale,
+  );
   const look = { ...columns, height, onPress: setEditing };
   const makeRow = rowMaker(run, rival, look);
 
@@ -43,7 +48,7 @@ export function LapList({ run, rival, width, above }: Props): ReactNode {
               {above}
             </Stack>
           )}
-          {run.laps
+          {laps
             .slice(olderCount)
             .map((lap, at) => makeRow(lap, olderCount + at, olderCount + at >= settledCount))
             .reverse()}
@@ -53,7 +58,7 @@ export function LapList({ run, rival, width, above }: Props): ReactNode {
         <LapSheet
           runId={run.id}
           lap={editing}
-          number={run.laps.indexOf(editing) + 1}
+          number={editing.number}
           onClose={() => setEditing(undefined)}
         />
       )}

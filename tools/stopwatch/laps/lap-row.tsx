@@ -8,7 +8,7 @@ import { fills } from '@/constants/palette';
 import { radius, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { rowPadding, TableLine, type Columns } from './columns';
-import type { Lap, Mark } from '../rules/laps';
+import type { Lap, Rank } from '../rules/timing';
 import { signedTime, spokenTime, timeText } from '../text/time';
 
 export type RowLook = Columns & { height: number; onPress: (lap: Lap) => void };
@@ -19,7 +19,7 @@ type Props = RowLook & {
   number: number;
   lapMs: number;
   changeMs: number | undefined;
-  mark: Mark | undefined;
+  mark: Rank | undefined;
   /** One remark a line. */
   remarks: string;
   /** Slides in. */
@@ -59,7 +59,7 @@ export const LapRow = memo(function LapRow({
   const change = changeMs === undefined ? '' : signedTime(changeMs);
   const label = [
     `Lap ${number}`,
-    lap.name,
+    lap.mark.name,
     spokenTime(lapMs),
     look?.label,
     change && `change ${change}`,
@@ -81,11 +81,11 @@ export const LapRow = memo(function LapRow({
         columns={columns}
         cells={[String(number), timeText(lapMs), change, timeText(lap.splitMs)]}
       />
-      {(look || lap.name !== '') && (
+      {(look || lap.mark.name !== '') && (
         <View style={[styles.tags, indent]}>
           {look && <Badge label={look.label} icon={look.icon} />}
           <Text variant="strong" size={remarkSize(columns.fontSize) + 1} numberOfLines={1} grow>
-            {lap.name}
+            {lap.mark.name}
           </Text>
         </View>
       )}

@@ -5,12 +5,12 @@ import { withSteadyFrame } from '@/components/ui/steady-frame';
 import { TableHead } from './columns';
 import type { RowLook } from './lap-row';
 import { rowMaker } from './row-maker';
-import type { Lap, Laps } from '../rules/laps';
+import type { Lap } from '../rules/timing';
 import type { Run } from '../rules/run';
 
 type Props = RowLook & {
   run: Run;
-  rival: Laps | undefined;
+  rival: Run | null | undefined;
   /** How many of the run's first laps are shown, newest first, under the children. */
   count: number;
   children: ReactElement;
@@ -33,15 +33,15 @@ function LapTableBox({ run, rival, count, children, childrenHeight, ...look }: P
     <Stack gap="none" grow>
       <TableHead columns={{ fontSize, numberWidth, timeWidth }} cells={headings} />
       <VirtualizedList<Lap>
-        data={run.laps}
+        data={run.lanes[0].laps}
         getItemCount={() => count}
-        getItem={(_, position) => run.laps[indexAt(position)] as Lap}
+        getItem={(_, position) => run.lanes[0].laps[indexAt(position)] as Lap}
         getItemLayout={(_, index) => ({
           index,
           length: height,
           offset: childrenHeight + index * height,
         })}
-        keyExtractor={(lap) => String(lap.splitMs)}
+        keyExtractor={(lap) => String(lap.mark.id)}
         CellRendererComponent={BareCell}
         initialNumToRender={8}
         windowSize={3}

@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
 import { LapRow, type RowLook } from './lap-row';
-import { findExtremes, markOf, shownLapMs, type Lap, type Laps } from '../rules/laps';
+import { rankOf, type Lap } from '../rules/timing';
 import type { Run } from '../rules/run';
 import { lapRemarks } from '../text/figures';
 
 type MakeRow = (lap: Lap, index: number, fresh?: boolean) => ReactElement;
 
 /** Works out what a run's rows say. */
-export function rowMaker(run: Run, rival: Laps | undefined, look: RowLook): MakeRow {
-  const { laps } = run;
-  const extremes = findExtremes(laps);
+export function rowMaker(run: Run, rival: Run | null | undefined, look: RowLook): MakeRow {
   return function makeRow(lap, index, fresh = false) {
     return (
       <LapRow
-        key={lap.splitMs}
+        key={lap.mark.id}
         {...look}
         lap={lap}
         number={index + 1}
-        lapMs={shownLapMs(laps, index)}
-        changeMs={index > 0 ? shownLapMs(laps, index) - shownLapMs(laps, index - 1) : undefined}
-        mark={markOf(laps, index, extremes)}
-        remarks={lapRemarks(laps, index, run, rival).join('\n')}
+        lapMs={lap.ms}
+        changeMs={lap.changeMs ?? undefined}
+        mark={rankOf(run, lap)}
+        remarks={lapRemarks(run.plan, lap, rival).join('\n')}
         fresh={fresh}
       />
     );

@@ -6,8 +6,7 @@ import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { rowPadding } from './columns';
-import { unfinishedLapMs } from '../rules/laps';
-import type { Run } from '../rules/run';
+import { unfinishedMs, type Run } from '../rules/run';
 import { timeText } from '../text/time';
 
 /** The time after the last split of a stopped run. It is in no statistic until it is counted. */
@@ -17,7 +16,7 @@ export function UnfinishedLap({ run, onCount }: { run: Run; onCount: () => void 
     <Row wrap testID="unfinished-lap" style={[styles.row, { borderColor: colours.hairline }]}>
       <View accessible style={styles.words}>
         <Text variant="figure" tone="quiet">
-          {timeText(unfinishedLapMs(run.laps, run.totalMs))}
+          {timeText(unfinishedMs(run))}
         </Text>
         <Text variant="caption" tone="quiet">
           Unfinished

@@ -3,7 +3,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { hues, ink, paper } from '@/constants/palette';
 import { lapClock } from './live-clock';
 import { LiveTurn } from './painters';
-import { findExtremes, lapMs } from '../rules/laps';
 import type { Watch } from '../rules/watch';
 
 type Props = { watch: Watch; targetMs: number | null; size: number };
@@ -12,8 +11,8 @@ const minute = 60_000;
 
 /** One turn is the target lap, or else the previous lap, or else a minute. */
 export function Dial({ watch, targetMs, size }: Props): ReactNode {
-  const { laps } = watch;
-  const periodMs = targetMs ?? (laps.length > 0 ? lapMs(laps, laps.length - 1) : minute);
+  const { laps, fastestMs } = watch.lanes[0];
+  const periodMs = targetMs ?? (laps.at(-1)?.ms || minute);
   const turn = { clock: lapClock(watch), periodMs };
   const half = size / 2;
   const line = Math.max(2, Math.round(size / 24));
@@ -65,7 +64,7 @@ export function Dial({ watch, targetMs, size }: Props): ReactNode {
           testID="fastest-mark"
           style={[
             styles.markArm,
-            { transform: [{ rotate: `${(findExtremes(laps).fastestMs / periodMs) * 360}deg` }] },
+            { transform: [{ rotate: `${(fastestMs / periodMs) * 360}deg` }] },
           ]}
         >
           <View

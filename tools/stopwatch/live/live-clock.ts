@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { cutToHundredths, lastSplit } from '../rules/laps';
+import { cutToHundredths, lastMarkMs } from '../rules/timing';
 import type { Watch } from '../rules/watch';
 
 /** A reading that moves by itself from `sinceMono` on, or stands still when that is null. */
@@ -17,7 +17,7 @@ export function totalClock({ stoppedAtMs, clock }: Watch): LiveClock {
 
 export function lapClock(watch: Watch): LiveClock {
   const total = totalClock(watch);
-  return { ...total, baseMs: total.baseMs - cutToHundredths(lastSplit(watch.laps)) };
+  return { ...total, baseMs: total.baseMs - cutToHundredths(lastMarkMs(watch)) };
 }
 
 /** How far round a dial is, kept within `from` and `to`. */

@@ -1,60 +1,62 @@
-import type { NumberReading, NumberRule } from '@/lib/numbers/parse';
-import { cutToHundredths, shownLapMs, splitAt, type Laps } from './laps';
+import { isSolo, lapsCovered, lapsInRace, type Plan } from './plan';
+import { cutToHundredths, roundToHundredths, type Lap, type Timing } from './timing';
 
-export type PaceUnit = 'km' | 'mile' | '100m';
-
-/** What a run is measured against. */
-export type Course = { lapMetres: number | null; paceUnit: PaceUnit; targetMs: number | null };
-
-export type Run = Course & {
+export type Run = Timing & {
   id: string;
   name: string;
   startedAt: number;
   totalMs: number;
-  laps: Laps;
+  /** The saved run that it races, or raced. */
+  rivalId: string | null;
 };
 
-export const paceUnits: Record<PaceUnit, { label: string; metres: number }> = {
-  km: { label: 'km', metres: 1000 },
-  mile: { label: 'mile', metres: 1609.344 },
-  '100m': { label: '100 m', metres: 100 },
-};
-
-export const distanceRule: NumberRule = {
-  min: 1,
-  max: 100_000,
-  message: 'Enter 1 to 100,000 metres',
-};
-export const minutesRule: NumberRule = { min: 0, max: 999, message: 'Enter 0 to 999 minutes' };
-export const secondsRule: NumberRule = { min: 0, max: 9999, message: 'Enter 0 to 9,999 seconds' };
-
-/** The target lap time in whole hundredths, or null when there is none. An empty field is zero. */
-export function targetFrom(minutes: NumberReading, seconds: NumberReading): number | null {
-  if (minutes.reason || seconds.reason) return null;
-  const inMs = (reading: NumberReading, unitMs: number): number =>
-    reading.value?.times(unitMs).toNumber() ?? 0;
-  return cutToHundredths(inMs(minutes, 60_000) + inMs(seconds, 1000)) || null;
+/** The time of the lap that Stop cut off. A run with no laps has none: its total is its result. */
+export function unfinishedMs({ plan, lanes: [{ laps, nextStartMs }], totalMs }: Run): number {
+  if (!isSolo(plan) || laps.length === 0 || nextStartMs === null) return 0;
+  return Math.max(0, cutToHundredths(totalMs) - cutToHundredths(nextStartMs));
 }
 
-export function paceMs(ms: number, metres: number, unit: PaceUnit): number {
-  return (ms / metres) * paceUnits[unit].metres;
+/** The time by which runs are compared: the total, or in Repeats the reps without their rests. */
+export function resultMs({ plan, lanes: [{ laps }], totalMs }: Run): number {
+  const last = laps.at(-1);
+  return plan.kind === 'repeats' && last ? last.sumMs : cutToHundredths(totalMs);
 }
 
-// A gap is positive when behind, and uses the times as shown.
+// A gap is positive when behind.
 
-export function gapsToTarget(
-  laps: Laps,
-  index: number,
-  targetMs: number,
-): { lapMs: number; totalMs: number } {
+export function gapsToTarget(plan: Plan, lap: Lap): { lapMs: number; totalMs: number } | undefined {
+  if (plan.targetMs === null) return undefined;
   return {
-    lapMs: shownLapMs(laps, index) - targetMs,
-    totalMs: cutToHundredths(splitAt(laps, index)) - targetMs * (index + 1),
+    lapMs: lap.ms - roundToHundredths(plan.targetMs * lap.share),
+    totalMs: lap.sumMs - roundToHundredths(plan.targetMs * lapsCovered(plan, lap.number)),
   };
 }
 
-/** Undefined where either run has no such lap. */
-export function gapToRival(laps: Laps, rival: Laps, index: number): number | undefined {
-  if (!laps[index] || !rival[index]) return undefined;
-  return cutToHundredths(splitAt(laps, index)) - cutToHundredths(splitAt(rival, index));
+/** At the end of this lap. Undefined where the rival has no such lap. */
+export function gapToRival(lap: Lap, rival: Run): number | undefined {
+  const theirs = rival.lanes[0].laps[lap.number - 1];
+  return theirs && lap.sumMs - theirs.sumMs;
+}
+
+/** Between the results once the run has finished, and until then at the last lap that both have. */
+export function raceGapMs(run: Run, rival: Run, finished: boolean): number | undefined {
+  if (finished) return resultMs(run) - resultMs(rival);
+  const { laps } = run.lanes[0];
+  const lap = laps[Math.min(laps.length, rival.lanes[0].laps.length) - 1];
+  return lap && gapToRival(lap, rival);
+}
+
+export type RaceProgress = { lapsToGo: number; projectedMs: number | undefined };
+
+/** The finish is projected at the pace so far, or at the target before the first lap. */
+export function raceProgress({ plan, lanes: [{ laps }] }: Timing): RaceProgress | undefined {
+  const inRace = lapsInRace(plan);
+  if (inRace === null) return undefined;
+  const count = Math.min(laps.length, Math.ceil(inRace));
+  const last = laps[count - 1];
+  const perLapMs = last ? last.sumMs / lapsCovered(plan, count) : plan.targetMs;
+  return {
+    lapsToGo: Math.ceil(inRace) - count,
+    projectedMs: perLapMs === null ? undefined : roundToHundredths(perLapMs * inRace),
+  };
 }

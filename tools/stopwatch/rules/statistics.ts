@@ -1,52 +1,70 @@
-import { findExtremes, lapMs, lastSplit, markOf, type Laps, type Mark } from './laps';
+import {
+  isComparable,
+  rankOf,
+  roundToHundredths,
+  type Lap,
+  type Rank,
+  type Timing,
+} from './timing';
 
 export type Statistics = {
+  /** The laps that are in the figures. */
+  laps: readonly Lap[];
   /** The first lap with that time. */
-  fastestIndex: number;
-  slowestIndex: number;
+  fastest: Lap;
+  slowest: Lap;
   meanMs: number;
   medianMs: number;
   /** The sample standard deviation, which one lap does not have. */
   spreadMs: number | undefined;
 };
 
-export function summarise(laps: Laps): Statistics | undefined {
-  const count = laps.length;
-  if (count === 0) return undefined;
-  const times = laps.map((_, index) => lapMs(laps, index));
-  const { fastestMs, slowestMs } = findExtremes(laps);
-  const meanMs = lastSplit(laps) / count;
-  const middle = Float64Array.from(times)
+export function mean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+export function median(values: readonly number[]): number {
+  const middle = Float64Array.from(values)
     .sort()
-    .subarray(Math.floor((count - 1) / 2), Math.floor(count / 2) + 1);
+    .subarray(Math.floor((values.length - 1) / 2), Math.floor(values.length / 2) + 1);
+  return mean([...middle]);
+}
+
+export function summarise({ lanes }: Timing): Statistics | undefined {
+  const laps = lanes.flatMap((lane) => lane.laps).filter(isComparable);
+  if (laps.length === 0) return undefined;
+  const times = laps.map((lap) => lap.ms);
+  const meanMs = mean(times);
   const squares = times.reduce((sum, ms) => sum + (ms - meanMs) ** 2, 0);
   return {
-    fastestIndex: times.indexOf(fastestMs),
-    slowestIndex: times.indexOf(slowestMs),
+    laps,
+    fastest: laps.reduce((best, lap) => (lap.ms < best.ms ? lap : best)),
+    slowest: laps.reduce((worst, lap) => (lap.ms > worst.ms ? lap : worst)),
     meanMs,
-    medianMs: middle.reduce((sum, ms) => sum + ms) / middle.length,
-    spreadMs: count > 1 ? Math.sqrt(squares / (count - 1)) : undefined,
+    medianMs: median(times),
+    spreadMs: laps.length > 1 ? Math.sqrt(squares / (laps.length - 1)) : undefined,
   };
 }
 
 /** One lap, or a run of them, as far as they reach above and below the average. */
-export type Bar = { firstLap: number; overMs: number; underMs: number; marks: Mark[] };
+export type Bar = { firstLap: number; overMs: number; underMs: number; ranks: Rank[] };
 
 /** Long runs share bars. A bar spans its laps' whole range, so no outlier is averaged away. */
-export function chartBars(laps: Laps, maxBars: number): { bars: Bar[]; lapsPerBar: number } {
-  const meanMs = lastSplit(laps) / laps.length;
-  const extremes = findExtremes(laps);
+export function chartBars(
+  timing: Timing,
+  { laps, meanMs }: Statistics,
+  maxBars: number,
+): { bars: Bar[]; lapsPerBar: number } {
+  const shownMeanMs = roundToHundredths(meanMs);
   const lapsPerBar = Math.ceil(laps.length / maxBars);
   const bars: Bar[] = [];
-  for (let first = 0; first < laps.length; first += lapsPerBar) {
-    const bar: Bar = { firstLap: first + 1, overMs: 0, underMs: 0, marks: [] };
-    for (let index = first; index < Math.min(laps.length, first + lapsPerBar); index += 1) {
-      bar.overMs = Math.max(bar.overMs, lapMs(laps, index) - meanMs);
-      bar.underMs = Math.max(bar.underMs, meanMs - lapMs(laps, index));
-      const mark = markOf(laps, index, extremes);
-      if (mark) bar.marks.push(mark);
-    }
-    bars.push(bar);
-  }
+  laps.forEach((lap, index) => {
+    const at = Math.floor(index / lapsPerBar);
+    const bar = (bars[at] ??= { firstLap: lap.number, overMs: 0, underMs: 0, ranks: [] });
+    bar.overMs = Math.max(bar.overMs, lap.ms - shownMeanMs);
+    bar.underMs = Math.max(bar.underMs, shownMeanMs - lap.ms);
+    const rank = rankOf(timing, lap);
+    if (rank) bar.ranks.push(rank);
+  });
   return { bars, lapsPerBar };
 }

@@ -7,29 +7,32 @@ import { space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { widthInEms } from '@/lib/text/fit';
 import { plural } from '@/lib/text/plural';
-import { lapMs, type Laps } from '../rules/laps';
 import { chartBars, type Statistics } from '../rules/statistics';
+import { roundToHundredths, type Lap, type Timing } from '../rules/timing';
+import { kinds, lapTitle } from '../text/kinds';
 import { signedTime } from '../text/time';
 
-type Props = { laps: Laps; statistics: Statistics; width: number };
+type Props = { run: Timing; statistics: Statistics; width: number };
 
 const reach = 48;
 const labelSize = 12;
 const labelHeight = 16;
 const narrowestBar = 6;
 
-function describe(laps: Laps, { fastestIndex, slowestIndex, meanMs }: Statistics): string {
-  const quicker = laps.filter((_, index) => lapMs(laps, index) < meanMs).length;
-  const against = (index: number): string =>
-    `lap ${index + 1} at ${signedTime(lapMs(laps, index) - meanMs)}`;
-  return `Chart of ${plural(laps.length, 'lap')} against the average. ${quicker} quicker than average. Fastest is ${against(fastestIndex)}, slowest is ${against(slowestIndex)}.`;
+function describe(noun: string, { laps, fastest, slowest, meanMs }: Statistics): string {
+  const shownMeanMs = roundToHundredths(meanMs);
+  const quicker = laps.filter((lap) => lap.ms < shownMeanMs).length;
+  const against = (lap: Lap): string =>
+    `${noun} ${lap.number} at ${signedTime(lap.ms - shownMeanMs)}`;
+  return `Chart of ${plural(laps.length, noun)} against the average. ${quicker} quicker than average. Fastest is ${against(fastest)}, slowest is ${against(slowest)}.`;
 }
 
 /** Each lap against the average: slower laps rise above the line, quicker ones hang below it. */
-export function Chart({ laps, statistics, width }: Props): ReactNode {
+export function Chart({ run, statistics, width }: Props): ReactNode {
   const { colours } = useTheme();
+  const { noun } = kinds[run.plan.kind];
   const plotWidth = width - 2 * (space.md + stroke.thin);
-  const { bars, lapsPerBar } = chartBars(laps, Math.floor(plotWidth / narrowestBar));
+  const { bars, lapsPerBar } = chartBars(run, statistics, Math.floor(plotWidth / narrowestBar));
   const highestMs = Math.max(...bars.map((bar) => bar.overMs));
   const lowestMs = Math.max(...bars.map((bar) => bar.underMs));
   const pixelsPerMs = (2 * reach) / Math.max(1, highestMs + lowestMs);
@@ -39,17 +42,17 @@ export function Chart({ laps, statistics, width }: Props): ReactNode {
   const small = { variant: 'strong', size: labelSize } as const;
 
   return (
-    <Card accessible role="img" aria-label={describe(laps, statistics)}>
+    <Card accessible role="img" aria-label={describe(noun, statistics)}>
       <Text variant="label" tone="quiet">
         Seconds from the average
       </Text>
       <View style={{ height: 2 * (reach + labelHeight) }}>
-        {bars.map(({ firstLap, overMs, underMs, marks }, index) => {
+        {bars.map(({ firstLap, overMs, underMs, ranks }, index) => {
           const over = overMs * pixelsPerMs;
           const under = underMs * pixelsPerMs;
-          const fill = marks.includes('slowest')
+          const fill = ranks.includes('slowest')
             ? fills.bad
-            : marks.includes('fastest')
+            : ranks.includes('fastest')
               ? fills.good
               : hues.violet.to;
           return (
@@ -94,7 +97,11 @@ export function Chart({ laps, statistics, width }: Props): ReactNode {
       <View style={[styles.ticks, labelled && styles.underBars]}>
         {(labelled
           ? bars.map((bar) => bar.firstLap)
-          : ['Lap 1', lapsPerBar > 1 ? `${lapsPerBar} laps a bar` : '', laps.length]
+          : [
+              lapTitle(run.plan, bars[0]?.firstLap ?? 1),
+              lapsPerBar > 1 ? `${plural(lapsPerBar, noun)} a bar` : '',
+              run.lanes[0].laps.length,
+            ]
         ).map((tick) => (
           <Text key={tick} {...small} tone="quiet">
             {tick}

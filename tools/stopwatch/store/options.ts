@@ -1,29 +1,36 @@
 import { createQuery } from '@/lib/db/query';
 import { save } from '@/lib/db/save';
 import { upsert, type Stored } from '@/lib/db/statements';
-import type { Course } from '../rules/run';
 
-export type Options = Course & {
+export type Options = {
   bigFigure: 'total' | 'lap';
   beep: boolean;
   countInSec: number;
-  /** The saved run that the live one is racing. */
-  rivalRunId: string | null;
+  speak: boolean;
+  volumeKeys: boolean;
+  /** The lock screen is offered only once. */
+  lockScreenOffered: boolean;
 };
 
 const defaultOptions: Options = {
   bigFigure: 'total',
   beep: false,
   countInSec: 0,
-  lapMetres: null,
-  paceUnit: 'km',
-  targetMs: null,
-  rivalRunId: null,
+  speak: false,
+  volumeKeys: false,
+  lockScreenOffered: false,
 };
 
 export const optionsQuery = createQuery<Options>(async (db) => {
   const row = await db.getFirstAsync<Stored<Options>>('SELECT * FROM stopwatchOptions');
-  return row ? { ...row, beep: Boolean(row.beep) } : defaultOptions;
+  if (!row) return defaultOptions;
+  return {
+    ...row,
+    beep: Boolean(row.beep),
+    speak: Boolean(row.speak),
+    volumeKeys: Boolean(row.volumeKeys),
+    lockScreenOffered: Boolean(row.lockScreenOffered),
+  };
 });
 
 export function currentOptions(): Options {

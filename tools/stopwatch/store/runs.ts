@@ -1,24 +1,24 @@
 import { save, type Statement } from '@/lib/db/save';
-import { deleteById, insertAll, upsert } from '@/lib/db/statements';
+import { deleteById, upsert } from '@/lib/db/statements';
 import { checkName, tidyName } from '@/lib/text/short-name';
 import { runsQuery, savedRunQuery, sessionQuery } from './queries';
-import { maxLaps, withLap, withoutLap, type Lap, type Laps } from '../rules/laps';
+import { deleteMarks, insertMarks, planColumns } from './rows';
+import { planInForce, type Plan } from '../rules/plan';
 import type { Run } from '../rules/run';
-
-// A run's laps stay under its id whether it is live or saved, so filing it moves no rows.
+import { lastMarkMs, timingOf } from '../rules/timing';
+import { summaryOf } from '../rules/trend';
 
 /** Shows the run among the saved ones, and returns the statement that stores it there. */
 export function fileRun(run: Run): Statement {
-  const { laps, ...row } = run;
-  const { id, name, startedAt, totalMs } = run;
-  savedRunQuery(id).update(() => run);
+  const summary = summaryOf(run);
+  savedRunQuery(run.id).update(() => run);
   runsQuery.update((runs) =>
-    [
-      { id, name, startedAt, totalMs, lapCount: laps.length },
-      ...runs.filter((each) => each.id !== id),
-    ].sort((first, second) => second.startedAt - first.startedAt),
+    [summary, ...runs.filter((each) => each.id !== run.id)].sort(
+      (first, second) => second.startedAt - first.startedAt,
+    ),
   );
-  return upsert('stopwatchRuns', row);
+  const { plan, markNames, ...row } = summary;
+  return upsert('stopwatchRuns', { ...row, ...planColumns(plan) });
 }
 
 export function unfileRun(id: string): Statement {
@@ -34,54 +34,38 @@ function endUndoReset(runId: string): void {
   );
 }
 
+export function saveChangedRun(run: Run, ...alsoStore: Statement[]): void {
+  endUndoReset(run.id);
+  void save(fileRun(run), ...alsoStore);
+}
+
 export function renameRun(run: Run, name: string): void {
-  if (checkName(name)) return;
-  endUndoReset(run.id);
-  void save(fileRun({ ...run, name: tidyName(name) }));
+  if (!checkName(name)) saveChangedRun({ ...run, name: tidyName(name) });
 }
 
-/** Returns the undo. */
+export function mendPlan(run: Run, changes: Partial<Plan>): void {
+  saveChangedRun({ ...run, ...timingOf(planInForce({ ...run.plan, ...changes }), run.marks) });
+}
+
+/** Returns the undo, which acts once. */
 export function deleteRun(run: Run): () => void {
-  endUndoReset(run.id);
-  void save(unfileRun(run.id), ['DELETE FROM stopwatchLaps WHERE runId = ?', run.id]);
-  return () =>
-    void save(
-      fileRun(run),
-      ...insertAll(
-        'stopwatchLaps',
-        run.laps.map((lap) => ({ ...lap, runId: run.id })),
-      ),
-    );
-}
-
-function changeLaps(runId: string, change: (laps: Laps) => Laps, statement: Statement): void {
-  endUndoReset(runId);
-  sessionQuery.update((session) =>
-    session.runId === runId ? { ...session, laps: change(session.laps) } : session,
-  );
-  savedRunQuery(runId).update((run) => run && { ...run, laps: change(run.laps) });
-  void save(statement);
-  if (sessionQuery.peek()?.runId !== runId) runsQuery.refresh();
-}
-
-export function putLap(runId: string, lap: Lap): void {
-  changeLaps(runId, (laps) => withLap(laps, lap), upsert('stopwatchLaps', { ...lap, runId }));
-}
-
-export function nameLap(runId: string, lap: Lap, name: string): void {
-  if (!checkName(name)) putLap(runId, { ...lap, name: tidyName(name) });
-}
-
-/** Merges the lap into the next. Returns the undo. */
-export function removeLap(runId: string, lap: Lap): () => void {
-  changeLaps(runId, (laps) => withoutLap(laps, lap), [
-    'DELETE FROM stopwatchLaps WHERE runId = ? AND splitMs = ?',
-    runId,
-    lap.splitMs,
-  ]);
+  const { id, marks } = run;
+  let deleted = sessionQuery.peek()?.runId !== id;
+  if (deleted) {
+    endUndoReset(id);
+    void save(unfileRun(id), deleteMarks(id, marks));
+  }
   return () => {
-    const session = sessionQuery.peek();
-    const refilled = session?.runId === runId && session.laps.length >= maxLaps;
-    if (!refilled) putLap(runId, lap);
+    if (deleted) saveChangedRun(run, deleteMarks(id, marks), ...insertMarks(id, marks));
+    deleted = false;
+  };
+}
+
+/** For a run whose Stop came some time after its last lap. Returns the undo. */
+export function endAtLastLap(run: Run): () => void {
+  saveChangedRun({ ...run, totalMs: lastMarkMs(run) });
+  return () => {
+    const saved = savedRunQuery(run.id).peek();
+    if (saved) saveChangedRun({ ...saved, totalMs: Math.max(saved.totalMs, run.totalMs) });
   };
 }

@@ -1,56 +1,28 @@
-import { clockChangeMs, delaySince, now, reanchor } from '@/lib/clock';
-import { save, type Statement } from '@/lib/db/save';
-import { upsert } from '@/lib/db/statements';
+import { delaySince, now, reanchor } from '@/lib/clock';
 import { newId } from '@/lib/device/random';
-import { currentOptions, type Options } from './options';
-import { sessionQuery, type Session, type SessionRow } from './queries';
+import { changeSession } from './change-session';
+import { newMark, type Undo } from './marks';
+import { currentOptions, optionsQuery } from './options';
+import { sessionQuery, type Session } from './queries';
+import { insertMarks } from './rows';
 import { fileRun, unfileRun } from './runs';
-import type { Run } from '../rules/run';
+import { meaningOfTap, type Refusal } from '../rules/tap';
+import { latestLap, maxMarks, withNewMark, type Lap, type Mark } from '../rules/timing';
 import * as rules from '../rules/watch';
 
-export function liveRun(
-  { runId, startedAt, laps }: rules.Watch,
-  options: Options,
-  totalMs: number,
-): Run {
-  const { lapMetres, paceUnit, targetMs } = options;
-  return {
-    id: runId,
-    name: '',
-    startedAt: startedAt ?? 0,
-    totalMs,
-    laps,
-    lapMetres,
-    paceUnit,
-    targetMs,
-  };
-}
+export type Tap = { timestamp?: number; person?: number; approximate?: boolean };
 
-function sessionRow({ runId, startedAt, stoppedAtMs, clock }: Session): SessionRow {
-  return {
-    runId,
-    startedAt,
-    stoppedAtMs,
-    accumulatedMs: clock.bankedMs,
-    anchorWall: clock.anchor.wall,
-    anchorMono: clock.anchor.mono,
-  };
-}
+export type TapResult =
+  | { kind: 'lap'; lap: Lap; session: Session }
+  | { kind: 'go'; session: Session }
+  | { kind: 'ignored' }
+  | { kind: 'full' }
+  | { kind: 'refused'; why: Refusal; atMs: number; recordAnyway: () => TapResult };
 
-/** Shows and stores a change, with whatever else belongs in its transaction. Undefined if it did not apply. */
-function change(
-  apply: (session: Session) => Session,
-  alsoStore: (before: Session, after: Session) => Statement[] = () => [],
-): Session | undefined {
-  const before = sessionQuery.peek();
-  const after = before && apply(before);
-  if (!before || !after || after === before) return undefined;
-  sessionQuery.update(() => after);
-  void save(
-    upsert('stopwatchSession', { ...sessionRow(after), id: 1 }),
-    ...alsoStore(before, after),
-  );
-  return after;
+/** Every action needs the stopwatch to have been read. A screen's queries see to that. */
+export async function loadStopwatch(): Promise<Session> {
+  const [session] = await Promise.all([sessionQuery.load(), optionsQuery.load()]);
+  return session;
 }
 
 function pressAt(timestamp?: number): rules.Press {
@@ -59,54 +31,75 @@ function pressAt(timestamp?: number): rules.Press {
 }
 
 export function startWatch(timestamp?: number): Session | undefined {
-  return change((session) => {
+  return changeSession((session) => {
     const started = rules.start(session, pressAt(timestamp), currentOptions().countInSec * 1000);
-    return started === session ? session : { ...started, beforeReset: undefined };
+    return started && { ...started, beforeReset: undefined };
   });
 }
 
 export function stopWatch(timestamp?: number): Session | undefined {
-  return change((session) => rules.stop(session, pressAt(timestamp)));
+  return changeSession((session) => rules.stop(session, pressAt(timestamp)));
 }
 
-export function undoStop(): Session | undefined {
-  return change(rules.undoStop);
+/** Returns its own undo, or undefined if there was no stop to undo. */
+export function undoStop(): Undo | undefined {
+  const stopped = sessionQuery.peek();
+  if (!stopped || !changeSession(rules.undoStop)) return undefined;
+  return () => void changeSession((session) => rules.redoStop(session, stopped));
 }
 
-export function recordLap(timestamp?: number): Session | undefined {
-  return change(
-    (session) => rules.lap(session, pressAt(timestamp)),
-    (_, { laps, runId }) => laps.slice(-1).map((lap) => upsert('stopwatchLaps', { ...lap, runId })),
+function addMark(runId: string, atMs: number, details: Partial<Mark>): TapResult {
+  const session = changeSession(
+    (before) => {
+      if (before.runId !== runId || before.marks.length >= maxMarks) return undefined;
+      const timing = withNewMark(before, newMark(before, atMs, details));
+      return { ...rules.withMarks(before, timing), clock: reanchor(before.clock, now()) };
+    },
+    (_, { marks }) => insertMarks(runId, marks.slice(-1)),
   );
+  if (!session) return { kind: 'ignored' };
+  const lap = latestLap(session);
+  return lap ? { kind: 'lap', lap, session } : { kind: 'go', session };
+}
+
+/** Lap, Finish, Go, Finisher, or a person's button. */
+export function recordMark({ timestamp, person = 0, approximate = false }: Tap = {}): TapResult {
+  const session = sessionQuery.peek();
+  if (!session) return { kind: 'ignored' };
+  const atMs = rules.readAtPress(session, pressAt(timestamp));
+  const meaning = meaningOfTap(session, person, atMs);
+  const record = (): TapResult =>
+    addMark(session.runId, atMs, { person, approximate, go: meaning === 'go' });
+  if (meaning === 'mark' || meaning === 'go') return record();
+  if (meaning === 'ignored' || meaning === 'full') return { kind: meaning };
+  return { kind: 'refused', why: meaning, atMs, recordAnyway: record };
 }
 
 export function resetWatch(timestamp?: number): Session | undefined {
-  return change(
+  return changeSession(
     (session) => {
       const cleared = rules.reset(session, pressAt(timestamp), newId());
-      return cleared === session ? session : { ...cleared, beforeReset: session };
+      return cleared && { ...cleared, beforeReset: session };
     },
-    (before) => [fileRun(liveRun(before, currentOptions(), rules.elapsedMs(before, now())))],
+    (before) => [fileRun(rules.runOf(before))],
   );
 }
 
 export function undoReset(): Session | undefined {
-  return change(
-    (session) => (session.beforeReset ? rules.undoReset(session, session.beforeReset) : session),
+  return changeSession(
+    ({ beforeReset, clock }) => beforeReset && { ...beforeReset, clock, beforeReset: undefined },
     (_, after) => [unfileRun(after.runId)],
   );
 }
 
-/** Banks the time when the app leaves or returns, since a different clock is trusted while away. */
-export function noteActivity(active: boolean): void {
-  change((session) => ({ ...session, clock: reanchor(session.clock, now(), !active) }));
-}
-
-/** A changed wall clock would mislead the next launch after a kill. */
-export function noteClockChange(): void {
-  change((session) =>
-    clockChangeMs(session.clock, now()) !== 0
-      ? { ...session, clock: reanchor(session.clock, now()) }
-      : session,
-  );
+/** Banks the clock's reading. A stopped watch has no time to lose, so nothing is written for it. */
+export function renewAnchor(): void {
+  const renew = (session: Session): Session => ({
+    ...session,
+    clock: reanchor(session.clock, now()),
+  });
+  const session = sessionQuery.peek();
+  if (!session) return;
+  if (rules.isRunning(session)) changeSession(renew);
+  else sessionQuery.update(renew);
 }

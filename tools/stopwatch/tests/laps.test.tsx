@@ -196,7 +196,7 @@ test('a lap distance gives pace, and a target gives ahead or behind', async () =
 test('at 10,000 laps it says so and the clock runs on, with few rows and bars drawn', async () => {
   await touch('Start');
   disk.rows(`WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 9999)
-    INSERT INTO stopwatchLaps SELECT (SELECT runId FROM stopwatchSession), i * 10, '' FROM n`);
+    INSERT INTO stopwatchMarks (runId, id, atMs) SELECT (SELECT runId FROM stopwatchSession), i, i * 10 FROM n`);
   pass(100_000);
   await restartApp('stopwatch');
   await touch('Lap');
@@ -205,7 +205,7 @@ test('at 10,000 laps it says so and the clock runs on, with few rows and bars dr
   expect(screen.getAllByText('A run holds 10,000 laps. The clock is still running.')).toHaveLength(
     2,
   );
-  expect(disk.rows('SELECT count(*) AS laps FROM stopwatchLaps')).toEqual([{ laps: 10_000 }]);
+  expect(disk.rows('SELECT count(*) AS laps FROM stopwatchMarks')).toEqual([{ laps: 10_000 }]);
   expect(await shown()).toBe('01:41.00');
   expect(rowCount()).toBeLessThan(30);
   await press('Stats', 'tab');

@@ -1,4 +1,5 @@
 import { plural } from '@/lib/text/plural';
+import { roundToHundredths } from '../rules/timing';
 
 // Worklets also run on the UI thread, and must be declared before the ones that call them.
 
@@ -31,11 +32,6 @@ export function secondsToGo(ms: number): string {
   return `${Math.max(1, Math.ceil(-ms / 1000))}`;
 }
 
-/** For averages, which are worked out rather than timed. */
-export function roundToHundredths(ms: number): number {
-  return Math.round(ms / 10) * 10;
-}
-
 /** 4.74, or 1:04.74: the size of a difference. */
 export function shortTime(ms: number): string {
   return timeText(roundToHundredths(Math.abs(ms))).replace(/^(00:)?0?/, '');
@@ -48,6 +44,15 @@ export function signedTime(ms: number): string {
 
 export function aheadOrBehind(gapMs: number): string {
   return gapMs === 0 ? 'level' : `${shortTime(gapMs)} ${gapMs < 0 ? 'ahead' : 'behind'}`;
+}
+
+export function fasterOrSlower(gapMs: number): string {
+  return gapMs === 0 ? 'Level' : `${shortTime(gapMs)} ${gapMs < 0 ? 'faster' : 'slower'}`;
+}
+
+/** 1:30, with hundredths only where there are some: a time that was set, not measured. */
+export function clockText(ms: number): string {
+  return timeText(ms).replace(/^0|\.00$/g, '');
 }
 
 /** 2:57, to the nearest second. */
