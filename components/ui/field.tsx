@@ -99,8 +99,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   label: { marginBottom: space.sm },
   message: { marginTop: space.xs },
-  // Most of a kept line lies in the gap before the next field.
-  kept: { marginBottom: -space.md, pointerEvents: 'none' },
+  // Part of a kept line lies in the gap before the next field.
+  kept: { marginBottom: -space.sm, pointerEvents: 'none' },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

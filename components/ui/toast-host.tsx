@@ -12,11 +12,10 @@ import { useContentWidth } from './layout';
 import { useOverlayOpen } from './overlay';
 import { usePanes } from './panes';
 import { Text } from './text';
-import { dropNotice, notices, type Notice } from './toast';
+import { dropNotice, notices, undoMs, type Notice } from './toast';
 import { Touchable } from './touchable';
 
 const noticeMs = 2500;
-const undoMs = 5000;
 // Above the tabs with their running strip, and above the stopwatch's buttons.
 const clearOfButtons = 164;
 const clearOfField = 88;
@@ -92,13 +91,16 @@ function NoticeCard({ notice }: { notice: Notice }): ReactNode {
     return () => clearTimeout(ending);
   }, [notice]);
   const look = {
-    backgroundColor: colours.surface,
-    borderColor: colours.outline,
+    backgroundColor: colours.text,
     boxShadow: `${depth.tile}px ${depth.tile}px 0 ${hue.shadow}`,
   };
   return (
     <View testID="toast" style={[styles.card, look, onUndo ? styles.wide : styles.untouchable]}>
-      <Text variant="name" numberOfLines={onUndo ? 2 : undefined} style={styles.message}>
+      <Text
+        variant="name"
+        numberOfLines={onUndo ? 2 : undefined}
+        style={[styles.message, { color: colours.background }]}
+      >
         {message}
       </Text>
       {onUndo && (
@@ -138,6 +140,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: size.target + 2 * stroke.thick,
     borderWidth: stroke.thick,
+    borderColor: ink,
     borderRadius: radius.card,
   },
   wide: { flexGrow: 1 },

@@ -12,6 +12,8 @@ export type Notice = {
 /** Oldest first. */
 export const notices = createSignal<readonly Notice[]>([]);
 
+export const undoMs = 5000;
+
 const slots = [0, 1, 2];
 let lastId = 0;
 
