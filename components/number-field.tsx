@@ -1,72 +1,89 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { size } from '@/constants/tokens';
-import type { NumberInput } from '@/hooks/use-number-input';
-import { flipSign } from '@/lib/numbers/parse';
+import type { BigNumber } from 'bignumber.js';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { size, space, stroke } from '@/constants/tokens';
+import { useTheme } from '@/contexts/theme';
+import { addFractionBar, flipSign } from '@/lib/numbers/parse';
+import type { TypedInput } from '@/lib/reading';
+import { ReadField, type ReadFieldProps } from './read-field';
 import { withSteadyPress } from './ui/steady-press';
 import { Text } from './ui/text';
-import { TextField, type TextFieldProps } from './ui/text-field';
 import { Touchable, type ControlProps } from './ui/touchable';
 
-export type NumberFieldProps = Omit<TextFieldProps, 'value' | 'onChangeText'> & {
-  input: NumberInput;
-  /** Adds a ± button, since phone keypads have no minus. */
+export type NumberFieldProps = Omit<ReadFieldProps, 'input' | 'ref'> & {
+  input: TypedInput<BigNumber> & { value?: BigNumber };
+  /** Adds a ± key, since phone keypads have no minus. */
   signed?: boolean;
+  /** Adds a key for the slash, which they lack too. */
+  fractions?: boolean;
 };
+
+const signKey = { label: 'Change sign', glyph: '±', edit: flipSign };
+const fractionKey = { label: 'Fraction bar', glyph: 'a/b', edit: addFractionBar };
 
 /** The one field for numbers. `error` is for faults that its own rule cannot see. */
 export function NumberField({
   input,
   signed,
-  error,
-  note,
+  fractions,
   trailing,
   ...field
 }: NumberFieldProps): ReactNode {
-  const { text, setText, reading } = input;
-  const [typing, setTyping] = useState(false);
-  const readingError =
-    reading.kind === 'error' && !(typing && reading.unfinished) ? reading.error : undefined;
-  const signButton = (
-    <SignButton
-      label="Change sign"
+  const box = useRef<TextInput>(null);
+  const [edited, setEdited] = useState(false);
+  const [resumed, setResumed] = useState(0);
+  // After the render, or the focus would select the text that the key has just changed.
+  useEffect(() => {
+    if (resumed > 0) box.current?.focus();
+  }, [resumed]);
+
+  function setText(text: string): void {
+    setEdited(true);
+    input.setText(text);
+  }
+  const key = signed ? signKey : fractions ? fractionKey : undefined;
+  const keyButton = key && (
+    <FieldKey
+      repeatable
+      label={key.label}
+      glyph={key.glyph}
       accessibilityHint={field.label}
       onPress={() => {
-        setTyping(true);
-        setText(flipSign(text));
+        const text = key.edit(input.text);
+        setText(text);
+        if (!/\d$/.test(text)) setResumed(resumed + 1);
       }}
     />
   );
   return (
-    <TextField
+    <ReadField
+      ref={box}
       inputMode="decimal"
-      autoCorrect={false}
-      value={text}
-      onChangeText={setText}
-      onFocus={() => setTyping(true)}
-      onBlur={() => setTyping(false)}
-      error={readingError ?? error}
-      note={(reading.kind === 'number' && reading.note) || note}
-      trailing={signed ? signButton : trailing}
+      input={{ ...input, setText }}
+      // Typing replaces the number that the field opened with.
+      selectTextOnFocus={!edited && input.text !== ''}
+      trailing={keyButton ?? trailing}
       {...field}
     />
   );
 }
 
-const SignButton = withSteadyPress(SignButtonFace);
+const FieldKey = withSteadyPress(FieldKeyFace);
 
-function SignButtonFace(props: ControlProps): ReactNode {
+function FieldKeyFace({ glyph, ...props }: ControlProps & { glyph: string }): ReactNode {
   return (
-    <Touchable {...props} style={styles.sign}>
-      <Text variant="large">±</Text>
+    <Touchable {...props} style={[styles.key, { borderColor: useTheme().colours.outline }]}>
+      <Text variant={glyph.length > 1 ? 'figure' : 'large'}>{glyph}</Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  sign: {
-    width: size.control,
+  key: {
+    minWidth: size.control,
     minHeight: size.target,
+    paddingHorizontal: space.xs,
+    borderLeftWidth: stroke.thin,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

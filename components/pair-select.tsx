@@ -12,11 +12,10 @@ type Props = {
   options: readonly Option<string>[];
   value: Pair;
   onChange: (pair: Pair) => void;
-  errors?: Partial<Pair>;
 };
 
 /** The two ends of a conversion, and a button that swaps them. */
-export function PairSelect({ options, value: { from, to }, onChange, errors }: Props): ReactNode {
+export function PairSelect({ options, value: { from, to }, onChange }: Props): ReactNode {
   return (
     <Row>
       <Stack grow>
@@ -24,14 +23,12 @@ export function PairSelect({ options, value: { from, to }, onChange, errors }: P
           label="From"
           options={options}
           value={from}
-          error={errors?.from}
           onChange={(next) => onChange({ from: next, to })}
         />
         <Select
           label="To"
           options={options}
           value={to}
-          error={errors?.to}
           onChange={(next) => onChange({ from, to: next })}
         />
       </Stack>

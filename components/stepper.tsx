@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
+import { useNumbers } from '@/hooks/use-numbers';
+import { readNumber } from '@/lib/numbers/parse';
 import { NumberField, type NumberFieldProps } from './number-field';
 import { IconButton } from './ui/icon-button';
 
@@ -11,9 +13,13 @@ type Props = NumberFieldProps & { min: number; max: number };
 export function Stepper({ min, max, ...field }: Props): ReactNode {
   const { colours } = useTheme();
   const { input, label } = field;
-  const current = input.value?.toNumber();
-  const step = (by: number): void =>
-    input.setText(String(current === undefined ? min : current + by));
+  const { locale } = useNumbers();
+  // A number that the rule refuses still steps to the nearest one allowed.
+  const current = (input.reading.value ?? readNumber(input.text, locale).value)?.toNumber();
+  function step(by: 1 | -1): void {
+    const next = current === undefined ? min : (by > 0 ? Math.floor : Math.ceil)(current) + by;
+    input.setText(String(Math.min(Math.max(next, min), max)));
+  }
   const divider = { borderColor: colours.outline };
   return (
     <NumberField
@@ -22,6 +28,7 @@ export function Stepper({ min, max, ...field }: Props): ReactNode {
       selectTextOnFocus
       leading={
         <IconButton
+          repeatable
           icon="remove"
           label={`Decrease ${label.toLowerCase()}`}
           disabled={current === min}
@@ -31,6 +38,7 @@ export function Stepper({ min, max, ...field }: Props): ReactNode {
       }
       trailing={
         <IconButton
+          repeatable
           icon="add"
           label={`Increase ${label.toLowerCase()}`}
           disabled={current === max}

@@ -1,19 +1,42 @@
-import type { BigNumber } from 'bignumber.js';
+import { BigNumber } from 'bignumber.js';
 import { useState } from 'react';
-import { readNumber, type NumberReading, type NumberRule } from '@/lib/numbers/parse';
+import type { ToolId } from '@/constants/routes';
+import { readNumber } from '@/lib/numbers/parse';
+import type { NumberRule } from '@/lib/numbers/rule';
+import type { TypedInput } from '@/lib/reading';
+import { useKept } from './use-kept';
 import { useNumbers } from './use-numbers';
 
-export type NumberInput = {
-  text: string;
-  setText: (text: string) => void;
-  reading: NumberReading;
+export type NumberInput = TypedInput<BigNumber> & {
   /** Undefined while the field is empty or wrong, so that no answer can go stale. */
   value: BigNumber | undefined;
 };
 
+const zero = new BigNumber(0);
+
+function useReading(text: string, setText: (text: string) => void, rule?: NumberRule): NumberInput {
+  const reading = readNumber(text, useNumbers().locale, rule);
+  return { text, setText, reading, value: reading.value };
+}
+
 /** The state of one number field: what was typed and what it means. */
 export function useNumberInput(initialText = '', rule?: NumberRule): NumberInput {
   const [text, setText] = useState(initialText);
-  const reading = readNumber(text, useNumbers().locale, rule);
-  return { text, setText, reading, value: reading.kind === 'number' ? reading.value : undefined };
+  return useReading(text, setText, rule);
+}
+
+/** A number field that its tool reopens with. */
+export function useKeptNumber(
+  toolId: ToolId,
+  name: string,
+  initialText = '',
+  rule?: NumberRule,
+): NumberInput {
+  const [text, setText] = useKept(toolId, name, initialText);
+  return useReading(text, setText, rule);
+}
+
+/** For an optional field. Wrong text still gives no value. */
+export function zeroIfEmpty({ reading }: NumberInput): BigNumber | undefined {
+  return reading.kind === 'empty' ? zero : reading.value;
 }

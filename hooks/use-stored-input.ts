@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Reading, TypedInput } from '@/lib/reading';
 
 type Binding<Value, Stored> = {
-  /** Compared with `===`, so a string, a number or an object that the store hands back as it is. */
+  /** Plain data. */
   stored: Stored;
   store: (stored: Stored) => void;
   write: (stored: Stored) => string;
@@ -13,6 +13,8 @@ type Binding<Value, Stored> = {
 
 /** `stands` is what this text left in the store, and `earlier` what was there before the entry. */
 type Draft<Stored> = { text: string; stands: Stored; earlier: Stored };
+
+const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** Typing or pasting over the text begins another entry. Adding to it, or one key's edit, does not. */
 function replaces(text: string, next: string): boolean {
@@ -31,7 +33,8 @@ export function useStoredInput<Value, Stored>({
   toStored,
 }: Binding<Value, Stored>): TypedInput<Value> {
   const [lastDraft, setDraft] = useState<Draft<Stored>>();
-  const draft = lastDraft?.stands === stored ? lastDraft : undefined;
+  const draft = same(lastDraft?.stands, stored) ? lastDraft : undefined;
+  if (lastDraft && !draft) setDraft(undefined);
   const text = draft?.text ?? write(stored);
   return {
     text,
@@ -41,7 +44,7 @@ export function useStoredInput<Value, Stored>({
       const { value, reason } = read(next);
       const stands = reason === undefined ? toStored(value) : earlier;
       setDraft({ text: next, stands, earlier });
-      if (stands !== stored) store(stands);
+      if (!same(stands, stored)) store(stands);
     },
     finish: () => setDraft(draft && { ...draft, earlier: stored }),
   };

@@ -15,6 +15,8 @@ export type NumberFormatter = {
   exact: (value: BigNumber.Value) => string;
   /** Every digit, ungrouped, as text for a field. */
   editable: (value: BigNumber.Value) => string;
+  /** A number as shown, in the form that other apps can read: −1,234.5 becomes -1234.5. */
+  plain: (shown: string) => string;
 };
 
 const smallestPlainExponent = -7;
@@ -48,6 +50,7 @@ export function createNumberFormatter(locale: NumberLocale): NumberFormatter {
     locale,
     fixed,
     editable,
+    plain: (shown) => shown.replaceAll(locale.group, '').replaceAll('−', '-'),
     money: (value, places = 2) => fixed(value, places),
     exact: (value) => write(new BigNumber(value)),
     trimmed(value, places) {

@@ -1,127 +1,98 @@
 import { BigNumber } from 'bignumber.js';
 import type { NumberLocale } from '@/lib/device/region';
+import { empty, readAs, refused, unfinished, type Reading } from '@/lib/reading';
+import { createNumberFormatter } from './format';
+import { readMixedUnits } from './mixed-units';
+import { readNumeral } from './numeral';
+import { breaksRule, type NumberRule } from './rule';
+import { splitAmount, toPlainMarks, withoutFlourish } from './typed-text';
+import { beginsUnit, measureOf, namesUnit } from './unit-words';
 
-export type NumberRule = {
-  min?: BigNumber.Value;
-  max?: BigNumber.Value;
-  /** An exclusive lower bound, for values that must not be zero. */
-  above?: BigNumber.Value;
-  whole?: boolean;
-  /** The symbol or code of the field's unit, which may be typed with the number. */
-  unit?: string;
-  /** Shown when the number breaks the rule. */
-  message: string;
-};
+export type { NumberRule };
+export { toPlainDigits } from './typed-text';
 
-export type NumberReading =
-  | { kind: 'empty'; value?: undefined; reason?: undefined }
-  /** `note` says how an ambiguous "1,234" was read. */
-  | { kind: 'number'; value: BigNumber; note?: string; reason?: undefined }
-  /** `unfinished` marks a lone sign or separator, which may be the start of a number. */
-  | { kind: 'error'; error: string; reason: string; value?: undefined; unfinished?: boolean };
+export type NumberReading = Reading<BigNumber>;
 
 const maxWholeDigits = 15;
 const maxDecimalDigits = 20;
-const maxTextLength = 100;
+export const maxNumberLength = 100;
 
-/** The zeros of the Arabic-Indic, Persian, Devanagari, Bengali and full-width digits. */
-const zeros = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
-
-const currency = String.raw`(?:[A-Za-z]{0,2}\p{Sc}|%)`;
-const shape = new RegExp(
-  String.raw`^([-+])? ?(${currency})? ?([-+])? ?([\d.,'](?:[\d.,' ]*[\d.,'])?)? ?(${currency})?$`,
-  'u',
-);
-const grouped = /^[1-9]\d{0,2}(?:(_\d{3})+|(_\d{2})+_\d{3})$/;
-const threeDigitsAfterOneMark = /^[1-9]\d{0,2}([.,])\d{3}$/;
-
-export function toPlainDigits(text: string): string {
-  return text.replace(/\p{Nd}/gu, (digit) => {
-    const code = digit.charCodeAt(0);
-    const zero = zeros.find((start) => code >= start && code <= start + 9);
-    return zero === undefined ? digit : String(code - zero);
-  });
+/** Why the words beside a number cannot be used, if they cannot. */
+function checkWords(words: readonly string[], { unit, whole }: NumberRule): string | undefined {
+  if (words.length === 0) return undefined;
+  const allowed = unit ? [unit] : whole ? [] : ['money', '%'];
+  if (allowed.some((each) => words.every((word) => namesUnit(word, each)))) return undefined;
+  const stray = words.find((word) => !allowed.some((each) => namesUnit(word, each))) ?? '%';
+  return unit && unit !== 'money' && /^[\p{L}\p{Sc}%°'"]/u.test(stray)
+    ? `Enter it in ${measureOf(unit)?.symbol ?? unit}, not “${stray}”`
+    : `Cannot use “${stray.replaceAll('\n', ' ')}” here`;
 }
 
-function normalise(text: string): string {
-  return toPlainDigits(text)
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[−–—]/g, '-')
-    .replace(/[’٬]/g, "'")
-    .replace(/[٫．]/g, '.')
-    .replace(/[،，]/g, ',')
-    .replace(/[٪％]/g, '%')
-    .replace(/\s+/g, ' ')
-    .trim();
+/** A number of any size, as signed text with a point. All of the text is used, or none of it. */
+export function readDigits(text: string, locale: NumberLocale, rule: NumberRule): Reading<string> {
+  const { signs, numeral, words } = splitAmount(text);
+  if (!/\d/.test(numeral) || signs.length > 1)
+    return refused(
+      rule.whole ? 'Enter a whole number' : `Enter a number, such as 12${locale.decimal}5`,
+    );
+  const fault = checkWords(words, rule);
+  if (fault) return refused(fault);
+  const size = readNumeral(numeral, locale, rule);
+  return size.value && signs === '-'
+    ? readAs(`-${size.value}`, size.note?.replace(/\d/, '−$&'))
+    : size;
 }
 
-/** The index of the decimal mark, or −1. A mark that repeats can only be grouping. */
-function findDecimalMark(body: string): number {
-  const index = Math.max(body.lastIndexOf('.'), body.lastIndexOf(','));
-  return body.indexOf(body.charAt(index)) === index ? index : -1;
+function checked(value: BigNumber, rule: NumberRule, note?: string): NumberReading {
+  if ((value.e ?? 0) >= maxWholeDigits)
+    return refused(`Use at most ${maxWholeDigits} whole digits`);
+  if (breaksRule(value, rule)) return refused(rule.message ?? 'That number is out of range');
+  return readAs(value.isZero() ? value.abs() : value, note);
 }
 
-function failure(error: string): NumberReading {
-  return { kind: 'error', error, reason: error };
+function readFinished(text: string, locale: NumberLocale, rule: NumberRule): NumberReading {
+  const digits = readDigits(text, locale, rule);
+  if (digits.kind === 'value') {
+    const value = new BigNumber(digits.value);
+    return (value.decimalPlaces() ?? 0) > maxDecimalDigits
+      ? refused(`Use at most ${maxDecimalDigits} decimal places`)
+      : checked(value, rule, digits.note);
+  }
+  const measure = measureOf(rule.unit);
+  const mixed = measure && readMixedUnits(text, locale, measure);
+  if (!mixed) return digits;
+  const note = `Read as ${createNumberFormatter(locale).trimmed(mixed, 4)} ${measure.symbol}`;
+  return checked(mixed, { ...rule, whole: false }, note);
 }
 
-function parse(text: string, locale: NumberLocale): NumberReading {
-  if (text.length > maxTextLength) return failure('That is too long to be a number');
-  const cleaned = normalise(text);
-  if (cleaned === '') return { kind: 'empty' };
-
-  const notANumber = `Enter a number, such as 12${locale.decimal}5`;
-  const parts = shape.exec(cleaned);
-  if (!parts) return failure(notANumber);
-  const [, outerSign, before, innerSign, body = '', after] = parts;
-  if ((outerSign && innerSign) || (before && after)) return failure(notANumber);
-  if (/^[.,]?$/.test(body))
-    return { kind: 'error', error: notANumber, reason: notANumber, unfinished: true };
-
-  const ambiguousMark = text.includes('٫') ? undefined : threeDigitsAfterOneMark.exec(body)?.[1];
-  const mark = ambiguousMark === locale.group ? -1 : findDecimalMark(body);
-  const whole = mark < 0 ? body : body.slice(0, mark);
-  const decimals = mark < 0 ? '' : body.slice(mark + 1);
-  const groupMarks = new Set(whole.match(/\D/g));
-  const wellGrouped =
-    groupMarks.size === 0 || (groupMarks.size === 1 && grouped.test(whole.replace(/\D/g, '_')));
-  if (!wellGrouped || /\D/.test(decimals)) return failure('Check the separators in this number');
-
-  const digits = whole.replace(/\D/g, '').replace(/^0+/, '');
-  if (digits.length > maxWholeDigits) return failure(`Use at most ${maxWholeDigits} whole digits`);
-  if (decimals.length > maxDecimalDigits)
-    return failure(`Use at most ${maxDecimalDigits} decimal places`);
-
-  const size = new BigNumber(`0${digits}.${decimals}0`);
-  const negative = (outerSign ?? innerSign) === '-' && !size.isZero();
-  const value = negative ? size.negated() : size;
-  if (!ambiguousMark) return { kind: 'number', value };
-  const sign = negative ? '−' : '';
-  const note =
-    mark < 0
-      ? `Read as ${sign}${digits}, with no decimals`
-      : `Read as ${sign}${digits}${locale.decimal}${decimals}, with three decimals`;
-  return { kind: 'number', value, note };
+/** Whether a few more keys would make it a number that fits: "17" of 175 cm, "1,234,5" or "5 k". */
+function canBeFinished(text: string, locale: NumberLocale, rule: NumberRule): boolean {
+  const lastWord = /\de$/i.test(text) ? undefined : /[a-z]+$/i.exec(text)?.[0];
+  if (lastWord && /\d/.test(text)) return beginsUnit(lastWord, rule.unit);
+  const endings = text === '0' ? ['.9'] : ['0', '9', '00', '99', '000'];
+  return endings.some((ending) => readFinished(text + ending, locale, rule).value);
 }
 
-export function breaksRule(value: BigNumber, rule: NumberRule): boolean {
-  return (
-    (rule.min !== undefined && value.lt(rule.min)) ||
-    (rule.max !== undefined && value.gt(rule.max)) ||
-    (rule.above !== undefined && value.lte(rule.above)) ||
-    (rule.whole === true && !value.isInteger())
-  );
-}
-
-/** Reads a number as people type or paste it. All of the text is used, or none of it. */
-export function readNumber(text: string, locale: NumberLocale, rule?: NumberRule): NumberReading {
-  const reading = parse(text, locale);
-  return reading.kind === 'number' && rule && breaksRule(reading.value, rule)
-    ? failure(rule.message)
-    : reading;
+/** Reads a number as people type or paste it. */
+export function readNumber(
+  typed: string,
+  locale: NumberLocale,
+  rule: NumberRule = {},
+): NumberReading {
+  if (typed.length > maxNumberLength) return refused('That is too long to be a number');
+  const text = withoutFlourish(toPlainMarks(typed).trim());
+  if (text === '') return empty;
+  const reading = readFinished(text, locale, rule);
+  return reading.reason && canBeFinished(text, locale, rule) ? unfinished(reading.reason) : reading;
 }
 
 export function flipSign(text: string): string {
-  const unsigned = text.replace(/[-−–—+]/, '');
-  return /[-−–—]/.test(text) ? unsigned : `−${unsigned.trimStart()}`;
+  const sign = /^([^\d.,]*?)([-−–—+])/.exec(text);
+  const unsigned = sign ? sign[1] + text.slice(sign[0].length) : text;
+  return sign && sign[2] !== '+' ? unsigned : `−${unsigned.trimStart()}`;
+}
+
+/** A second bar makes the first number the whole part, so 1 / 1 / 2 types "1 1/2". */
+export function addFractionBar(text: string): string {
+  return /\d$/.test(text) ? `${text.replace('/', ' ')}/` : text;
 }

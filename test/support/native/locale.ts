@@ -63,3 +63,6 @@ jest.mock('expo-localization', () => ({
 
 setLocale('en-GB');
 beforeEach(() => setLocale('en-GB'));
+
+/** The locales in which typed numbers are tried. */
+export const numberLocales = ['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN'];
