@@ -1,5 +1,6 @@
 import { control, expect, press, reload, result, test } from './support/app';
 import { expectSoundLook, setTextScale } from './support/look';
+import { land, pointOf, tap } from './support/touch';
 
 const expression = (page) => page.getByTestId('expression');
 
@@ -74,3 +75,38 @@ for (const [width, height, textScale] of [
     await expectSoundLook(page);
   });
 }
+
+test('a paste is read as a sum, and keys that are none get a message', async ({ page }) => {
+  await open(page);
+  await page.evaluate(() => navigator.clipboard.writeText('$12.5*4'));
+  await page.keyboard.press('Control+v');
+  await expect(result(page)).toHaveText('50');
+  await page.keyboard.type('=3,000*4');
+  await expect(result(page)).toHaveText('12,000');
+  await page.keyboard.type('=(2+3)*4');
+  await expect(result(page)).toHaveText('Cannot use “(” here');
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('two thumbs lose no key, whichever lifts first', async ({ page }) => {
+    await open(page);
+    const [one, two, three] = [
+      await pointOf(control(page, '1')),
+      await pointOf(control(page, '2')),
+      await pointOf(control(page, '3')),
+    ];
+    await tap(page, one, { times: 3, gapMs: 60 });
+    let down = await land(page, two);
+    for (const key of [three, one, two]) {
+      const next = await land(page, key);
+      await down.lift();
+      down = next;
+    }
+    await (await land(page, three)).lift();
+    await down.lift();
+    await tap(page, one);
+    await expect(expression(page)).toHaveText('111,231,231');
+  });
+});

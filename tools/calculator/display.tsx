@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useSyncExternalStore, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { copyWithNotice } from '@/components/share';
 import { HeroCard, heroInset } from '@/components/ui/card';
@@ -9,40 +9,38 @@ import { space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useNumbers } from '@/hooks/use-numbers';
-import { useSignal } from '@/hooks/use-signal';
-import type { Calculator } from './calculator';
-import { preview, termsOf } from './entry';
-import { localise, writeAnswer, writeExpression } from './text';
+import { onKeptChange } from '@/lib/kept';
+import { showEntry } from './entry';
+import { keptEntry } from './kept';
 
-type Props = { calculator: Calculator; width: number; compact: boolean };
+type Props = { width: number; compact: boolean; onPaste: () => void };
 
 const expressionRoom = { compact: 60, roomy: 108 };
 
-export function Display({ calculator, width, compact }: Props): ReactNode {
-  const entry = useSignal(calculator.entry);
+/** The only part that follows the entry, so a key redraws nothing else. */
+export function Display({ width, compact, onPaste }: Props): ReactNode {
+  const entry = useSyncExternalStore(onKeptChange, keptEntry);
   const numbers = useNumbers();
-  const expression = localise(writeExpression(termsOf(entry), !entry.outcome), numbers);
-  const outcome = preview(entry);
-  const answer = outcome?.ok ? localise(writeAnswer(outcome.value), numbers) : undefined;
-  const result = outcome?.ok === false ? outcome.error : answer;
-  useAnnouncement(result && entry.outcome?.ok ? `Equals ${result}` : result);
+  const { expression, answer, message } = showEntry(entry, numbers);
+  useAnnouncement(answer && entry.finished ? `Equals ${answer}` : (answer ?? message));
 
   return (
     <HeroCard compact={compact}>
-      <Row gap="xs" align="flex-start">
+      <Row gap="none" align="flex-start">
         <IconButton
           icon="content-copy"
           label="Copy"
           disabled={answer === undefined}
-          onPress={() => void (answer && copyWithNotice(answer))}
+          onPress={() => void (answer && copyWithNotice(numbers.plain(answer)))}
           style={styles.copy}
         />
+        <IconButton icon="content-paste" label="Paste" onPress={onPaste} />
         <ExpressionLines compact={compact}>
-          {entry.outcome ? `${expression}\u00a0=` : expression}
+          {entry.finished ? `${expression}\u00a0=` : expression}
         </ExpressionLines>
       </Row>
       <FitText variant="display" align="right" width={width - heroInset} testID="result">
-        {result ?? '–'}
+        {answer ?? message ?? ''}
       </FitText>
     </HeroCard>
   );

@@ -1,49 +1,52 @@
-import { accept, refuse, type Outcome } from '@/lib/outcome';
-import { completeTerms, evaluate, type Operator, type Term } from './expression';
-import { negate, toDecimal, type Fraction } from './fraction';
-import { writeAnswer } from './text';
+import type { NumberLocale } from '@/lib/device/region';
+import type { NumberFormatter } from '@/lib/numbers/format';
+import { completeTerms, evaluate, isBegun, type Operator, type Term } from './expression';
+import { negate, type Fraction } from './fraction';
+import { carry, isUnfinished, textOf, withText } from './term';
+import { localise, writeAnswer, writeExpression } from './text';
 
 type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type Key = Digit | Operator | '.' | '%' | '±' | '=' | '⌫' | 'C';
 
-/** What has been keyed in. */
+/** What has been keyed in, as plain data so that it can be kept. */
 export type Entry = {
   earlier: readonly Term[];
   current: Term;
-  /** What Equals gave, until the next key. */
-  outcome?: Outcome<Fraction>;
+  /** Equals was the last key. */
+  finished?: boolean;
+  /** Something did not fit, so there is no answer until Backspace or Clear. */
+  overflowed?: boolean;
 };
 
 export const emptyEntry: Entry = { earlier: [], current: { digits: '' } };
 
-const maxKeys = 200;
+export const maxKeys = 200;
 
 export function termsOf({ earlier, current }: Entry): Term[] {
   return [...earlier, current];
 }
 
+/** What Equals gave, if that was a number. */
+export function answerOf(entry: Entry): Fraction | undefined {
+  const outcome = entry.finished ? evaluate(termsOf(entry)) : undefined;
+  return outcome?.ok ? outcome.value : undefined;
+}
+
 function countKeys(entry: Entry): number {
   return termsOf(entry).reduce(
-    (count, { operator, digits, carried, negative, percent }) =>
-      count + (carried ? 1 : digits.length) + [operator, negative, percent].filter(Boolean).length,
+    (count, { operator, digits, typed = digits, carried, negative, percent }) =>
+      count + (carried ? 1 : typed.length) + [operator, negative, percent].filter(Boolean).length,
     0,
   );
 }
 
-function withinLimit(entry: Entry): Outcome<Entry> {
-  return countKeys(entry) > maxKeys
-    ? refuse(`An expression takes up to ${maxKeys} keys`)
-    : accept(entry);
+export function withinLimit(before: Entry, after: Entry): Entry {
+  if (before.overflowed) return before;
+  return after.overflowed || countKeys(after) > maxKeys ? { ...before, overflowed: true } : after;
 }
 
 function change({ earlier, current }: Entry, changes: Partial<Term>): Entry {
   return { earlier, current: { ...current, ...changes } };
-}
-
-function carry(value: Fraction, operator?: Operator): Term {
-  const negative = toDecimal(value).lt(0);
-  const carried = negative ? negate(value) : value;
-  return { operator, digits: writeAnswer(carried), carried, negative };
 }
 
 function dropNumber({ earlier, current }: Entry): Entry {
@@ -52,77 +55,111 @@ function dropNumber({ earlier, current }: Entry): Entry {
 
 function typeOperator(entry: Entry, operator: Operator): Entry {
   const next = { operator, digits: '' };
-  if (entry.current.digits) return { earlier: termsOf(entry), current: next };
-  if (entry.earlier.length > 0) return { earlier: entry.earlier, current: next };
-  return operator === '−'
-    ? change(entry, { negative: true })
-    : { earlier: [{ digits: '0' }], current: next };
+  const waiting = entry.current.operator;
+  if (isBegun(entry.current)) return { earlier: termsOf(entry), current: next };
+  if (operator === '−' && waiting !== '+' && waiting !== '−')
+    return change(entry, { negative: true });
+  return { earlier: waiting ? entry.earlier : [{ digits: '0' }], current: next };
 }
 
-function typeDigit(entry: Entry, key: Digit | '.'): Entry {
-  const { digits, carried, percent } = entry.current;
-  if (percent) return typeDigit(typeOperator(entry, '×'), key);
-  if (carried) return typeDigit(dropNumber(entry), key);
-  if (key === '.') return change(entry, { digits: digits.includes('.') ? digits : `${digits}.` });
-  return change(entry, { digits: digits === '0' ? key : digits + key });
+/** Makes way for a whole new number. A waiting sign stays, and a percentage is taken of it. */
+export function readyForNumber(entry: Entry): Entry {
+  if (entry.finished) return emptyEntry;
+  if (entry.current.percent) return typeOperator(entry, '×');
+  return isBegun(entry.current) ? dropNumber(entry) : entry;
 }
 
-function backspace(entry: Entry): Entry {
-  const { digits, carried, negative, percent } = entry.current;
-  if (percent) return change(entry, { percent: false });
-  if (carried) return dropNumber(entry);
-  if (digits) return change(entry, { digits: digits.slice(0, -1) });
-  if (negative) return change(entry, { negative: false });
-  const previous = entry.earlier.at(-1);
-  return previous ? { earlier: entry.earlier.slice(0, -1), current: previous } : emptyEntry;
+/** Adds any character to the number being typed. One that is no part of a number gets a message. */
+export function extendNumber(entry: Entry, character: string, locale: NumberLocale): Entry {
+  const closed = entry.finished || entry.current.percent || entry.current.carried;
+  const { earlier, current } = closed ? readyForNumber(entry) : entry;
+  return withinLimit(entry, {
+    earlier,
+    current: withText(current, textOf(current, locale) + character, locale),
+  });
+}
+
+function typePoint(entry: Entry, locale: NumberLocale): Entry {
+  const next = extendNumber(entry, locale.decimal, locale);
+  // A second point is a slip of the thumb.
+  return next.current.fault ? entry : next;
+}
+
+function backspace(entry: Entry, locale: NumberLocale): Entry {
+  const { earlier, current } = entry;
+  // After an answer it takes back the Equals, so that the sum can be corrected.
+  if (entry.overflowed || answerOf(entry)) return { earlier, current };
+  if (current.percent) return change(entry, { percent: false });
+  if (current.carried) return dropNumber(entry);
+  if (isBegun(current)) {
+    const shorter = [...textOf(current, locale)].slice(0, -1).join('');
+    return { earlier, current: withText(current, shorter, locale) };
+  }
+  if (current.negative) return change(entry, { negative: false });
+  const previous = earlier.at(-1);
+  return previous ? { earlier: earlier.slice(0, -1), current: previous } : emptyEntry;
 }
 
 function equals(entry: Entry): Entry {
   const terms = completeTerms(termsOf(entry));
   const current = terms.at(-1);
-  if (!current || entry.outcome) return entry;
-  return { earlier: terms.slice(0, -1), current, outcome: evaluate(terms) };
+  if (!current || entry.finished || entry.overflowed) return entry;
+  return { earlier: terms.slice(0, -1), current, finished: true };
 }
 
-function applyKey(entry: Entry, key: Key): Entry {
-  const { outcome } = entry;
-  const continued = outcome?.ok ? { earlier: [], current: carry(outcome.value) } : entry;
-  const { digits, negative } = continued.current;
+/** The keys that carry on from an answer. */
+function operate(entry: Entry, key: Operator | '%' | '±'): Entry {
+  const answer = answerOf(entry);
+  const continued = answer ? { earlier: [], current: carry(answer) } : entry;
+  const { current } = continued;
+  if (key === '±')
+    return change(continued, { negative: !current.negative && current.digits !== '0' });
+  if (key === '%') return change(continued, { percent: isBegun(current) });
+  return typeOperator(continued, key);
+}
+
+export function pressKey(entry: Entry, key: Key, locale: NumberLocale): Entry {
   switch (key) {
     case 'C':
       return emptyEntry;
     case '=':
       return equals(entry);
     case '⌫':
-      // After an answer it takes back the Equals, so that the sum can be corrected.
-      return outcome?.ok ? change(entry, {}) : backspace(entry);
+      return backspace(entry, locale);
+    case '.':
+      return typePoint(entry, locale);
     case '±':
-      return change(continued, { negative: !negative && digits !== '0' });
     case '%':
-      return change(continued, { percent: digits !== '' });
     case '+':
     case '−':
     case '×':
     case '÷':
-      return typeOperator(continued, key);
+      return withinLimit(entry, operate(entry, key));
     default:
-      return typeDigit(outcome ? emptyEntry : entry, key);
+      return extendNumber(entry, key, locale);
   }
 }
 
-export function pressKey(entry: Entry, key: Key): Outcome<Entry> {
-  return withinLimit(applyKey(entry, key));
+/** Puts an earlier answer where a number typed now would go. */
+export function reuseAnswer(entry: Entry, answer: Fraction): Entry {
+  const { earlier, current } = readyForNumber(entry);
+  const signed = current.negative ? negate(answer) : answer;
+  return withinLimit(entry, { earlier, current: carry(signed, current.operator) });
 }
 
-/** Puts an earlier answer in place of the number being typed. After Equals it starts afresh. */
-export function reuseAnswer(entry: Entry, answer: Fraction): Outcome<Entry> {
-  const { earlier, current } = entry.outcome ? emptyEntry : entry;
-  return withinLimit({ earlier, current: carry(answer, current.operator) });
-}
-
-/** The answer so far. There is none while a divisor is 0, since it may yet become 0.5. */
-export function preview(entry: Entry): Outcome<Fraction> | undefined {
-  const { operator, digits, carried, percent } = entry.current;
-  const divisorUnfinished = operator === '÷' && /^[0.]+$/.test(digits) && !carried && !percent;
-  return entry.outcome ?? (divisorUnfinished ? undefined : evaluate(termsOf(entry)));
+/** The sum and its answer so far, or a message in the answer's place. */
+export function showEntry(
+  entry: Entry,
+  numbers: NumberFormatter,
+): { expression: string; answer?: string; message?: string } {
+  const terms = termsOf(entry);
+  const expression = writeExpression(terms, numbers, !entry.finished);
+  if (entry.overflowed) return { expression, message: `An expression takes up to ${maxKeys} keys` };
+  const waiting = !entry.finished && isUnfinished(entry.current, numbers.locale);
+  const outcome = evaluate(waiting ? entry.earlier : terms);
+  if (!outcome.ok) return { expression, message: outcome.error };
+  return {
+    expression,
+    answer: waiting ? undefined : localise(writeAnswer(outcome.value), numbers),
+  };
 }

@@ -1,5 +1,14 @@
 import { accept, refuse, type Outcome } from '@/lib/outcome';
-import { add, divide, fraction, multiply, negate, toDecimal, type Fraction } from './fraction';
+import {
+  add,
+  divide,
+  fraction,
+  multiply,
+  negate,
+  readFraction,
+  toDecimal,
+  type Fraction,
+} from './fraction';
 
 export type Operator = '+' | '−' | '×' | '÷';
 
@@ -10,7 +19,11 @@ export type Term = {
   /** Unsigned, with a point. Empty while the number is still to come. */
   digits: string;
   /** The exact size of an earlier answer, of which `digits` is the rounded form. */
-  carried?: Fraction;
+  carried?: string;
+  /** The number as a keyboard or a paste wrote it, where that is more than the keypad can. */
+  typed?: string;
+  /** Why `typed` is not a number. */
+  fault?: string;
   negative?: boolean;
   percent?: boolean;
 };
@@ -21,14 +34,18 @@ const one = fraction(1);
 const hundredth = fraction('0.01');
 
 function valueOf({ digits, carried, negative, percent }: Term): Fraction {
-  const size = carried ?? fraction(`0${digits}`);
+  const size = carried ? readFraction(carried) : fraction(`0${digits}`);
   const signed = negative ? negate(size) : size;
   return percent ? multiply(signed, hundredth) : signed;
 }
 
+export function isBegun({ digits, typed }: Term): boolean {
+  return Boolean(digits || typed);
+}
+
 /** Leaves out a last operator that has no number yet. */
 export function completeTerms(terms: readonly Term[]): Term[] {
-  return terms.filter((term) => term.digits !== '');
+  return terms.filter(isBegun);
 }
 
 export function evaluate(terms: readonly Term[]): Outcome<Fraction> {
@@ -40,6 +57,7 @@ export function evaluate(terms: readonly Term[]): Outcome<Fraction> {
     productIsShareOfSum ? multiply(sum, add(one, product)) : add(sum, product);
 
   for (const term of completeTerms(terms)) {
+    if (term.fault) return refuse(term.fault);
     const value = valueOf(term);
     if (term.operator === '×') {
       product = multiply(product, value);

@@ -2,33 +2,30 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useOverlayOpen } from '@/components/ui/overlay';
 import { useInView } from '@/hooks/use-in-view';
-import type { Key } from './entry';
-import { keyFor } from './hardware-keys';
+import type { Calculator } from './calculator';
 
-type Props = { onKey: (key: Key) => void };
+type Props = { calculator: Calculator };
 
 // An empty field would not report Backspace.
 const padding = ' '.repeat(1000);
 
 /** A phone sends hardware keys only to a focused text field, so an unseen one takes them. */
-export function KeyListener({ onKey }: Props): ReactNode {
+export function KeyListener({ calculator }: Props): ReactNode {
   const covered = useOverlayOpen();
-  return useInView() && !covered && <UnseenField onKey={onKey} />;
+  return useInView() && !covered && <UnseenField calculator={calculator} />;
 }
 
-function UnseenField({ onKey }: Props): ReactNode {
+function UnseenField({ calculator }: Props): ReactNode {
   const previous = useRef(padding);
 
   // Android's `onKeyPress` leaves out hardware keys, so they are read from the text.
   function hear(text: string): void {
     const before = previous.current;
     previous.current = text;
-    if (text.length < before.length) return onKey('⌫');
+    if (text.length < before.length) return calculator.press('⌫');
     const start = text.split('').findIndex((character, index) => character !== before[index]);
-    for (const character of text.slice(start, start + text.length - before.length)) {
-      const key = keyFor({ key: character, onControl: false });
-      if (key) onKey(key);
-    }
+    const added = text.slice(start, start + text.length - before.length);
+    (added.length > 1 ? calculator.paste : calculator.type)(added);
   }
   return (
     <TextInput
@@ -44,7 +41,7 @@ function UnseenField({ onKey }: Props): ReactNode {
       defaultValue={padding}
       onChangeText={hear}
       submitBehavior="submit"
-      onSubmitEditing={() => onKey('=')}
+      onSubmitEditing={() => calculator.press('=')}
       style={styles.unseen}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/layout';
@@ -9,6 +9,7 @@ import { depth, radius, size, space, stroke } from '@/constants/tokens';
 import { OnFill, useTheme } from '@/contexts/theme';
 import { useNumbers } from '@/hooks/use-numbers';
 import type { Key } from './entry';
+import { createThumbs, type KeyHandlers } from './thumbs';
 
 const tallRows: Key[][] = [
   ['C', '⌫', '%', '÷'],
@@ -44,9 +45,11 @@ type Props = { wide: boolean; compact: boolean; onPress: (key: Key) => void };
 export function Keypad({ wide, compact, onPress }: Props): ReactNode {
   const { decimal } = useNumbers().locale;
   const gap = compact ? 'xs' : 'sm';
+  const rows = wide ? wideRows : tallRows;
+  const handlersFor = useMemo(() => createThumbs(rows, space[gap], onPress), [rows, gap, onPress]);
   return (
     <Stack gap={gap} grow style={styles.keypad}>
-      {(wide ? wideRows : tallRows).map((row) => (
+      {rows.map((row) => (
         <Row key={row.join()} gap={gap} align="stretch" grow style={styles.row}>
           {row.map((key) => (
             <KeyButton
@@ -54,7 +57,7 @@ export function Keypad({ wide, compact, onPress }: Props): ReactNode {
               glyphSize={compact ? 28 : 36}
               value={key}
               title={key === '.' ? decimal : key}
-              onPress={onPress}
+              {...handlersFor(key)}
             />
           ))}
         </Row>
@@ -63,16 +66,17 @@ export function Keypad({ wide, compact, onPress }: Props): ReactNode {
   );
 }
 
-type KeyProps = Pick<Props, 'onPress'> & { value: Key; title: string; glyphSize: number };
+type KeyProps = KeyHandlers & { value: Key; title: string; glyphSize: number };
 
-function KeyButton({ value, title, glyphSize, onPress }: KeyProps): ReactNode {
+function KeyButton({ value, title, glyphSize, ...handlers }: KeyProps): ReactNode {
   const { colours, hue } = useTheme();
   const special: Partial<Record<Key, string>> = { '=': hue.to, C: fills.bad };
   const fill = /[\d.±]/.test(value) ? undefined : (special[value] ?? hue.from);
   return (
     <Raised
       label={names[value] ?? value}
-      onPress={() => onPress(value)}
+      repeatable
+      {...handlers}
       depth={depth.tile}
       shadow={fill ? hue.shadow : colours.hairline}
       cornerRadius={radius.control}

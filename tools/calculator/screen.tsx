@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useFixedLayout } from '@/components/ui/fixed-layout';
-import { Row, Stack } from '@/components/ui/layout';
+import { Panes, usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
+import { useNumbers } from '@/hooks/use-numbers';
+import { readClipboard } from '@/lib/device/clipboard';
 import { createCalculator } from './calculator';
 import { Display } from './display';
 import { HistoryButton } from './history';
@@ -9,26 +10,18 @@ import { KeyListener } from './key-listener';
 import { Keypad } from './keypad';
 
 export function CalculatorScreen(): ReactNode {
-  const [calculator] = useState(createCalculator);
-  const { sideBySide, width, room } = useFixedLayout();
+  const { locale } = useNumbers();
+  const [calculator] = useState(() => createCalculator(locale));
+  const { twoPanes, width, room } = usePanes();
   const compact = room < 1;
-  const display = <Display calculator={calculator} width={width} compact={compact} />;
-  const keypad = <Keypad wide={sideBySide} compact={compact} onPress={calculator.press} />;
+  const paste = (): void => void readClipboard().then(calculator.paste);
 
   return (
-    <Screen scroll={false} actions={<HistoryButton onReuse={calculator.reuse} />}>
-      <KeyListener onKey={calculator.press} />
-      {sideBySide ? (
-        <Row gap="lg" align="stretch" grow>
-          <Stack grow>{display}</Stack>
-          {keypad}
-        </Row>
-      ) : (
-        <Stack gap={compact ? 'sm' : 'lg'} grow>
-          {display}
-          {keypad}
-        </Stack>
-      )}
+    <Screen wide scroll={false} actions={<HistoryButton onReuse={calculator.reuse} />}>
+      <KeyListener calculator={calculator} />
+      <Panes first={<Display width={width} compact={compact} onPaste={paste} />}>
+        <Keypad wide={twoPanes && compact} compact={compact} onPress={calculator.press} />
+      </Panes>
     </Screen>
   );
 }

@@ -12,11 +12,15 @@ export function writeAnswer(value: Fraction): string {
 }
 
 /** While `typing`, the last number keeps its sign at zero, since −0 may be the start of −0.5. */
-export function writeExpression(terms: readonly Term[], typing = false): string {
+export function writeExpression(terms: readonly Term[], numbers = plain, typing = false): string {
   return terms
-    .flatMap(({ operator, digits, negative, percent }, index) => {
-      const signed = negative && (/[1-9]/.test(digits) || (typing && index === terms.length - 1));
-      return [operator, `${signed ? '−' : ''}${digits.replace(/^\./, '0.')}${percent ? '%' : ''}`];
+    .flatMap(({ operator, digits, typed, fault, negative, percent }, index) => {
+      const number = fault
+        ? typed?.trim()
+        : localise(digits.replace(/^\./, '0.'), numbers).replace('-', '−');
+      const signed =
+        negative && (fault || /[1-9]/.test(digits) || (typing && index === terms.length - 1));
+      return [operator, `${signed ? '−' : ''}${number}${percent ? '%' : ''}`];
     })
     .filter(Boolean)
     .join(' ');
