@@ -9,7 +9,7 @@ test('acceptance 2: temperature', async ({ page }) => {
   await expect(result(page)).toHaveText('212');
   await field(page, 'Value').fill('−300');
   await expect(page.getByText('That is below absolute zero (−273.15 °C)').first()).toBeVisible();
-  await expect(result(page)).toHaveText('–');
+  await expect(result(page)).toHaveText('');
   await expectSoundLook(page);
 });
 
@@ -25,4 +25,17 @@ test('the longest names and numbers fit a small phone with large text', async ({
   await expect(result(page)).toHaveText('333,333,333,333,333');
   await expect(page.getByTestId('unit-millilitre')).toContainText('1,666,666,666,666,665');
   await expectSoundLook(page);
+});
+
+test('a fraction is typed with its key, and Show all opens in sight', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto('/units');
+  await field(page, 'Value').fill('1');
+  for (const digit of '12') {
+    await press(page, 'Fraction bar');
+    await page.keyboard.type(digit);
+  }
+  await expect(field(page, 'Value')).toHaveValue('1 1/2');
+  await press(page, 'Show all');
+  await expect(page.getByTestId('unit-inch')).toBeInViewport();
 });

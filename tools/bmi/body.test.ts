@@ -1,5 +1,6 @@
 import { BigNumber } from 'bignumber.js';
-import { breaksRule } from '@/lib/numbers/parse';
+import { breaksRule } from '@/lib/numbers/rule';
+import { readAs } from '@/lib/reading';
 import { assess, poundsRule, toCentimetres } from './body';
 
 test.each([
@@ -25,7 +26,9 @@ test.each([
   [1, 7, undefined],
   [8, 3, undefined],
 ])('%s ft %s in is %s cm', (feet, inches, cm) => {
-  expect(toCentimetres(new BigNumber(feet), new BigNumber(inches)).value?.toFixed()).toBe(cm);
+  expect(
+    toCentimetres(readAs(new BigNumber(feet)), readAs(new BigNumber(inches))).value?.toFixed(),
+  ).toBe(cm);
 });
 
 test('the limits in pounds are those in kilograms', () => {

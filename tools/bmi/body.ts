@@ -1,36 +1,63 @@
 import { BigNumber } from 'bignumber.js';
-import { breaksRule, type NumberRule } from '@/lib/numbers/parse';
 import { quotient } from '@/lib/numbers/quotient';
-import { accept, refuse, type Outcome } from '@/lib/outcome';
+import type { NumberRule } from '@/lib/numbers/rule';
+import { convert, unitNamed } from '@/lib/numbers/units';
+import { empty, readAs, refused, unfinished, type Reading } from '@/lib/reading';
 
-const cmPerInch = '2.54';
-const kgPerPound = '0.45359237';
+const pound = unitNamed('pound');
+const kilogram = unitNamed('kilogram');
 
-export const heightRule = { min: 50, max: 250, message: 'Enter a height from 50 to 250 cm' };
-export const weightRule = { min: 10, max: 400, message: 'Enter a weight from 10 to 400 kg' };
+export const heightRule = {
+  min: 50,
+  max: 250,
+  unit: 'cm',
+  message: 'Enter a height from 50 to 250 cm',
+};
+export const weightRule = {
+  min: 10,
+  max: 400,
+  unit: 'kg',
+  message: 'Enter a weight from 10 to 400 kg',
+};
 
 // Feet are whole because "5.10" may mean 5 ft 10 in.
 export const feetRule: NumberRule = {
   min: 0,
   whole: true,
+  unit: 'ft',
   message: 'Enter whole feet, and the rest as inches',
 };
-export const inchesRule: NumberRule = { min: 0, message: 'Inches cannot be negative' };
+export const inchesRule: NumberRule = {
+  min: 0,
+  unit: 'in',
+  threeDigits: 'decimals',
+  message: 'Inches cannot be negative',
+};
 export const poundsRule: NumberRule = {
-  min: new BigNumber(weightRule.min).div(kgPerPound),
-  max: new BigNumber(weightRule.max).div(kgPerPound),
+  min: convert(weightRule.min, kilogram, pound),
+  max: convert(weightRule.max, kilogram, pound),
+  unit: 'lb',
   message: 'Enter a weight from 23 to 881 lb',
 };
 
-export function toCentimetres(feet: BigNumber, inches: BigNumber): Outcome<BigNumber> {
-  const cm = feet.times(12).plus(inches).times(cmPerInch);
-  return breaksRule(cm, heightRule)
-    ? refuse('Enter a height from 1 ft 8 in to 8 ft 2 in')
-    : accept(cm);
+const imperialRange = 'Enter a height from 1 ft 8 in to 8 ft 2 in';
+
+/** Either field may be empty. The height is empty too while one has a fault of its own. */
+export function toCentimetres(
+  feet: Reading<BigNumber>,
+  inches: Reading<BigNumber>,
+): Reading<BigNumber> {
+  if (feet.reason || inches.reason || !(feet.value ?? inches.value)) return empty;
+  if (feet.value?.isInteger() === false && inches.value?.gt(0))
+    return refused('Height has its inches already');
+  const inInches = BigNumber.sum(feet.value?.times(12) ?? 0, inches.value ?? 0);
+  const cm = convert(inInches, unitNamed('inch'), unitNamed('centimetre'));
+  if (cm.gt(heightRule.max)) return refused(imperialRange);
+  return cm.lt(heightRule.min) ? unfinished(imperialRange) : readAs(cm);
 }
 
 export function toKilograms(pounds: BigNumber): BigNumber {
-  return pounds.times(kgPerPound);
+  return convert(pounds, pound, kilogram);
 }
 
 function bandOf(bmi: BigNumber): string {

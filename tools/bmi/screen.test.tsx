@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { choose, field, openApp, press, result, type } from '@/test/support/app';
 import { setLocale } from '@/test/support/native/locale';
 
@@ -27,7 +27,7 @@ test('starts in the unit system of the settings, and each system keeps its own n
 
   await choose('Metric');
   expect(field('Weight')).toHaveDisplayValue('');
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
   await choose('Imperial');
   expect(result()).toHaveTextContent('23.0');
 });
@@ -43,6 +43,29 @@ test.each([
   await choose(system);
   await type('Height', height);
   await type('Weight', weight);
+  fireEvent(field('Weight'), 'blur');
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
+});
+
+test('a height can be inches alone, or feet and inches in one field', async () => {
+  setLocale('en-US');
+  await openApp('bmi');
+  await type('Weight', '160 lbs');
+  await type('Inches', '7');
+  expect(screen.queryByText(/^Enter a height from/)).toBeNull();
+  await type('Inches', '70');
+  expect(result()).toHaveTextContent('23.0');
+  await type('Height', `5'10"`);
+  expect(screen.getByText('Height has its inches already')).toBeOnTheScreen();
+  await type('Inches', '');
+  expect(result()).toHaveTextContent('23.0');
+});
+
+test('17, on the way to 175, is no fault until the field is left', async () => {
+  await openApp('bmi');
+  await type('Height', '17');
+  expect(screen.queryByText(/^Enter a height from/)).toBeNull();
+  fireEvent(field('Height'), 'blur');
+  expect(screen.getByText('Enter a height from 50 to 250 cm')).toBeOnTheScreen();
 });

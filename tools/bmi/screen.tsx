@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { NumberField } from '@/components/number-field';
 import { ResultCard } from '@/components/result-card';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Segments, type Option } from '@/components/ui/segments';
-import { useNumberInput } from '@/hooks/use-number-input';
+import { useKept } from '@/hooks/use-kept';
+import { useKeptNumber, type NumberInput } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
-import { useOptionalNumber } from '@/hooks/use-optional-number';
 import { useSettings } from '@/hooks/use-settings';
 import type { UnitSystem } from '@/lib/device/region';
 import {
@@ -28,28 +28,38 @@ const systems: Option<UnitSystem>[] = [
 const disclaimer = 'Estimate only, not medical advice';
 
 export function BmiScreen(): ReactNode {
-  const { fixed } = useNumbers();
-  const [system, setSystem] = useState(useSettings().unitSystem);
+  const { fixed, plain } = useNumbers();
+  const [system, setSystem] = useKept<UnitSystem>('bmi', 'system', useSettings().unitSystem, {
+    among: ['metric', 'imperial'],
+    follows: 'unitSystem',
+  });
   // Each system has its own fields, so 70 kg is never read as 70 lb.
-  const centimetres = useNumberInput('', heightRule);
-  const kilograms = useNumberInput('', weightRule);
-  const feet = useNumberInput('', feetRule);
-  const inches = useOptionalNumber(inchesRule);
-  const pounds = useNumberInput('', poundsRule);
+  const centimetres = useKeptNumber('bmi', 'centimetres', '', heightRule);
+  const kilograms = useKeptNumber('bmi', 'kilograms', '', weightRule);
+  const feet = useKeptNumber('bmi', 'feet', '', feetRule);
+  const inches = useKeptNumber('bmi', 'inches', '', inchesRule);
+  const pounds = useKeptNumber('bmi', 'pounds', '', poundsRule);
 
   const metric = system === 'metric';
-  const converted = feet.value && inches.value && toCentimetres(feet.value, inches.value);
-  const cm = metric ? centimetres.value : converted?.ok ? converted.value : undefined;
+  const converted = toCentimetres(feet.reading, inches.reading);
+  // A fault of the two together is told under the last that is filled in.
+  const lastFilled = inches.value ? inches : feet;
+  const heightPart = (input: NumberInput): NumberInput =>
+    converted.reason && input === lastFilled ? { ...input, reading: converted } : input;
+  const cm = metric ? centimetres.value : converted.value;
   const kg = metric ? kilograms.value : pounds.value && toKilograms(pounds.value);
   const body = cm && kg && assess(cm, kg);
+  const bmi = body && fixed(body.bmi, 1);
 
   return (
     <Screen
+      clears="bmi"
       answer={
         <ResultCard
           // In the caption, the band stays in sight above the keyboard and is read aloud.
           caption={body ? `BMI · ${body.band}` : 'BMI'}
-          value={body && fixed(body.bmi, 1)}
+          value={bmi}
+          copy={bmi && plain(bmi)}
           hint={disclaimer}
           note={disclaimer}
         />
@@ -65,12 +75,12 @@ export function BmiScreen(): ReactNode {
               label="Height"
               unit="ft"
               inputMode="numeric"
-              input={feet}
-              error={converted?.ok === false ? converted.error : undefined}
+              input={heightPart(feet)}
+              messageLines={2}
             />
           </Column>
           <Column>
-            <NumberField label="Inches" unit="in" input={inches} />
+            <NumberField label="Inches" unit="in" input={heightPart(inches)} messageLines={2} />
           </Column>
         </Row>
       )}

@@ -9,16 +9,14 @@ export function describeCurrency(code: string): Currency {
 
 /** The bundled currencies, any others that have a rate, and the chosen two even if they lost theirs. */
 export function listCurrencies({ daily, manual }: KnownRates, pair: Pair): Option<string>[] {
-  const codes = new Set([
-    ...currencies.map(({ code }) => code),
+  const others = new Set([
     ...Object.keys(daily?.rates ?? {}),
     ...manual.flatMap(({ fromCode, toCode }) => [fromCode, toCode]),
     pair.from,
     pair.to,
   ]);
-  return [...codes]
-    .sort()
-    .map(
-      (code) => currencyOptions.find(({ value }) => value === code) ?? { value: code, label: code },
-    );
+  currencies.forEach(({ code }) => others.delete(code));
+  // The same list each time spares a key the redrawing of both pickers.
+  if (others.size === 0) return currencyOptions;
+  return [...currencyOptions, ...[...others].sort().map((code) => ({ value: code, label: code }))];
 }

@@ -1,5 +1,6 @@
 import { BigNumber } from 'bignumber.js';
-import type { NumberRule } from '@/lib/numbers/parse';
+import type { Currency } from '@/data/currencies';
+import { moneyRule, type NumberRule } from '@/lib/numbers/rule';
 import type { DailyRates } from './rates-source';
 
 export type Pair = { from: string; to: string };
@@ -12,13 +13,32 @@ export type KnownRates = { daily: DailyRates | undefined; manual: readonly Manua
 /** `pay` of one currency buys `get` of the other. Kept as a ratio so that it is never rounded. */
 export type Quote = { pay: string; get: string; typedOn?: string };
 
-export const amountRule: NumberRule = { min: 0, message: 'The amount cannot be negative' };
-export const rateRule: NumberRule = { above: 0, message: 'The rate must be more than 0' };
+export function amountRule({ code, places }: Currency): NumberRule {
+  return {
+    ...moneyRule,
+    unit: code,
+    // 1.500 dinars may well be one and a half.
+    ...(places === 3 && { threeDigits: undefined }),
+    message: 'The amount cannot be negative',
+  };
+}
+
+/** A euro buys 1.085 of one currency and 1,085 of another. */
+export const rateRule: NumberRule = {
+  above: 0,
+  threeDigits: 'ask',
+  message: 'The rate must be more than 0',
+};
 
 const shownRateDigits = 7;
 
 export function covers({ fromCode, toCode }: ManualRate, { from, to }: Pair): boolean {
   return (fromCode === from && toCode === to) || (fromCode === to && toCode === from);
+}
+
+/** A rate that the feed cannot give overrides nothing, so a refresh keeps it. */
+export function outlivesRefresh({ fromCode, toCode }: ManualRate, { rates }: DailyRates): boolean {
+  return !rates[fromCode] || !rates[toCode];
 }
 
 export function findQuote({ daily, manual }: KnownRates, pair: Pair): Quote | undefined {

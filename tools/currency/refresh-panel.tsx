@@ -11,11 +11,10 @@ import { refreshRates, type RefreshFailure } from './store';
 type Props = {
   /** The day of the stored rates as it is shown, if there are any. */
   day: string | undefined;
-  onRefreshed: () => void;
 };
 
 /** How old the rates are, and the button that fetches new ones. */
-export function RefreshPanel({ day, onRefreshed }: Props): ReactNode {
+export function RefreshPanel({ day }: Props): ReactNode {
   const [offline, setOffline] = useState(false);
   const [attempt, setAttempt] = useState<'busy' | RefreshFailure>();
   useEffect(
@@ -33,9 +32,7 @@ export function RefreshPanel({ day, onRefreshed }: Props): ReactNode {
     setAttempt('busy');
     const outcome = await refreshRates(ecbSource);
     setAttempt(outcome === 'offline' || outcome === 'error' ? outcome : undefined);
-    if (outcome !== 'ok') return;
-    onRefreshed();
-    showToast('Rates updated');
+    if (outcome === 'ok') showToast('Rates updated');
   }
 
   const status = day

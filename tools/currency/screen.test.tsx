@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   field,
   openApp,
@@ -18,6 +18,8 @@ const noRates = 'No rates yet — tap Refresh while online';
 const failed = "Couldn't update rates";
 const shows = (text) => screen.queryByText(text) !== null;
 const setConnected = (connected) => act(() => network.setConnected(connected));
+
+beforeEach(() => setLocale('en-US'));
 
 async function refresh(respond = (request) => request.answer(ecbFeed())) {
   await press('Refresh');
@@ -50,13 +52,13 @@ test('acceptance 4: rates fetched online still convert offline, with the label',
   await openApp();
   await press('Currency');
   await refresh();
-  expect(shows('Rates from 5 Jan 2027')).toBe(true);
+  expect(shows('Rates from Jan 5, 2027')).toBe(true);
 
   setConnected(false);
   await restartApp('currency');
   await type('Amount', '100');
   expect(result()).toHaveTextContent('125.00');
-  expect(shows('Rates from 5 Jan 2027, offline')).toBe(true);
+  expect(shows('Rates from Jan 5, 2027, offline')).toBe(true);
 });
 
 test('the only request is one per tap, without cookies, and NetInfo sends no probe', async () => {
@@ -82,7 +84,7 @@ test.each([true, null])('Refresh asks afresh, and tries when the answer is %s', 
   await openApp('currency');
   network.setConnected(state, { silently: true });
   await refresh();
-  expect(shows('Rates from 5 Jan 2027')).toBe(true);
+  expect(shows('Rates from Jan 5, 2027')).toBe(true);
 });
 
 test.each([
@@ -97,7 +99,7 @@ test.each([
   await openWithRates();
   await refresh(respond);
   expect(shows(failed)).toBe(true);
-  expect(shows('Rates from 5 Jan 2027')).toBe(true);
+  expect(shows('Rates from Jan 5, 2027')).toBe(true);
   expect(result()).toHaveTextContent('125.00');
 
   await refreshWith({ USD: '1.3' });
@@ -119,7 +121,7 @@ test('a reply that trickles is dropped after 10 seconds', async () => {
 test('a typed rate works before any fetch, both ways, until the next good refresh', async () => {
   await openApp('currency');
   await type('Amount', '3000000');
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
   await type('Rate', '3');
   expect(result()).toHaveTextContent('9,000,000.00');
   expect(shows('Manual rate: 1 EUR = 3 USD')).toBe(true);
@@ -128,6 +130,7 @@ test('a typed rate works before any fetch, both ways, until the next good refres
   expect(result()).toHaveTextContent('1,000,000.00');
 
   await restartApp('currency');
+  await press('Swap');
   await type('Amount', '100');
   await refresh((request) => request.fail());
   expect(result()).toHaveTextContent('300.00');
@@ -158,7 +161,7 @@ test.each([
   await type(label, text);
   expect(shows(message)).toBe(true);
   expect(field(label)).toHaveDisplayValue(text);
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
 });
 
 test('a currency that only the feed knows converts, and gets a message once dropped', async () => {
@@ -169,7 +172,7 @@ test('a currency that only the feed knows converts, and gets a message once drop
 
   await refresh();
   expect(shows(/^The latest rates have no HRK/)).toBe(true);
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
   await select('To', 'Pound sterling (GBP)');
   expect(result()).toHaveTextContent('80.00');
 });
@@ -195,4 +198,55 @@ test('reads and writes a decimal comma', async () => {
   expect(result()).toHaveTextContent('1.500,60');
   await restartApp('currency');
   expect(field('Rate')).toHaveDisplayValue('1,5');
+});
+
+test('a refused rate leaves the earlier one, not its own valid start', async () => {
+  await openWithRates();
+  await type('Rate', '2');
+  fireEvent(field('Rate'), 'blur');
+  for (const text of ['', '1', '1.', '1..', '1..2', '1..25']) await type('Rate', text);
+  expect(field('Rate')).toHaveDisplayValue('1..25');
+  expect(result()).toHaveTextContent('');
+  await restartApp('currency');
+  expect(field('Rate')).toHaveDisplayValue('2');
+  expect(result()).toHaveTextContent('200.00');
+});
+
+test('a rate that could be read two ways gets both readings and no answer', async () => {
+  setLocale('de-DE');
+  await openWithRates();
+  await type('Rate', '1.085');
+  expect(shows('That could be 1085 or 1,085. Type the one you mean.')).toBe(true);
+  expect(result()).toHaveTextContent('');
+});
+
+test('the Rate field follows a refresh that was started on an earlier visit', async () => {
+  await openWithRates();
+  await press('Refresh');
+  await press('Back');
+  await press(/^Currency/);
+  await type('Rate', '2');
+  network.requests.at(-1).answer(ecbFeed());
+  await settle();
+  expect(field('Rate')).toHaveDisplayValue('');
+  expect(result()).toHaveTextContent('125.00');
+});
+
+test('an amount may carry its own code, but not another', async () => {
+  await openWithRates();
+  await type('Amount', 'USD 1,200.20');
+  expect(shows('Enter it in EUR, not “USD”')).toBe(true);
+  await press('Swap');
+  expect(result()).toHaveTextContent('960.16');
+});
+
+test('a currency that the feed lacks asks for a rate, which a refresh keeps', async () => {
+  await openWithRates();
+  await select('To', 'Vietnamese dong (VND)');
+  expect(shows('The latest rates have no VND. Type a rate.')).toBe(true);
+  await type('Rate', '30000');
+  await refresh();
+  expect(result()).toHaveTextContent('3,000,000');
+  await restartApp('currency');
+  expect(result()).toHaveTextContent('3,000,000');
 });

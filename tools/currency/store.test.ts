@@ -1,4 +1,3 @@
-import { BigNumber } from 'bignumber.js';
 import { enqueue } from '@/lib/db/connection';
 import { eraseAllData, openStorage } from '@/lib/db/lifecycle';
 import { disk } from '@/test/support/native/sqlite';
@@ -9,7 +8,8 @@ const monday = { date: '2027-01-04', rates: { EUR: '1', USD: '1.20', HRK: '7.5' 
 const tuesday = { date: '2027-01-05', rates: { EUR: '1', USD: '1.25' } };
 const giving = (reply) => ({ fetchRates: async () => reply });
 const failing = (error) => ({ fetchRates: () => Promise.reject(error) });
-const typeRate = (from, to, rate) => setManualRate({ from, to }, new BigNumber(rate));
+const typeRate = (from, to, rate) =>
+  setManualRate({ from, to }, { fromCode: from, toCode: to, rate, rateDate: '2027-01-04' });
 
 async function reopen() {
   await openStorage();

@@ -1,11 +1,17 @@
-import type { BigNumber } from 'bignumber.js';
-import { formatISO } from 'date-fns/formatISO';
+import { BigNumber } from 'bignumber.js';
 import { onErase } from '@/lib/db/lifecycle';
 import { createQuery } from '@/lib/db/query';
-import { save, type Statement } from '@/lib/db/save';
+import { save } from '@/lib/db/save';
 import { insertAll, upsert } from '@/lib/db/statements';
-import { breaksRule } from '@/lib/numbers/parse';
-import { covers, rateRule, type KnownRates, type ManualRate, type Pair } from './exchange';
+import { breaksRule } from '@/lib/numbers/rule';
+import {
+  covers,
+  outlivesRefresh,
+  rateRule,
+  type KnownRates,
+  type ManualRate,
+  type Pair,
+} from './exchange';
 import { OfflineError, type DailyRates, type RatesSource } from './rates-source';
 
 export type RefreshFailure = 'offline' | 'error';
@@ -25,11 +31,17 @@ function replaceRates(daily: DailyRates): void {
     perEuro,
     rateDate: daily.date,
   }));
-  ratesQuery.update(() => ({ daily, manual: [] }));
+  ratesQuery.update(({ manual }) => ({
+    daily,
+    manual: manual.filter((each) => outlivesRefresh(each, daily)),
+  }));
   void save(
     ['DELETE FROM currencyRates'],
-    ['DELETE FROM manualRates'],
     ...insertAll('currencyRates', rows),
+    [
+      `DELETE FROM manualRates WHERE fromCode IN (SELECT code FROM currencyRates)
+         AND toCode IN (SELECT code FROM currencyRates)`,
+    ],
     upsert('rateMeta', { id: 1, lastFetchedAt: Date.now(), lastStatus: 'ok' }),
   );
 }
@@ -52,35 +64,23 @@ export async function refreshRates(source: RatesSource): Promise<'ok' | 'erased'
   return 'ok';
 }
 
-/** Shows the pair without a manual rate, and returns the statement that stores that. */
-function withdrawManualRate(pair: Pair): Statement {
+/** A pair has one manual rate, whichever way round it was typed. Undefined clears it. */
+export function setManualRate(pair: Pair, typed: ManualRate | undefined): void {
+  const { from, to } = pair;
+  if (from === to || (typed && breaksRule(new BigNumber(typed.rate), rateRule))) return;
+  const rows = typed ? [typed] : [];
   ratesQuery.update((known) => ({
     ...known,
-    manual: known.manual.filter((each) => !covers(each, pair)),
+    manual: [...known.manual.filter((each) => !covers(each, pair)), ...rows],
   }));
-  return [
-    'DELETE FROM manualRates WHERE (fromCode, toCode) IN (VALUES (?, ?), (?, ?))',
-    pair.from,
-    pair.to,
-    pair.to,
-    pair.from,
-  ];
-}
-
-export function clearManualRate(pair: Pair): void {
-  void save(withdrawManualRate(pair));
-}
-
-/** A pair has one manual rate, whichever way round it was typed. */
-export function setManualRate(pair: Pair, rate: BigNumber): void {
-  if (pair.from === pair.to || breaksRule(rate, rateRule)) return;
-  const row: ManualRate = {
-    fromCode: pair.from,
-    toCode: pair.to,
-    rate: rate.toFixed(),
-    rateDate: formatISO(Date.now(), { representation: 'date' }),
-  };
-  const withdrawal = withdrawManualRate(pair);
-  ratesQuery.update((known) => ({ ...known, manual: [...known.manual, row] }));
-  void save(withdrawal, upsert('manualRates', row));
+  void save(
+    [
+      'DELETE FROM manualRates WHERE (fromCode, toCode) IN (VALUES (?, ?), (?, ?))',
+      from,
+      to,
+      to,
+      from,
+    ],
+    ...rows.map((row) => upsert('manualRates', row)),
+  );
 }

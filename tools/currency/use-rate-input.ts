@@ -1,32 +1,34 @@
-import { useState } from 'react';
-import type { NumberInput } from '@/hooks/use-number-input';
+import type { BigNumber } from 'bignumber.js';
 import { useNumbers } from '@/hooks/use-numbers';
+import { useStoredInput } from '@/hooks/use-stored-input';
+import { readLocalClock } from '@/lib/device/local-clock';
 import { readNumber } from '@/lib/numbers/parse';
-import { rateRule, unitRate, type Pair, type Quote } from './exchange';
-import { clearManualRate, setManualRate } from './store';
+import type { TypedInput } from '@/lib/reading';
+import {
+  covers,
+  findQuote,
+  rateRule,
+  unitRate,
+  type KnownRates,
+  type ManualRate,
+  type Pair,
+} from './exchange';
+import { setManualRate } from './store';
 
-/**
- * The Rate field. It saves as the user types, and shows the pair's stored manual rate until then.
- * Call `reset` when what was typed no longer applies.
- */
-export function useRateInput(
-  pair: Pair,
-  quote: Quote | undefined,
-): NumberInput & { reset: () => void } {
+function typedToday({ from, to }: Pair, rate: BigNumber): ManualRate {
+  return { fromCode: from, toCode: to, rate: rate.toFixed(), rateDate: readLocalClock().date };
+}
+
+/** The Rate field, which shows and saves the pair's manual rate. */
+export function useRateInput(known: KnownRates, pair: Pair): TypedInput<BigNumber> {
   const { locale, editable } = useNumbers();
-  const [typed, setTyped] = useState<string>();
-  const text = typed ?? (quote?.typedOn ? editable(unitRate(quote)) : '');
-  const reading = readNumber(text, locale, rateRule);
-  return {
-    text,
-    reading,
-    value: reading.kind === 'number' ? reading.value : undefined,
-    reset: () => setTyped(undefined),
-    setText(next) {
-      setTyped(next);
-      const rate = readNumber(next, locale, rateRule);
-      if (rate.kind === 'number') setManualRate(pair, rate.value);
-      if (rate.kind === 'empty') clearManualRate(pair);
-    },
-  };
+  const quote = findQuote(known, pair);
+  return useStoredInput({
+    // With the pair in it, text typed for one pair is never shown for another.
+    stored: { pair, typed: known.manual.find((each) => covers(each, pair)) },
+    store: ({ typed }) => setManualRate(pair, typed),
+    write: () => (quote?.typedOn ? editable(unitRate(quote)) : ''),
+    read: (text) => readNumber(text, locale, { ...rateRule, unit: pair.to }),
+    toStored: (rate) => ({ pair, typed: rate && typedToday(pair, rate) }),
+  });
 }

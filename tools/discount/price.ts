@@ -1,19 +1,20 @@
 import type { BigNumber } from 'bignumber.js';
-import type { NumberRule } from '@/lib/numbers/parse';
+import { toCents } from '@/lib/numbers/cents';
 import { percentOf } from '@/lib/numbers/percent-of';
+import { moneyRule, percentRule, type NumberRule } from '@/lib/numbers/rule';
 
-export const priceRule: NumberRule = { min: 0, message: 'The price cannot be negative' };
+export const priceRule: NumberRule = { ...moneyRule, message: 'The price cannot be negative' };
 export const discountRule: NumberRule = {
-  min: 0,
+  ...percentRule,
   max: 100,
   message: 'Enter a discount from 0 to 100',
 };
-export const taxRule: NumberRule = { min: 0, message: 'The tax cannot be negative' };
+export const taxRule: NumberRule = { ...percentRule, message: 'The tax cannot be negative' };
 
 export type Offer = { price: BigNumber; discounts: readonly BigNumber[]; taxPercent: BigNumber };
 
 export type Sale = {
-  /** Measured before tax. */
+  /** The price less the reduced price, both in cents and before tax. */
   saved: BigNumber;
   final: BigNumber;
 };
@@ -24,5 +25,8 @@ export function priceOffer({ price, discounts, taxPercent }: Offer): Sale {
     (left, discount) => left.minus(percentOf(left, discount)),
     price,
   );
-  return { saved: price.minus(reduced), final: reduced.plus(percentOf(reduced, taxPercent)) };
+  return {
+    saved: toCents(price).minus(toCents(reduced)),
+    final: reduced.plus(percentOf(reduced, taxPercent)),
+  };
 }

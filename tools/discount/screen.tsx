@@ -2,35 +2,35 @@ import type { ReactNode } from 'react';
 import { NumberField } from '@/components/number-field';
 import { ResultCard } from '@/components/result-card';
 import { Screen } from '@/components/ui/screen';
-import { useNumberInput } from '@/hooks/use-number-input';
+import { useKeptNumber, zeroIfEmpty } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
-import { useOptionalNumber } from '@/hooks/use-optional-number';
 import { discountRule, priceOffer, priceRule, taxRule } from './price';
 
 export function DiscountScreen(): ReactNode {
-  const { money } = useNumbers();
-  const price = useNumberInput('', priceRule);
-  const first = useOptionalNumber(discountRule);
-  const second = useOptionalNumber(discountRule);
-  const tax = useOptionalNumber(taxRule);
+  const { money, plain } = useNumbers();
+  const price = useKeptNumber('discount', 'price', '', priceRule);
+  const first = useKeptNumber('discount', 'first', '', discountRule);
+  const second = useKeptNumber('discount', 'second', '', discountRule);
+  const tax = useKeptNumber('discount', 'tax', '', taxRule);
 
+  const [firstOff, secondOff, taxPercent] = [first, second, tax].map(zeroIfEmpty);
   const sale =
     price.value &&
-    first.value &&
-    second.value &&
-    tax.value &&
-    priceOffer({
-      price: price.value,
-      discounts: [first.value, second.value],
-      taxPercent: tax.value,
-    });
+    firstOff &&
+    secondOff &&
+    taxPercent &&
+    priceOffer({ price: price.value, discounts: [firstOff, secondOff], taxPercent });
+  const final = sale && money(sale.final);
 
   return (
     <Screen
+      clears="discount"
       answer={
         <ResultCard
           caption="Final price"
-          value={sale && money(sale.final)}
+          value={final}
+          copy={final && plain(final)}
+          hint={price.value ? 'Check the percentages' : 'Enter the price'}
           details={[{ label: 'Saved', value: sale && money(sale.saved) }]}
         />
       }

@@ -1,10 +1,11 @@
 import { BigNumber } from 'bignumber.js';
 import fc from 'fast-check';
 import { createNumberFormatter } from '@/lib/numbers/format';
+import { readNumber } from '@/lib/numbers/parse';
 import reference from '@/test/reference/loan.json';
-import { repay, termInMonths } from './repayment';
+import { repay, termInMonths, termRules } from './repayment';
 
-const { money } = createNumberFormatter({ decimal: '.', group: '' });
+const { money, locale } = createNumberFormatter({ decimal: '.', group: '' });
 
 const repayment = (principal, annualPercent, months) =>
   repay({
@@ -32,7 +33,7 @@ test.each([
   expect(shown(repayment(principal, rate, months))).toEqual(expected);
 });
 
-test('paying the payment every month clears the debt', () => {
+test('paying the payment every month clears the debt, and the totals add up', () => {
   const loans = fc.record({
     principal: fc.integer({ min: 1, max: 1e9 }),
     rate: fc.nat(3000).map((hundredths) => hundredths / 100),
@@ -40,7 +41,8 @@ test('paying the payment every month clears the debt', () => {
   });
   fc.assert(
     fc.property(loans, ({ principal, rate, months }) => {
-      const { payment } = repayment(principal, rate, months);
+      const { payment, totalPaid, totalInterest } = repayment(principal, rate, months);
+      expect(money(BigNumber.sum(principal, money(totalInterest)))).toBe(money(totalPaid));
       let debt = new BigNumber(principal);
       for (let month = 0; month < months; month += 1)
         debt = debt.plus(debt.times(rate).div(1200)).minus(payment);
@@ -54,6 +56,7 @@ test.each([
   ['1', 'months', 1],
   ['600', 'months', 600],
   ['1.5', 'years', 18],
+  ['1/3', 'years', 4],
   ['50', 'years', 600],
   ['0', 'months', undefined],
   ['601', 'months', undefined],
@@ -61,5 +64,7 @@ test.each([
   ['0.1', 'years', undefined],
   ['50.25', 'years', undefined],
 ])('a term of %s %s is %s months', (term, unit, months) => {
-  expect(termInMonths(new BigNumber(term), unit).value).toBe(months);
+  expect(termInMonths(readNumber(term, locale, termRules[unit]), unit).value?.toNumber()).toBe(
+    months,
+  );
 });

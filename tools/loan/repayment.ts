@@ -1,25 +1,37 @@
 import { BigNumber } from 'bignumber.js';
-import { breaksRule, type NumberRule } from '@/lib/numbers/parse';
+import { toCents } from '@/lib/numbers/cents';
 import { quotient } from '@/lib/numbers/quotient';
-import { accept, refuse, type Outcome } from '@/lib/outcome';
+import { moneyRule, percentRule, type NumberRule } from '@/lib/numbers/rule';
+import { readAs, unfinished, type Reading } from '@/lib/reading';
 
 export type TermUnit = 'months' | 'years';
 
-export const principalRule: NumberRule = { above: 0, message: 'Enter a principal above 0' };
-export const rateRule: NumberRule = { min: 0, message: 'The rate cannot be negative' };
-
-const monthsRule: NumberRule = {
-  min: 1,
-  max: 600,
-  whole: true,
-  message: 'Enter a whole number of months from 1 to 600',
+export const principalRule: NumberRule = {
+  ...moneyRule,
+  above: 0,
+  message: 'Enter a principal above 0',
 };
-const yearsMessage = 'Enter up to 50 years, making a whole number of months from 1 to 600';
+export const rateRule: NumberRule = { ...percentRule, message: 'The rate cannot be negative' };
 
-export function termInMonths(term: BigNumber, unit: TermUnit): Outcome<number> {
-  const months = unit === 'years' ? term.times(12) : term;
-  if (!breaksRule(months, monthsRule)) return accept(months.toNumber());
-  return refuse(unit === 'years' ? yearsMessage : monthsRule.message);
+export const termRules = {
+  months: {
+    min: 1,
+    max: 600,
+    whole: true,
+    unit: 'months',
+    message: 'Enter a whole number of months from 1 to 600',
+  },
+  years: { min: 0.08, max: 50, unit: 'years', message: 'Enter up to 50 years, in whole months' },
+} satisfies Record<TermUnit, NumberRule>;
+
+// A third of a year is read to 20 places, and is still four months.
+const monthPlaces = 15;
+
+export function termInMonths(term: Reading<BigNumber>, unit: TermUnit): Reading<BigNumber> {
+  if (!term.value || unit === 'months') return term;
+  const months = term.value.times(12).decimalPlaces(monthPlaces);
+  // "1.2" may be on its way to "1.25".
+  return months.isInteger() ? readAs(months, term.note) : unfinished(termRules.years.message);
 }
 
 export type Loan = { principal: BigNumber; annualPercent: BigNumber; months: number };
@@ -39,7 +51,7 @@ function monthlyShare({ annualPercent, months }: Loan): [BigNumber, BigNumber] {
   return [annualPercent.times(grown), grown.minus(flat).times(1200)];
 }
 
-/** Nothing is rounded, so the totals come from the unrounded payment. */
+/** The totals come from the unrounded payment. */
 export function repay(loan: Loan): Repayment {
   const [dividend, divisor] = monthlyShare(loan);
   const owed = loan.principal.times(dividend);
@@ -47,6 +59,6 @@ export function repay(loan: Loan): Repayment {
   return {
     payment: quotient(owed, divisor),
     totalPaid,
-    totalInterest: totalPaid.minus(loan.principal),
+    totalInterest: toCents(totalPaid).minus(toCents(loan.principal)),
   };
 }

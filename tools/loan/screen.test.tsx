@@ -36,5 +36,15 @@ test('a term that is too long in its unit gets words and no answer', async () =>
   expect(result()).toHaveTextContent('18.87');
   await choose('Years');
   expect(screen.getByText(/^Enter up to 50 years/)).toBeOnTheScreen();
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
+});
+
+test.each([
+  ['de-DE', '200.000', '3.125', '856,75'],
+  ['de-CH', '200,000', '3,125', '856.75'],
+])('in %s, %s at %s is read as anyone means it', async (tag, principal, rate, payment) => {
+  setLocale(tag);
+  await openApp('loan');
+  await enter(principal, rate, '360');
+  expect(result()).toHaveTextContent(payment);
 });

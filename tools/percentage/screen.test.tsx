@@ -33,7 +33,7 @@ test.each([
   await type(base, '0');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(field(base)).toHaveProp('accessibilityHint', message);
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
 });
 
 test('follows the decimal places setting and the locale, and a small answer never reads 0', async () => {

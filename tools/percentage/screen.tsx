@@ -1,13 +1,16 @@
 import type { BigNumber } from 'bignumber.js';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { NumberField } from '@/components/number-field';
 import { ResultCard } from '@/components/result-card';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/segments';
-import { useNumberInput } from '@/hooks/use-number-input';
+import { useKept } from '@/hooks/use-kept';
+import { useKeptNumber } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useSettings } from '@/hooks/use-settings';
+import type { NumberRule } from '@/lib/numbers/rule';
 import type { Outcome } from '@/lib/outcome';
+import { modeNames, type ModeName } from './kept';
 import { asPercent, directionOf, percentChange, portion } from './percent';
 
 type Mode = {
@@ -23,8 +26,8 @@ type Mode = {
   question: (x: string, y: string) => string;
 };
 
-const modes = [
-  {
+const modes: Record<ModeName, Mode> = {
+  portion: {
     tab: '% of',
     labels: { x: 'Percent', y: 'Of' },
     solve: portion,
@@ -33,7 +36,7 @@ const modes = [
     caption: () => 'Amount',
     question: (x, y) => `What is ${x}% of ${y}?`,
   },
-  {
+  share: {
     tab: 'What %',
     labels: { x: 'Part', y: 'Whole' },
     solve: asPercent,
@@ -42,7 +45,7 @@ const modes = [
     caption: () => 'Share',
     question: (x, y) => `${x} is what % of ${y}?`,
   },
-  {
+  change: {
     tab: '% change',
     labels: { x: 'From', y: 'To' },
     solve: percentChange,
@@ -51,40 +54,48 @@ const modes = [
     caption: (change) => (change ? directionOf(change) : 'Change'),
     question: (x, y) => `What is the % change from ${x} to ${y}?`,
   },
-] as const satisfies Mode[];
+};
 
-const tabs = modes.map((mode: Mode) => ({ value: mode, label: mode.tab }));
+const tabs = modeNames.map((value) => ({ value, label: modes[value].tab }));
+const anyPercent: NumberRule = { unit: '%', threeDigits: 'ask' };
 
 export function PercentageScreen(): ReactNode {
-  const { trimmed, exact } = useNumbers();
+  const { trimmed, exact, plain } = useNumbers();
   const { decimals } = useSettings();
-  const [mode, setMode] = useState<Mode>(modes[0]);
-  const x = useNumberInput();
-  const y = useNumberInput();
+  const [modeName, setModeName] = useKept<ModeName>('percentage', 'mode', 'portion', {
+    among: modeNames,
+  });
+  const mode = modes[modeName];
+  const x = useKeptNumber('percentage', 'x', '', mode.percent === 'x' ? anyPercent : undefined);
+  const y = useKeptNumber('percentage', 'y');
 
   const outcome = x.value && y.value && mode.solve(x.value, y.value);
   const answer = outcome?.ok ? outcome.value : undefined;
+  const shown = answer && trimmed(answer, decimals) + (mode.percent === 'answer' ? '%' : '');
   const error = outcome?.ok === false ? outcome.error : undefined;
   const question = mode.question(x.value ? exact(x.value) : 'X', y.value ? exact(y.value) : 'Y');
 
   return (
     <Screen
+      clears="percentage"
       answer={
         <ResultCard
           caption={mode.caption(answer)}
-          value={answer && trimmed(answer, decimals) + (mode.percent === 'answer' ? '%' : '')}
+          value={shown}
+          copy={shown && plain(shown)}
           hint={question}
           note={question}
         />
       }
     >
-      <Tabs label="Mode" options={tabs} value={mode} onChange={setMode} />
+      <Tabs label="Mode" options={tabs} value={modeName} onChange={setModeName} />
       <NumberField
         label={mode.labels.x}
         placeholder="X"
         unit={mode.percent === 'x' ? '%' : undefined}
         signed
         input={x}
+        note={x.reading.reason}
         error={mode.base === 'x' ? error : undefined}
       />
       <NumberField

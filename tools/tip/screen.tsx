@@ -5,7 +5,8 @@ import { ResultCard } from '@/components/result-card';
 import { Stepper } from '@/components/stepper';
 import { Screen } from '@/components/ui/screen';
 import { Segments, type Option } from '@/components/ui/segments';
-import { useNumberInput } from '@/hooks/use-number-input';
+import { useKept } from '@/hooks/use-kept';
+import { useKeptNumber } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
 import {
   billRule,
@@ -13,11 +14,15 @@ import {
   peopleRule,
   splitBill,
   tipRule,
+  whoPaysWhat,
+  writeShare,
   type Rounding,
   type Split,
 } from './split';
 
-const presets: Option<number | 'other'>[] = [
+type Preset = number | 'other';
+
+const presets: Option<Preset>[] = [
   ...[10, 15, 18, 20].map((value) => ({ value, label: `${value}%` })),
   { value: 'other', label: 'Other' },
 ];
@@ -28,13 +33,21 @@ const roundings: Option<Rounding>[] = [
 ];
 const steps = [1, 5, 10].map((value) => ({ value, label: String(value) }));
 
+function valuesOf<Value>(options: Option<Value>[]): Value[] {
+  return options.map(({ value }) => value);
+}
+
 export function TipScreen(): ReactNode {
-  const bill = useNumberInput('', billRule);
-  const [preset, setPreset] = useState<number | 'other'>(15);
-  const customTip = useNumberInput('', tipRule);
-  const people = useNumberInput('2', peopleRule);
-  const [rounding, setRounding] = useState<Rounding>('none');
-  const [step, setStep] = useState(1);
+  const bill = useKeptNumber('tip', 'bill', '', billRule);
+  const [preset, setPreset] = useKept<Preset>('tip', 'preset', 15, { among: valuesOf(presets) });
+  const customTip = useKeptNumber('tip', 'ownTip', '', tipRule);
+  const people = useKeptNumber('tip', 'people', '2', peopleRule);
+  const [rounding, setRounding] = useKept<Rounding>('tip', 'rounding', 'none', {
+    among: valuesOf(roundings),
+  });
+  const [step, setStep] = useKept('tip', 'step', 1, { among: valuesOf(steps) });
+  // A kept Other must not raise the keyboard as the tool opens.
+  const [presetTapped, setPresetTapped] = useState(false);
 
   const tipPercent = preset === 'other' ? customTip.value : new BigNumber(preset);
   const split =
@@ -42,18 +55,30 @@ export function TipScreen(): ReactNode {
     tipPercent &&
     people.value &&
     splitBill({ bill: bill.value, tipPercent, people: people.value.toNumber(), rounding, step });
+  const hint = `Enter the ${!bill.value ? 'bill' : tipPercent ? 'number of people' : 'tip'}`;
 
   return (
-    <Screen answer={<Answer split={split} rounded={rounding !== 'none'} />}>
+    <Screen
+      clears="tip"
+      answer={<Answer split={split} hint={hint} rounded={rounding !== 'none'} />}
+    >
       <NumberField label="Bill" input={bill} />
-      <Segments label="Tip" options={presets} value={preset} onChange={setPreset} />
+      <Segments
+        label="Tip"
+        options={presets}
+        value={preset}
+        onChange={(next) => {
+          setPresetTapped(true);
+          setPreset(next);
+        }}
+      />
       {preset === 'other' && (
         <NumberField
           label="Tip"
           hideLabel
           placeholder="Your own tip"
           unit="%"
-          autoFocus
+          autoFocus={presetTapped}
           input={customTip}
         />
       )}
@@ -66,17 +91,19 @@ export function TipScreen(): ReactNode {
   );
 }
 
-function Answer({ split, rounded }: { split: Split | undefined; rounded: boolean }): ReactNode {
-  const { money } = useNumbers();
-  const whoPaysWhat = split?.payments.map(
-    ({ people, amount }) => `${people} ${people === 1 ? 'pays' : 'pay'} ${money(amount)}`,
-  );
-  const even = split?.payments.every(({ amount }) => money(amount) === money(split.share));
+type AnswerProps = { split: Split | undefined; hint: string; rounded: boolean };
+
+function Answer({ split, hint, rounded }: AnswerProps): ReactNode {
+  const { money, plain } = useNumbers();
+  const forCopy = (amount: BigNumber): string => plain(money(amount));
   return (
     <ResultCard
       caption="Each pays"
       value={split && money(split.share)}
-      note={even ? undefined : whoPaysWhat?.join(', ')}
+      copy={split && writeShare(split, forCopy)}
+      hint={hint}
+      note={split && whoPaysWhat(split, money)}
+      pinNote
       details={[
         { label: 'Tip', value: split && money(split.tip) },
         ...(rounded ? [{ label: 'Rounding', value: split && `+${money(split.roundedUpBy)}` }] : []),

@@ -1,9 +1,11 @@
 import { BigNumber } from 'bignumber.js';
 import fc from 'fast-check';
+import { readRegion } from '@/lib/device/region';
 import { createNumberFormatter } from '@/lib/numbers/format';
 import { readNumber } from '@/lib/numbers/parse';
 import reference from '@/test/reference/money.json';
-import { billRule, peopleRule, splitBill } from './split';
+import { numberLocales, setLocale } from '@/test/support/native/locale';
+import { billRule, peopleRule, splitBill, writeShare } from './split';
 
 const locale = { decimal: '.', group: '' };
 const { money } = createNumberFormatter(locale);
@@ -36,15 +38,15 @@ test.each(cases.filter((each) => each.error))(
   (refused) => {
     const rule = { bill: billRule, people: peopleRule }[refused.error];
     expect(readNumber(refused[refused.error], locale, rule)).toEqual({
-      kind: 'error',
-      error: rule.message,
+      kind: 'refused',
+      reason: rule.message,
     });
   },
 );
 
-test('the payments add up to the total shown, and differ by a cent at most', () => {
+test('the parts and the payments add up to the total shown, and payments differ by a cent at most', () => {
   const bills = fc.record({
-    bill: fc.nat(10_000_000).map((cents) => (cents / 100).toFixed(2)),
+    bill: fc.nat(10_000_000).map((mills) => (mills / 1000).toFixed(3)),
     tipPercent: fc.nat(300).map((tenths) => (tenths / 10).toFixed(1)),
     people: fc.integer({ min: 1, max: 50 }),
     rounding: fc.constantFrom('none', 'total', 'person'),
@@ -52,12 +54,27 @@ test('the payments add up to the total shown, and differ by a cent at most', () 
   });
   fc.assert(
     fc.property(bills, (bill) => {
-      const { payments, total } = split(bill);
+      const { payments, total, tip, roundedUpBy } = split(bill);
+      expect(
+        money(BigNumber.sum(...[bill.bill, tip, roundedUpBy].map((part) => money(part)))),
+      ).toBe(money(total));
       expect(
         money(BigNumber.sum(...payments.map(({ people, amount }) => amount.times(people)))),
       ).toBe(money(total));
       expect(payments.reduce((sum, { people }) => sum + people, 0)).toBe(bill.people);
       expect(payments[0].amount.minus(payments.at(-1).amount).lte('0.01')).toBe(true);
+    }),
+  );
+});
+
+test.each(numberLocales)('a copied share reads back the same in %s, odd cents and all', (tag) => {
+  setLocale(tag);
+  const numbers = createNumberFormatter(readRegion().numbers);
+  fc.assert(
+    fc.property(fc.nat(), fc.integer({ min: 1, max: 50 }), (cents, people) => {
+      const shared = split({ bill: cents / 100, tipPercent: 15, people, rounding: 'none' });
+      const copied = writeShare(shared, (amount) => numbers.plain(numbers.money(amount)));
+      expect(money(readNumber(copied, numbers.locale, billRule).value)).toBe(money(shared.share));
     }),
   );
 });

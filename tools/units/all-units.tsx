@@ -1,20 +1,17 @@
 import type { BigNumber } from 'bignumber.js';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import type { Unit } from '@/data/units';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useSettings } from '@/hooks/use-settings';
-import { convert, unitLabel } from './convert';
+import { convert } from '@/lib/numbers/units';
+import { unitLabel } from './convert';
 
 type Props = { value: BigNumber | undefined; from: Unit; units: readonly Unit[] };
 
-/** The value in every unit. It is drawn after the main answer, so that it never delays a key. */
-export function AllUnits(props: Props): ReactNode {
-  return <Rows {...useDeferredValue(props)} />;
-}
-
-function Rows({ value, from, units }: Props): ReactNode {
+/** The value in every unit. */
+export function AllUnits({ value, from, units }: Props): ReactNode {
   const { trimmed } = useNumbers();
   const { decimals } = useSettings();
   return (
@@ -24,7 +21,7 @@ function Rows({ value, from, units }: Props): ReactNode {
           key={unit.name}
           testID={`unit-${unit.name}`}
           title={unitLabel(unit)}
-          value={value ? trimmed(convert(value, from, unit), decimals) : '–'}
+          value={value && trimmed(convert(value, from, unit), decimals)}
         />
       ))}
     </Stack>

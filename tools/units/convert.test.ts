@@ -1,15 +1,15 @@
 import { BigNumber } from 'bignumber.js';
 import fc from 'fast-check';
 import { unitCategories } from '@/data/units';
+import { readRegion } from '@/lib/device/region';
 import { createNumberFormatter } from '@/lib/numbers/format';
 import { readNumber } from '@/lib/numbers/parse';
+import { convert, unitNamed as unit } from '@/lib/numbers/units';
 import reference from '@/test/reference/units.json';
-import { convert, unitNamed, valueRule } from './convert';
+import { setLocale } from '@/test/support/native/locale';
+import { valueRule, writeMixed } from './convert';
+import { readConversion } from './question';
 
-const categoryOf = (name) =>
-  unitCategories.find(({ title }) => title.toLowerCase().startsWith(name));
-const unit = (name) =>
-  unitCategories.flatMap(({ units }) => units).find((each) => each.name === name);
 const converted = (value, from, to) => convert(new BigNumber(value), unit(from), unit(to));
 
 describe.each([
@@ -24,15 +24,13 @@ describe.each([
     );
 
   test.each(reference.cases.filter((each) => !each.error))('$value $from to $to', (expected) => {
-    const [from, to] = [expected.from, expected.to].map((name) =>
-      unitNamed(categoryOf(expected.category), name),
-    );
+    const [from, to] = [expected.from, expected.to].map(unit);
     const miss = convert(read(expected).value, from, to).minus(expected.result).abs();
     expect(miss.toNumber()).toBeLessThanOrEqual(Math.abs(expected.result) * 1e-12);
   });
 
   test.each(reference.cases.filter((each) => each.error))('refuses $value $from', (refused) => {
-    expect(read(refused).error).toContain(refused.error);
+    expect(read(refused).reason).toContain(refused.error);
   });
 });
 
@@ -84,4 +82,67 @@ test.each(unitCategories)('$title names each unit once, and starts on its own', 
   const names = category.units.map(({ name }) => name);
   expect(new Set(names).size).toBe(names.length);
   expect(names).toEqual(expect.arrayContaining(Object.values(category.start).flat()));
+});
+
+test.each([
+  ['182.879', 'centimetre', 'foot', undefined],
+  ['-2', 'metre', 'foot', '−6 ft 6.74 in'],
+  ['3.5', 'kilogram', 'pound', '7 lb 11.46 oz'],
+  ['158', 'pound', 'stone', '11 st 4 lb'],
+])('%s %s to %s is also %s', (value, from, to, said) => {
+  const numbers = createNumberFormatter(readRegion().numbers);
+  expect(writeMixed(new BigNumber(value), unit(from), unit(to), numbers)).toBe(said);
+});
+
+function ask(question) {
+  const region = readRegion();
+  const found = readConversion(question, region, region.unitSystem);
+  return found && `${found.text} ${found.from.name} > ${found.to.name}`;
+}
+
+test.each([
+  ['en-US', '5 km in miles', '5 kilometre > mile'],
+  ['en-US', '350 f', '350 Fahrenheit > Celsius'],
+  ['en-US', '-40°C to F', '-40 Celsius > Fahrenheit'],
+  ['en-US', '5 in in cm', '5 inch > centimetre'],
+  ['en-US', '5 cm in in', '5 centimetre > inch'],
+  ['en-US', '3 Meters to feet', '3 metre > foot'],
+  ['en-US', `5'7" to cm`, `5'7" foot > centimetre`],
+  ['en-US', '5 ft 11 in in m', '5 ft 11 in foot > metre'],
+  ['en-US', '1½ cups in ml', '1 1/2 US cup > millilitre'],
+  ['en-US', '8 oz in ml', '8 US fluid ounce > millilitre'],
+  ['en-US', '8 oz', '8 ounce > gram'],
+  ['en-US', '2 gb in mb', '2 gigabyte > megabyte'],
+  ['en-US', '100 Mb in MB', '100 megabit > megabyte'],
+  ['en-US', '50 m2 to sq ft', '50 square metre > square foot'],
+  ['en-GB', '2 pints in liters', '2 imperial pint > litre'],
+  ['de-DE', '1,5 gallons in cups', '1,5 US gallon > US cup'],
+  ['de-DE', '100 km/h', '100 kilometre per hour > mile per hour'],
+])('in %s, “%s” asks for %s', (tag, question, expected) => {
+  setLocale(tag);
+  expect(ask(question)).toBe(expected);
+});
+
+test('what is not a conversion gets no answer', () => {
+  const others = [
+    '5',
+    'km',
+    '5 km in kg',
+    '5 km in mil',
+    '10 min',
+    '10 s',
+    '2 h',
+    '4k',
+    '-300 c',
+    'km 5',
+    '5 apples',
+  ];
+  expect(others.filter(ask)).toEqual([]);
+});
+
+test('every unit is found by its name, and any that stands alone has somewhere to go', () => {
+  for (const { name, counterpart } of unitCategories.flatMap(({ units }) => units)) {
+    expect(ask(`1 ${name} to ${name}`)).toBe(`1 ${name} > ${name}`);
+    expect(ask(`1 ${name}`)).toBe(counterpart && `1 ${name} > ${counterpart}`);
+  }
 });

@@ -1,37 +1,38 @@
 import { BigNumber } from 'bignumber.js';
-import type { Unit, UnitCategory } from '@/data/units';
+import type { Unit } from '@/data/units';
 import type { NumberFormatter } from '@/lib/numbers/format';
-import type { NumberRule } from '@/lib/numbers/parse';
-
-// The smallest number that a field takes is about 1e−36 once bits become pebibytes.
-const Precise = BigNumber.clone({ DECIMAL_PLACES: 50 });
-
-export function unitNamed(category: UnitCategory, name: string): Unit {
-  const unit = category.units.find((each) => each.name === name);
-  if (!unit) throw new Error(`${category.title} has no unit named ${name}`);
-  return unit;
-}
+import type { NumberRule } from '@/lib/numbers/rule';
+import { convert, unitNamed } from '@/lib/numbers/units';
 
 export const unitLabel = ({ name, symbol }: Unit): string => `${name} (${symbol})`;
 
-/** Goes through the base unit and divides only once, so that exact ratios stay exact. */
-export function convert(value: BigNumber, from: Unit, to: Unit): BigNumber {
-  return new Precise(value)
-    .minus(from.absoluteZero ?? 0)
-    .times(from.size)
-    .times(to.per ?? 1)
-    .div(new Precise(to.size).times(from.per ?? 1))
-    .plus(to.absoluteZero ?? 0);
-}
-
 /** Only temperatures have a limit: a negative length or weight is a depth or a loss. */
 export function valueRule(
-  { absoluteZero, symbol }: Unit,
+  { name, absoluteZero, symbol }: Unit,
   { exact }: NumberFormatter,
-): NumberRule | undefined {
-  if (absoluteZero === undefined) return undefined;
+): NumberRule {
+  if (absoluteZero === undefined) return { unit: name };
   return {
+    unit: name,
     min: absoluteZero,
     message: `That is below absolute zero (${exact(absoluteZero)} ${symbol})`,
   };
+}
+
+/** The answer as it is said, such as "5 ft 10.87 in". Undefined where it has only one part. */
+export function writeMixed(
+  value: BigNumber,
+  from: Unit,
+  to: Unit,
+  { exact }: NumberFormatter,
+): string | undefined {
+  if (!to.minor) return undefined;
+  const minor = unitNamed(to.minor);
+  const perMajor = convert(1, to, minor);
+  // Rounded first, so that 11.999 in carries into the feet.
+  const total = convert(value, from, minor).decimalPlaces(2, BigNumber.ROUND_HALF_UP);
+  const whole = total.idiv(perMajor);
+  const rest = total.mod(perMajor).abs();
+  if (whole.isZero() || rest.isZero()) return undefined;
+  return `${exact(whole)} ${to.symbol} ${exact(rest)} ${minor.symbol}`;
 }

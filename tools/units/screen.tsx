@@ -3,14 +3,18 @@ import { NumberField } from '@/components/number-field';
 import { PairSelect } from '@/components/pair-select';
 import { ResultCard } from '@/components/result-card';
 import { Button } from '@/components/ui/button';
+import { Reveal } from '@/components/ui/reveal';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/segments';
 import { unitCategories } from '@/data/units';
-import { useNumberInput } from '@/hooks/use-number-input';
+import { useKept } from '@/hooks/use-kept';
+import { useKeptNumber } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useSettings } from '@/hooks/use-settings';
+import { convert } from '@/lib/numbers/units';
+import { maxDecimals } from '@/lib/settings';
 import { AllUnits } from './all-units';
-import { convert, valueRule } from './convert';
+import { valueRule, writeMixed } from './convert';
 import { useUnitChoice } from './use-unit-choice';
 
 const tabs = unitCategories.map((value) => ({ value, label: value.title }));
@@ -19,25 +23,33 @@ export function UnitsScreen(): ReactNode {
   const numbers = useNumbers();
   const { decimals } = useSettings();
   const { category, setCategory, pair, setPair, options, from, to } = useUnitChoice();
-  const input = useNumberInput('', valueRule(from, numbers));
-  const [showingAll, setShowingAll] = useState(false);
+  const input = useKeptNumber('units', 'value', '', valueRule(from, numbers));
+  const [showingAll, setShowingAll] = useKept('units', 'showingAll', false);
+  // A list that was left open must not scroll the answer away as the tool opens.
+  const [tapped, setTapped] = useState(false);
 
   const { value } = input;
+  const shown = value && numbers.trimmed(convert(value, from, to), decimals);
+  const given = value && `${numbers.trimmed(value, maxDecimals)} ${from.symbol}`;
+  const mixed = value && writeMixed(value, from, to, numbers);
   const answer = (
     <ResultCard
       caption={to.name}
-      value={value && numbers.trimmed(convert(value, from, to), decimals)}
+      value={shown}
+      copy={shown && numbers.plain(shown)}
       hint="Enter a value to convert"
-      note={value && `From ${numbers.exact(value)} ${from.symbol}`}
+      note={given && (mixed ? `${given} is ${mixed}` : `From ${given}`)}
     />
   );
+  const allUnits = <AllUnits value={value} from={from} units={category.units} />;
   return (
-    <Screen answer={answer}>
+    <Screen clears="units" answer={answer}>
       <Tabs label="Category" options={tabs} value={category} onChange={setCategory} />
       <NumberField
         label="Value"
         unit={from.symbol}
         signed={from.absoluteZero !== undefined}
+        fractions
         input={input}
       />
       <PairSelect options={options} value={pair} onChange={setPair} />
@@ -46,9 +58,12 @@ export function UnitsScreen(): ReactNode {
         variant="plain"
         icon={showingAll ? 'expand-less' : 'expand-more'}
         aria-expanded={showingAll}
-        onPress={() => setShowingAll(!showingAll)}
+        onPress={() => {
+          setTapped(true);
+          setShowingAll(!showingAll);
+        }}
       />
-      {showingAll && <AllUnits value={value} from={from} units={category.units} />}
+      {showingAll && (tapped ? <Reveal>{allUnits}</Reveal> : allUnits)}
     </Screen>
   );
 }

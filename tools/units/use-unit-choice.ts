@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import type { Option } from '@/components/ui/segments';
 import { unitCategories, type Unit, type UnitCategory } from '@/data/units';
+import { useKept } from '@/hooks/use-kept';
 import { useSettings } from '@/hooks/use-settings';
-import { unitLabel, unitNamed } from './convert';
-
-type UnitNames = { from: string; to: string };
+import { unitNamed } from '@/lib/numbers/units';
+import { unitLabel } from './convert';
+import { pairKeeping, type UnitNames } from './kept';
 
 type UnitChoice = {
   category: UnitCategory;
@@ -16,20 +16,20 @@ type UnitChoice = {
   to: Unit;
 };
 
-/** The chosen category and its two units. Each category keeps its own while the screen is open. */
+/** The chosen category and its two units. Each category keeps its own. */
 export function useUnitChoice(): UnitChoice {
   const { unitSystem } = useSettings();
-  const [category, setCategory] = useState(unitCategories[0]);
-  const [pairs, setPairs] = useState<Record<string, UnitNames>>({});
+  const [title, setTitle] = useKept('units', 'category', unitCategories[0].title);
+  const category = unitCategories.find((each) => each.title === title) ?? unitCategories[0];
   const [from, to] = category.start[unitSystem];
-  const pair = pairs[category.title] ?? { from, to };
+  const [pair, setPair] = useKept('units', category.title, { from, to }, pairKeeping(category));
   return {
     category,
-    setCategory,
+    setCategory: (next) => setTitle(next.title),
     options: category.units.map((unit) => ({ value: unit.name, label: unitLabel(unit) })),
     pair,
-    setPair: (next) => setPairs({ ...pairs, [category.title]: next }),
-    from: unitNamed(category, pair.from),
-    to: unitNamed(category, pair.to),
+    setPair,
+    from: unitNamed(pair.from),
+    to: unitNamed(pair.to),
   };
 }
