@@ -148,10 +148,10 @@ test.describe('on a touch screen', () => {
   test('a swipe on the rows scrolls the list', async ({ page }) => {
     await page.goto('/lists');
     await newList(page, 'Shop', numbered(60));
-    // The list scrolls only as far as the rows drawn so far.
-    await expect(control(page, 'Item 18', 'checkbox')).toBeAttached();
-    await slide(page, await fingerOf(page), await centre(control(page, 'Edit Item 7')), 150);
+    await reload(page);
+    await slide(page, await fingerOf(page), await centre(control(page, 'Item 7', 'checkbox')), 150);
     await expect(control(page, 'Item 1', 'checkbox')).not.toBeInViewport();
+    await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });
 });
@@ -166,12 +166,29 @@ test('an item can be moved with the keyboard alone', async ({ page }) => {
   await expectItems(page, ['Bread', 'Cheese', 'Apples']);
 });
 
-test('an item added below the screen is scrolled into sight', async ({ page }) => {
+test('any of 5,000 items is in reach at once, and an added one is scrolled to', async ({
+  page,
+}) => {
   await page.goto('/lists');
-  await newList(page, 'Shop', numbered(25));
-  await expect(control(page, 'Item 25', 'checkbox')).toBeInViewport();
+  await newList(page, 'Shop', numbered(4999));
+  await expect(control(page, 'Item 4999', 'checkbox')).toBeInViewport();
+  await reload(page);
+  await control(page, 'Item 3', 'checkbox').hover();
+  await page.mouse.wheel(0, 50);
+  await slide(page, await mouseOf(page), await centre(page.getByTestId('scroll-thumb')), 420);
+  await expect(page.getByRole('checkbox', { name: /^Item 2\d{3}$/ }).first()).toBeVisible();
+  await field(page, 'Add item').click();
   await page.keyboard.type('Last\n');
   await expect(control(page, 'Last', 'checkbox')).toBeInViewport({ ratio: 1 });
+});
+
+test('a megabyte pasted into Add item is refused, and what was typed stays', async ({ page }) => {
+  await page.goto('/lists');
+  await newList(page, 'Shop');
+  await field(page, 'Add item').fill('Oat mi');
+  await paste(page, 'ten chars\n'.repeat(100_000));
+  await expect(page.getByText(/^Paste up to 200,000 characters/).first()).toBeVisible();
+  await expect(field(page, 'Add item')).toHaveValue('Oat mi');
 });
 
 for (const { colorScheme, width, height, textScale } of [

@@ -4,17 +4,23 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useContentWidth } from '@/components/ui/layout';
 import { scaledSize } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
 import { size, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
+import { announce } from '@/lib/device/announce';
 import { widthInEms } from '@/lib/text/fit';
+import { plural } from '@/lib/text/plural';
 import { hasLineBreak } from './rules';
+import { setDraft, useDraft } from './store/draft';
 import { addItems } from './store/items';
 
-type Props = { listId: string; onAdded: (count: number) => void };
+type Props = { listId: string; onAdded: (lastId: string | undefined) => void };
+
+const longestPaste = 200_000;
 
 /** Multiline even when one line high, because a single-line field drops pasted line breaks. */
 export function AddItemField({ listId, onAdded }: Props): ReactNode {
-  const [text, setText] = useState('');
+  const text = useDraft(listId);
   const [error, setError] = useState<string>();
   const input = useRef<TextInput>(null);
   const room = useContentWidth().width - size.target;
@@ -23,14 +29,19 @@ export function AddItemField({ listId, onAdded }: Props): ReactNode {
 
   function add(typed: string): void {
     const added = addItems(listId, typed);
-    setText(added.ok || !typed.trim() ? '' : typed);
+    setDraft(listId, added.ok || !typed.trim() ? '' : typed);
     setError(added.ok ? undefined : added.error);
-    if (added.ok) onAdded(added.value.length);
+    if (!added.ok) return;
+    const { added: items, title } = added.value;
+    const words = `${plural(items.length, 'item')} added`;
+    if (title) showToast(`${words}. The first line was read as their title.`);
+    else announce(words);
+    onAdded(items.at(-1)?.id);
   }
   function change(typed: string): void {
     // Lines are added as they are pasted. Refused ones wait for Enter, so they can be mended.
     if (hasLineBreak(typed) && !hasLineBreak(text)) return add(typed);
-    setText(typed);
+    setDraft(listId, typed);
     setError(undefined);
   }
   // react-native-web submits a multiline field only by blurring it, which closes the keyboard.
@@ -47,6 +58,8 @@ export function AddItemField({ listId, onAdded }: Props): ReactNode {
       hideLabel
       placeholder="Add item"
       lines={wraps ? 3 : 1}
+      limit={longestPaste}
+      limitMessage="Paste up to 200,000 characters at a time. Nothing was added."
       value={text}
       error={error}
       onChangeText={change}

@@ -1,83 +1,88 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Checkbox } from '@/components/ui/toggle';
-import { Touchable } from '@/components/ui/touchable';
-import { radius, size, space } from '@/constants/tokens';
+import { size, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
-import { moveAloud } from './notices';
 import type { Item } from './rules';
 import { setChecked } from './store/items';
 import { itemText } from './wording';
 
-type Props = { item: Item; readOnly: boolean; onEdit: (id: string) => void };
+export type RowActions = {
+  readOnly: boolean;
+  onEdit: (id: string) => void;
+  onMove: (id: string, places: 1 | -1) => void;
+};
+
+type Props = RowActions & { item: Item; onMeasure: (id: string, height: number) => void };
 
 const moves = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
 ];
 
-export const ItemRow = memo(function ItemRow({ item, readOnly, onEdit }: Props): ReactNode {
+export const ItemRow = memo(function ItemRow({
+  item,
+  readOnly,
+  onEdit,
+  onMove,
+  onMeasure,
+}: Props): ReactNode {
   const { colours } = useTheme();
-  // A tick is painted before its words are struck out.
-  const settled = useDeferredValue(item);
+  const { id, text, quantity, checked } = item;
+  const label = itemText(item);
   return (
     <View
       testID="item"
+      onLayout={({ nativeEvent }) => onMeasure(id, nativeEvent.layout.height)}
       style={[styles.row, { backgroundColor: colours.background, borderColor: colours.hairline }]}
     >
       <Checkbox
-        label={itemText(item)}
-        hideLabel
-        value={item.checked}
+        label={label}
+        value={checked}
         disabled={readOnly}
         onChange={(value) => setChecked(item, value)}
-      />
-      <Words item={settled} readOnly={readOnly} onEdit={onEdit} />
+        accessibilityActions={readOnly ? undefined : moves}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMove(id, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        }
+        style={styles.tick}
+      >
+        <View style={styles.words}>
+          <Text variant="strong" tone={checked ? 'quiet' : 'text'} struck={checked}>
+            {text}
+          </Text>
+          {quantity !== null && (
+            <Text variant="caption" tone="quiet">
+              {quantity}
+            </Text>
+          )}
+        </View>
+      </Checkbox>
+      {!readOnly && <IconButton icon="edit" label={`Edit ${label}`} onPress={() => onEdit(id)} />}
       {!readOnly && <DragHandle />}
     </View>
   );
 });
 
-function Words({ item, readOnly, onEdit }: Props): ReactNode {
-  const { id, text, quantity, checked } = item;
-  const words = (
-    <>
-      <Text variant="strong" tone={checked ? 'quiet' : 'text'} struck={checked}>
-        {text}
-      </Text>
-      {quantity !== null && (
-        <Text variant="caption" tone="quiet">
-          {quantity}
-        </Text>
-      )}
-    </>
-  );
-  if (readOnly) return <View style={styles.words}>{words}</View>;
-  return (
-    <Touchable
-      label={`Edit ${itemText(item)}`}
-      accessibilityActions={moves}
-      onAccessibilityAction={({ nativeEvent }) =>
-        moveAloud(item, nativeEvent.actionName === 'moveUp' ? -1 : 1)
-      }
-      onPress={() => onEdit(id)}
-      style={styles.words}
-    >
-      {words}
-    </Touchable>
-  );
-}
+// react-native-web would wait 50 ms, and miss the start of a quick drag.
+const atOnce = { delayPressIn: 0 };
 
 /** For pointers only. Screen readers have the row's actions, and keyboards the item's sheet. */
 function DragHandle(): ReactNode {
   const drag = useReorderableDrag();
-  // A click can end before the library starts its drag, which would then never be dropped.
-  const start = Platform.OS === 'web' ? { onPressMove: drag } : { onPressIn: drag };
   return (
-    <Pressable testID="drag-handle" aria-hidden tabIndex={-1} {...start} style={styles.handle}>
+    <Pressable
+      testID="drag-handle"
+      aria-hidden
+      tabIndex={-1}
+      {...atOnce}
+      onPressIn={drag}
+      style={styles.handle}
+    >
       <Icon name="drag-indicator" tone="quiet" />
     </Pressable>
   );
@@ -85,14 +90,8 @@ function DragHandle(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
-  words: {
-    flex: 1,
-    justifyContent: 'center',
-    minHeight: 56,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.control,
-  },
+  tick: { flex: 1, minHeight: 56, paddingVertical: space.sm, paddingHorizontal: space.xs },
+  words: { flex: 1 },
   handle: {
     width: size.target,
     alignSelf: 'stretch',

@@ -4,13 +4,19 @@ import { FormSheet, FormTextField } from '@/components/form-sheet';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { Row } from '@/components/ui/layout';
-import { moveAloud, offerUndo } from './notices';
+import { offerUndo } from './notices';
 import { checkQuantity, checkText, type Item } from './rules';
 import { deleteItem, editItem } from './store/items';
 
-type Props = { item: Item; index: number; count: number; onClose: () => void };
+type Props = {
+  item: Item;
+  index: number;
+  count: number;
+  onMove: (id: string, places: 1 | -1) => void;
+  onClose: () => void;
+};
 
-export function ItemSheet({ item, index, count, onClose }: Props): ReactNode {
+export function ItemSheet({ item, index, count, onMove, onClose }: Props): ReactNode {
   const { control, handleSubmit } = useForm({
     defaultValues: { text: item.text, quantity: item.quantity ?? '' },
     mode: 'onChange',
@@ -21,7 +27,7 @@ export function ItemSheet({ item, index, count, onClose }: Props): ReactNode {
   });
   function remove(): void {
     onClose();
-    offerUndo(deleteItem(item));
+    offerUndo('deleted', deleteItem(item));
   }
   const submits = { control, returnKeyType: 'done', onSubmitEditing: () => save() } as const;
   return (
@@ -40,14 +46,16 @@ export function ItemSheet({ item, index, count, onClose }: Props): ReactNode {
                   grow
                   label="Move up"
                   icon="arrow-upward"
-                  onPress={() => moveAloud(item, -1)}
+                  repeatable
+                  onPress={() => onMove(item.id, -1)}
                 />
                 <Button
                   variant="plain"
                   grow
                   label="Move down"
                   icon="arrow-downward"
-                  onPress={() => moveAloud(item, 1)}
+                  repeatable
+                  onPress={() => onMove(item.id, 1)}
                 />
               </Row>
             </Field>

@@ -5,14 +5,16 @@ import { MenuButton } from '@/components/ui/menu';
 import { showToast } from '@/components/ui/toast';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { checkTitle } from '@/lib/text/short-name';
-import type { Checklist, Items } from './rules';
+import type { Checklist } from './rules';
 import { deleteList, renameList, setArchived, setPinned } from './store/lists';
+import { itemsQuery } from './store/queries';
 import { sharedText } from './wording';
 
-export function ListMenu({ list, items }: { list: Checklist; items: Items }): ReactNode {
+type Props = Pick<Checklist, 'id' | 'title' | 'pinned' | 'archived'>;
+
+export function ListMenu({ id, title, pinned, archived }: Props): ReactNode {
   const navigation = useAppNavigation();
   const [renaming, setRenaming] = useState(false);
-  const { id, title, pinned, archived } = list;
 
   function remove(): void {
     navigation.goBack();
@@ -37,7 +39,7 @@ export function ListMenu({ list, items }: { list: Checklist; items: Items }): Re
           {
             label: 'Share',
             icon: 'share',
-            onPress: () => void shareOrCopy(sharedText(title, items)),
+            onPress: () => void shareOrCopy(sharedText(title, itemsQuery(id).peek() ?? [])),
           },
           { label: 'Delete', icon: 'delete', onPress: remove },
         ]}

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { checkTitle } from '@/lib/text/short-name';
 import { withMove, withRestored } from './order';
-import { checkQuantity, checkText, readItems } from './rules';
+import { readItems } from './read-items';
+import { checkQuantity, checkText } from './rules';
+import { sharedText } from './wording';
+
+const read = (typed) =>
+  readItems(typed, 0).value.entries.map(
+    ({ text, quantity, checked }) =>
+      `${checked ? '+' : ''}${text}${quantity ? ` × ${quantity}` : ''}`,
+  );
 
 const family = '👨‍👩‍👧‍👦';
 
@@ -23,12 +31,38 @@ test('a title and an item need some text, and a quantity does not', () => {
 });
 
 test('lines end in any way, and blank ones are skipped', () => {
-  expect(readItems('\n Milk \r\n\r\nrye\tbread\rTea\u2028 \u2029007\n', 0).value).toEqual([
+  expect(read('\n Milk \r\n\r\nrye\tbread\rTea\u2028 \u2029007\n')).toEqual([
     'Milk',
     'rye bread',
     'Tea',
     '007',
   ]);
+});
+
+test.each([
+  ['- Rice\n[x] Jam\n☐ Eggs (12)', ['Rice', '+Jam', 'Eggs × 12']],
+  ['1. Flour (500 g)\n2. Cream (½ l)', ['Flour × 500 g', 'Cream × ½ l']],
+  ['Call Ana (urgent)', ['Call Ana (urgent)']],
+  ['☑ Salt (a pinch)', ['+Salt × a pinch']],
+  ['Shop\r\n\r\n☑ Milk\r\n☐ Tea\r\n', ['+Milk', 'Tea']],
+  ['Milk\n- Tea', ['Milk', 'Tea']],
+])('a pasted %j gives names, ticks and quantities', (typed, expected) => {
+  expect(read(typed)).toEqual(expected);
+});
+
+test('a shared list reads back the same when pasted', () => {
+  const words = fc
+    .array(
+      fc.constantFrom('tea', 'Crème', '2', '-5', '½', '漢', '🍮', "o'clock", '[x]', '-', '1.', '*'),
+      { minLength: 1, maxLength: 4 },
+    )
+    .map((parts) => parts.join(' '));
+  const entry = fc.record({ text: words, quantity: fc.option(words), checked: fc.boolean() });
+  fc.assert(
+    fc.property(fc.array(entry, { minLength: 1 }), (entries) => {
+      expect(readItems(sharedText('Shop', entries), 0).value).toEqual({ title: 'Shop', entries });
+    }),
+  );
 });
 
 test('a long line is named by its place in the pasted text', () => {

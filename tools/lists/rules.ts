@@ -1,7 +1,5 @@
-import { accept, refuse, type Outcome } from '@/lib/outcome';
-import { isLongerThan } from '@/lib/text/length';
 import { splitLines } from '@/lib/text/lines';
-import { checkLength, tidyName } from '@/lib/text/short-name';
+import { checkLength } from '@/lib/text/short-name';
 
 export type Kind = 'shopping' | 'todo' | 'chore' | 'packing';
 
@@ -31,7 +29,7 @@ export type Items = readonly Item[];
 export const maxItems = 5000;
 export const listFull = 'A list holds up to 5,000 items';
 
-const maxText = 200;
+export const maxText = 200;
 const maxQuantity = 40;
 
 export function checkText(text: string): string | undefined {
@@ -46,22 +44,8 @@ export function hasLineBreak(text: string): boolean {
   return splitLines(text).length > 1;
 }
 
-/** One item for each line that is not blank. One bad line refuses them all, so none goes missing. */
-export function readItems(typed: string, itemCount: number): Outcome<string[]> {
-  const lines = splitLines(typed).map(tidyName);
-  const texts = lines.filter(Boolean);
-  if (itemCount + texts.length > maxItems) {
-    const room = maxItems - itemCount;
-    return refuse(`${listFull}. This one ${room ? `has room for ${room} more` : 'is full'}.`);
-  }
-  const [first = '', second] = texts;
-  if (second === undefined) {
-    const error = checkText(first);
-    return error ? refuse(error) : accept(texts);
-  }
-  const tooLong = lines.findIndex((line) => isLongerThan(line, maxText));
-  if (tooLong === -1) return accept(texts);
-  return refuse(`Line ${tooLong + 1} is longer than ${maxText} characters, so nothing was added`);
+export function shareChecked({ itemCount, checkedCount }: Counts): number {
+  return itemCount === 0 ? 0 : checkedCount / itemCount;
 }
 
 export function countItems(items: Items): Counts {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { FlatList, Share } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import {
   announcements,
@@ -18,6 +19,7 @@ import {
 } from '@/test/support/app';
 import { feedback } from '@/test/support/native/feedback';
 import { disk } from '@/test/support/native/sqlite';
+import { land } from '@/test/support/touch';
 
 const titles = () =>
   screen.queryAllByTestId('list').map((row) => within(row).getAllByText(/\w/)[0].props.children);
@@ -78,7 +80,7 @@ test('acceptance 7: a pinned list comes first, and an archived one is read-only'
   expect(titles()).toEqual(['Groceries']);
   await press(/^Groceries/);
   await press('Eggs', 'checkbox');
-  expect(items()).toEqual(['+Milk', 'Eggs']);
+  expect(items()).toEqual(['Eggs', '+Milk']);
   expect(control('Eggs', 'checkbox')).toBeDisabled();
   expect(screen.queryByLabelText('Add item')).toBeNull();
   expect(['Edit Milk', 'Clear checked'].filter((name) => hasControl(name))).toEqual([]);
@@ -87,7 +89,7 @@ test('acceptance 7: a pinned list comes first, and an archived one is read-only'
 
   await press('Pin');
   await press('Eggs', 'checkbox');
-  expect(items()).toEqual(['+Milk', '+Eggs']);
+  expect(items()).toEqual(['+Eggs', '+Milk']);
   await press('Back');
   expect(titles()).toEqual([]);
 });
@@ -160,8 +162,8 @@ test('items move by a drop, a screen-reader action or the sheet, and stay moved'
   expect(items()).toEqual(['B', 'C', 'A']);
 
   const moveUp = { nativeEvent: { actionName: 'moveUp' } };
-  fireEvent(control('Edit C'), 'accessibilityAction', moveUp);
-  fireEvent(control('Edit C'), 'accessibilityAction', moveUp);
+  fireEvent(control('C', 'checkbox'), 'accessibilityAction', moveUp);
+  fireEvent(control('C', 'checkbox'), 'accessibilityAction', moveUp);
   expect(announcements().slice(-2)).toEqual(['Moved to position 1', 'Already first']);
 
   await press('Edit B');
@@ -192,7 +194,9 @@ test('Undo of an item, of Clear checked and of the list restores order and ticks
   await wait(4900);
   await press('Undo');
   await reopen('Shop');
-  expect(items()).toEqual(['+A', 'B', '+C', 'D']);
+  expect(items()).toEqual(['B', 'D', '+A', '+C']);
+  await press('Uncheck all');
+  expect(items()).toEqual(['A', 'B', 'C', 'D']);
 
   await menu('Delete');
   await wait(5100);
@@ -229,11 +233,76 @@ test('a list made on a full disk says so, and is stored whole by Retry', async (
   expect(items()).toEqual(['A', '+B']);
 });
 
-test('a long list draws only its first rows, and says where new items went', async () => {
+test('a long list draws only the rows near the screen, and scrolls to what was added', async () => {
+  const scroll = jest.spyOn(FlatList.prototype, 'scrollToIndex');
   await openApp('lists');
   await newList('Shop', Array.from({ length: 2000 }, (_, index) => `Item ${index}`).join('\n'));
-  expect(screen.getByText('2000 items added at the end')).toBeOnTheScreen();
+  await enter('Last');
+  expect(scroll).toHaveBeenLastCalledWith(expect.objectContaining({ index: 2000 }));
   expect(items()).toHaveLength(10);
+});
+
+const pan = () => screen.UNSAFE_getByType(ReorderableList).props.panGesture.handlers;
+
+test('ticked items sink after two seconds without a touch, and go back when unticked', async () => {
+  await openApp('lists');
+  await newList('Shop', 'A\nB\nC\nD');
+  await press('A', 'checkbox');
+  await wait(1500);
+  pan().onTouchesDown();
+  await wait(2500);
+  pan().onTouchesUp();
+  await press('C', 'checkbox');
+  await wait(1900);
+  expect(items()).toEqual(['+A', 'B', '+C', 'D']);
+  await wait(200);
+  expect(items()).toEqual(['B', 'D', '+A', '+C']);
+
+  act(() => screen.UNSAFE_getByType(ReorderableList).props.onReorder({ from: 0, to: 3 }));
+  expect(items()).toEqual(['D', 'B', '+A', '+C']);
+  await press('A', 'checkbox');
+  expect(items()).toEqual(['A', 'D', 'B', '+C']);
+});
+
+test('Uncheck all readies a list for another use, and can be undone', async () => {
+  await openApp('lists');
+  await newList('Bag', '[x] Tent\nMap\n[x] Torch');
+  await press('Uncheck all');
+  expect(items()).toEqual(['Tent', 'Map', 'Torch']);
+  expect(disk.rows('SELECT id FROM listItems WHERE checked')).toEqual([]);
+  await press('Undo');
+  await reopen('Bag');
+  expect(items()).toEqual(['Map', '+Tent', '+Torch']);
+});
+
+test('a half-typed item survives Back and a restart, in its own list', async () => {
+  await openApp('lists');
+  await newList('Shop', 'Oat mi');
+  await press('Back');
+  await newList('Bag');
+  expect(field('Add item')).toHaveDisplayValue('');
+  await reopen('Shop');
+  expect(field('Add item')).toHaveDisplayValue('Oat mi');
+});
+
+test.each([
+  ['has lifted, the list scrolls again', true],
+  ['is still down, the drag goes on', false],
+])('when a drag starts and the finger %s', async (_name, lifted) => {
+  const setNativeProps = jest.spyOn(FlatList.prototype, 'setNativeProps');
+  await openApp('lists');
+  await newList('Shop', 'A\nB');
+  // The gesture runs on the UI thread, so all of a quick tap can be over before JavaScript hears of it.
+  pan().onTouchesDown();
+  pan().onBegin({ state: State.BEGAN, y: 10, translationY: 0 });
+  if (lifted) {
+    pan().onTouchesUp();
+    pan().onFinalize({ state: State.FAILED });
+  }
+  await wait(50);
+  land(screen.getAllByTestId('drag-handle', { includeHiddenElements: true })[0]).lift();
+  await wait(500);
+  expect(setNativeProps).toHaveBeenLastCalledWith({ scrollEnabled: lifted });
 });
 
 test('a link to a list that does not exist says so', async () => {

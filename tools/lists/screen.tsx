@@ -10,9 +10,10 @@ import { Screen } from '@/components/ui/screen';
 import { Tabs, type Option } from '@/components/ui/segments';
 import { Select } from '@/components/ui/select';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useKept } from '@/hooks/use-kept';
 import { useQuery } from '@/hooks/use-query';
 import { NewListSheet } from './new-list-sheet';
-import { shelve, type Checklist, type Kind } from './rules';
+import { shareChecked, shelve, type Checklist, type Kind } from './rules';
 import { listsQuery } from './store/queries';
 import { kindNames, kindOptions, progressText } from './wording';
 
@@ -21,6 +22,7 @@ const shelves = [
   { value: true, label: 'Archived' },
 ];
 const filters: Option<Kind | 'all'>[] = [{ value: 'all', label: 'All kinds' }, ...kindOptions];
+const filterValues = filters.map(({ value }) => value);
 
 const kindIcons: Record<Kind, IconName> = {
   shopping: 'shopping-cart',
@@ -31,8 +33,10 @@ const kindIcons: Record<Kind, IconName> = {
 
 export function ListsScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const [archived, setArchived] = useState(false);
-  const [filter, setFilter] = useState<Kind | 'all'>('all');
+  const [archived, setArchived] = useKept('lists', 'archived', false);
+  const [filter, setFilter] = useKept<Kind | 'all'>('lists', 'filter', 'all', {
+    among: filterValues,
+  });
   const [creating, setCreating] = useState(false);
   const kind = filter === 'all' ? undefined : filter;
 
@@ -104,6 +108,7 @@ const ShelfRow = memo(function ShelfRow({ list }: { list: Checklist }): ReactNod
       icon={list.pinned ? 'push-pin' : kindIcons[list.kind]}
       title={list.title}
       detail={`${list.pinned ? 'Pinned · ' : ''}${kindNames[list.kind]} · ${progressText(list)}`}
+      progress={list.itemCount > 0 ? shareChecked(list) : undefined}
       onPress={() => navigation.navigate('list', { id: list.id })}
     />
   );

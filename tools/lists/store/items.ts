@@ -6,13 +6,13 @@ import { tidyName } from '@/lib/text/short-name';
 import { changeList, isEditable } from './lists';
 import { itemsQuery } from './queries';
 import { withMove, withRestored, type Removed } from '../order';
+import { readItems } from '../read-items';
 import {
   checkQuantity,
   checkText,
   countItems,
   listFull,
   maxItems,
-  readItems,
   type Item,
   type Items,
 } from '../rules';
@@ -40,23 +40,21 @@ function storeOrder(before: Items, after: Items): Statement {
   ];
 }
 
-/** Adds an item for each line, at the end. */
-export function addItems(listId: string, typed: string): Outcome<Items> {
+/** Adds an item for each line, at the end. `title` is a shared list's first line, which was left out. */
+export function addItems(listId: string, typed: string): Outcome<{ added: Items; title?: string }> {
   const items = editableItems(listId);
   if (!items) return locked;
-  const texts = readItems(typed, items.length);
-  if (!texts.ok) return texts;
+  const read = readItems(typed, items.length);
+  if (!read.ok) return read;
   const next = (items.at(-1)?.sortOrder ?? 0) + 1;
-  const added = texts.value.map((text, index) => ({
+  const added = read.value.entries.map((entry, index) => ({
     id: newId(),
     listId,
-    text,
-    quantity: null,
-    checked: false,
+    ...entry,
     sortOrder: next + index,
   }));
   commit(listId, items.concat(added), ...insertAll('listItems', added));
-  return accept(added);
+  return accept({ added, title: read.value.title });
 }
 
 function changeItem({ id, listId }: Item, change: Partial<Item>): void {
@@ -91,7 +89,7 @@ export function moveItem({ id, listId }: Item, places: number): number | undefin
   return to;
 }
 
-export type Removal = { count: number; undo: () => Outcome };
+export type Undoable = { count: number; undo: () => Outcome };
 
 function restore(listId: string, removed: readonly Removed[]): Outcome {
   const items = editableItems(listId);
@@ -106,7 +104,7 @@ function restore(listId: string, removed: readonly Removed[]): Outcome {
   return accept(undefined);
 }
 
-function removeItems(listId: string, goes: (item: Item) => boolean): Removal | undefined {
+function removeItems(listId: string, goes: (item: Item) => boolean): Undoable | undefined {
   const items = editableItems(listId) ?? [];
   const removed = items.flatMap((item, index) => (goes(item) ? [{ item, index }] : []));
   if (removed.length === 0) return undefined;
@@ -121,10 +119,32 @@ function removeItems(listId: string, goes: (item: Item) => boolean): Removal | u
   return { count: removed.length, undo: () => restore(listId, removed) };
 }
 
-export function deleteItem({ id, listId }: Item): Removal | undefined {
+export function deleteItem({ id, listId }: Item): Undoable | undefined {
   return removeItems(listId, (item) => item.id === id);
 }
 
-export function clearChecked(listId: string): Removal | undefined {
+export function clearChecked(listId: string): Undoable | undefined {
   return removeItems(listId, (item) => item.checked);
+}
+
+function setAllChecked(listId: string, ids: ReadonlySet<string>, checked: boolean): Outcome {
+  const items = editableItems(listId);
+  if (!items) return locked;
+  commit(
+    listId,
+    items.map((item) => (ids.has(item.id) ? { ...item, checked } : item)),
+    [
+      'UPDATE listItems SET checked = ? WHERE id IN (SELECT value FROM json_each(?))',
+      checked,
+      JSON.stringify([...ids]),
+    ],
+  );
+  return accept(undefined);
+}
+
+export function uncheckAll(listId: string): Undoable | undefined {
+  const ids = new Set(editableItems(listId)?.flatMap(({ id, checked }) => (checked ? [id] : [])));
+  if (ids.size === 0) return undefined;
+  setAllChecked(listId, ids, false);
+  return { count: ids.size, undo: () => setAllChecked(listId, ids, true) };
 }

@@ -2,6 +2,7 @@ import { save, type Statement } from '@/lib/db/save';
 import { deleteById, insertAll, upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
 import { checkTitle, tidyName } from '@/lib/text/short-name';
+import { setDraft } from './draft';
 import { findList, itemsQuery, listsQuery } from './queries';
 import { countItems, type Checklist, type Kind } from '../rules';
 
@@ -69,6 +70,7 @@ export function deleteList(id: string): (() => void) | undefined {
   listsQuery.update((lists) => lists.filter((each) => each.id !== id));
   itemsQuery(id).update(() => []);
   void save(deleteById('lists', id));
+  setDraft(id, '');
   return () => {
     if (findList(id)) return;
     itemsQuery(id).update(() => items);
