@@ -1,13 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { shareOrCopy } from '@/components/share';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 import { useAppNavigation, usePageParams } from '@/hooks/use-app-navigation';
 import { useQuery } from '@/hooks/use-query';
 import { createAutosave } from './autosave';
-import { checkBody } from './rules';
+import { Editor } from './editor';
+import { isBlank } from './rules';
 import { deleteNote, noteQuery } from './store';
 
 export function NoteScreen(): ReactNode {
@@ -21,6 +22,12 @@ function OpenNote({ id }: { id: string }): ReactNode {
   const [autosave] = useState(() => createAutosave(id));
   useEffect(() => autosave.start(), [autosave]);
 
+  function share(): void {
+    autosave.flush();
+    const body = noteQuery(id).peek()?.body ?? '';
+    if (isBlank(body)) showToast('There is nothing to share yet');
+    else void shareOrCopy(body);
+  }
   function remove(): void {
     // Undo must bring back the last keys too.
     autosave.flush();
@@ -32,9 +39,16 @@ function OpenNote({ id }: { id: string }): ReactNode {
     <Screen
       title="Note"
       scroll={false}
-      actions={note ? <IconButton icon="delete" label="Delete note" onPress={remove} /> : undefined}
+      actions={
+        note && (
+          <>
+            <IconButton icon="share" label="Share" onPress={share} />
+            <IconButton icon="delete" label="Delete note" onPress={remove} />
+          </>
+        )
+      }
     >
-      {note && <Editor firstBody={note.body} onChange={autosave.change} />}
+      {note && <Editor note={note} autosave={autosave} />}
       {note === null && (
         <EmptyState
           icon="sticky-note-2"
@@ -43,34 +57,5 @@ function OpenNote({ id }: { id: string }): ReactNode {
         />
       )}
     </Screen>
-  );
-}
-
-type EditorProps = { firstBody: string; onChange: (body: string) => void };
-
-/** Holds the text, so that a key renders nothing but the field. */
-function Editor({ firstBody, onChange }: EditorProps): ReactNode {
-  const [body, setBody] = useState(firstBody);
-  const [isNew] = useState(firstBody === '');
-  const [error, setError] = useState<string>();
-
-  function change(typed: string): void {
-    const refusal = checkBody(typed);
-    setError(refusal);
-    if (refusal) return;
-    setBody(typed);
-    onChange(typed);
-  }
-  return (
-    <TextField
-      label="Note"
-      hideLabel
-      lines="fill"
-      placeholder="Start typing. It saves as you go."
-      autoFocus={isNew}
-      value={body}
-      error={error}
-      onChangeText={change}
-    />
   );
 }

@@ -8,6 +8,7 @@ import {
   press,
   restartApp,
   setActivity,
+  sharedTexts,
   type,
   wait,
 } from '@/test/support/app';
@@ -93,6 +94,54 @@ test('a note can be emptied and written again', async () => {
   await type('Note', 'New');
   await press('Back');
   expect(bodies()).toEqual(['New']);
+});
+
+test('emptying a note can be undone, in the editor or after it, and loses no new text', async () => {
+  await openApp('notes');
+  await write('Gate code');
+  await type('Note', '');
+  await wait(500);
+  await type('Note', '4711');
+  await press('Undo');
+  expect(field('Note').props.value).toBe('Gate code\n4711');
+  await type('Note', '');
+  await press('Back');
+  expect(bodies()).toEqual([]);
+  await press('Undo');
+  expect(bodies()).toEqual(['Gate code\n4711']);
+});
+
+test('a note deleted letter by letter comes back whole', async () => {
+  await openApp('notes');
+  await writeAndClose('Tea');
+  await press(/^Tea,/);
+  for (const left of ['Te', 'T', '']) await type('Note', left);
+  await press('Back');
+  await press('Undo');
+  expect(bodies()).toEqual(['Tea']);
+});
+
+test('Search notes finds words anywhere, whatever their case or accents, and follows an edit', async () => {
+  await openApp('notes');
+  await writeAndClose(`Dinner\n${'and so on '.repeat(50)}Crème brûlée`);
+  await writeAndClose('Gate code');
+  await type('Search notes', ' BRULEE creme');
+  expect(rows()).toEqual(['Dinner']);
+  await press(/^Dinner,.*Crème brûlée/);
+  await type('Note', 'Dinner\nSoup');
+  await press('Back');
+  expect(screen.getByText('No notes found')).toBeOnTheScreen();
+  await press('Clear search');
+  expect(rows()).toEqual(['Dinner', 'Gate code']);
+});
+
+test('Share sends the note with its last keys', async () => {
+  await openApp('notes');
+  await press('New note');
+  await press('Share');
+  await type('Note', 'Gate code');
+  await press('Share');
+  expect(sharedTexts()).toEqual(['Gate code']);
 });
 
 test('Undo brings back a deleted note with its last keys, or in its old place', async () => {

@@ -2,7 +2,8 @@ import { createQuery, createQueryFamily } from '@/lib/db/query';
 import { save } from '@/lib/db/save';
 import { deleteById, upsert } from '@/lib/db/statements';
 import { newId } from '@/lib/device/random';
-import { checkBody, isBlank, previewLength, type Note } from './rules';
+import { isLongerThan } from '@/lib/text/length';
+import { isBlank, maxCharacters, previewLength, type Note } from './rules';
 
 /** Last edited first. Only the start of each body is read. */
 export const previewsQuery = createQuery<readonly Note[]>((db) =>
@@ -41,7 +42,7 @@ export function startNote(): string {
 
 export function saveNote(id: string, body: string): void {
   const note = noteQuery(id).peek();
-  if (!note || note.body === body || checkBody(body)) return;
+  if (!note || note.body === body || isLongerThan(body, maxCharacters)) return;
   putNote(id, { id, updatedAt: Date.now(), body });
 }
 
