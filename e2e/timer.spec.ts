@@ -1,4 +1,4 @@
-import { choose, control, expect, field, press, reload, test } from './support/app';
+import { control, expect, field, press, reload, test } from './support/app';
 import { expectSoundLook, setTextScale } from './support/look';
 
 const timeLeft = (page) => page.getByTestId('time-left');
@@ -18,7 +18,9 @@ function watchAudio(page, { refuse = false } = {}) {
 }
 
 const audible = (page) =>
-  page.evaluate(() => window.played.map((audio) => !audio.paused && audio.currentTime > 0));
+  page.evaluate(() =>
+    [...new Set(window.played)].map((audio) => !audio.paused && audio.currentTime > 0),
+  );
 
 function setVisibility(page, state) {
   return page.evaluate((value) => {
@@ -35,6 +37,7 @@ test('acceptance 5: a 1-minute timer rings from a hidden tab, and is done on ret
   await page.goto('/');
   await press(page, 'Kitchen timer');
   await expect(page.getByText('Alerts only sound while the app is open.')).toBeVisible();
+  await press(page, 'Custom time');
   await field(page, 'Minutes').fill('1');
   await press(page, 'Start');
   await expect(control(page, 'Pause')).toBeVisible();
@@ -44,17 +47,20 @@ test('acceptance 5: a 1-minute timer rings from a hidden tab, and is done on ret
   await expect.poll(() => audible(page)).toEqual([true]);
 
   await setVisibility(page, 'visible');
+  await page.mouse.click(20, 20);
+  await page.keyboard.press('Escape');
+  expect(await audible(page)).toEqual([true]);
   await press(page, 'Stop alarm');
   await expect.poll(() => audible(page)).toEqual([false]);
-  await expect(page.getByTestId('timer')).toContainText('Done');
-  await expect(timeLeft(page)).toHaveText('00:00');
+  await expect(timeLeft(page)).toHaveText('Done');
 });
 
 test('after a reload it shows on Home, and a refused sound raises no error', async ({ page }) => {
   await watchAudio(page, { refuse: true });
   await page.clock.install();
   await page.goto('/timer');
-  await choose(page, '5');
+  await press(page, 'Custom time');
+  await field(page, 'Minutes').fill('5');
   await field(page, 'Label').fill('Pasta');
   await press(page, 'Start');
   await press(page, 'Back');
@@ -68,9 +74,8 @@ test('after a reload it shows on Home, and a refused sound raises no error', asy
 test('a timer counts the time that a computer slept with the tab in front', async ({ page }) => {
   await page.clock.install({ time: '2027-01-06T12:00:00Z' });
   await page.goto('/timer');
-  await choose(page, '30');
   await page.clock.pauseAt('2027-01-06T13:00:00Z');
-  await press(page, 'Start');
+  await press(page, '30');
   await page.clock.setSystemTime('2027-01-06T13:10:00Z');
   await page.clock.runFor(1000);
   await expect(timeLeft(page)).toHaveText('19:59');
@@ -93,6 +98,7 @@ for (const { colorScheme, textScale } of [
       ['1', 'Caramelised onions'],
       ['2', ''],
     ]) {
+      await press(page, 'Custom time');
       await field(page, 'Hours').fill(hours);
       await field(page, 'Label').fill(label);
       await press(page, 'Start');

@@ -42,12 +42,16 @@ export function now(): Moment {
   };
 }
 
+export function wasAway(from: Moment, to: Moment): boolean {
+  return from.stay === undefined || from.stay !== to.stay;
+}
+
 /** The time that really passed, by the best clock that ran from one moment to the other. */
 export function msBetween(from: Moment, to: Moment): number {
   const monoGap = to.mono - from.mono;
   const bootGap = from.boot && to.boot ? to.boot.ms - from.boot.ms : -Infinity;
   if (bootGap >= 0 && from.boot?.id === to.boot?.id) return bootGap;
-  if (from.stay !== undefined && from.stay === to.stay) return Math.max(0, monoGap);
+  if (!wasAway(from, to)) return Math.max(0, monoGap);
   // Even across a reboot, the gaps on the clocks that restarted are no more than the true one.
   return Math.max(0, monoGap, bootGap, to.wall - from.wall);
 }

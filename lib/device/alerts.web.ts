@@ -4,7 +4,7 @@ import type * as Phone from './alerts';
 
 export const readAlertPermission: typeof Phone.readAlertPermission = async () => 'unavailable';
 export const askAlertPermission: typeof Phone.askAlertPermission = readAlertPermission;
-export const scheduleAlert: typeof Phone.scheduleAlert = async () => false;
-export const keepOnlyAlerts: typeof Phone.keepOnlyAlerts = async () => undefined;
+export const setAlerts: typeof Phone.setAlerts = async () => undefined;
+export const ringAtAlarmVolume: typeof Phone.ringAtAlarmVolume = () => () => undefined;
 export const muteAlertsInFront: typeof Phone.muteAlertsInFront = () => () => undefined;
 export const onAlertTap: typeof Phone.onAlertTap = () => () => undefined;

@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioSource } from 'expo-audio';
 
+/** `play` starts from the top, but leaves a loop that is already sounding alone. */
 export type Sound = { play: () => void; release: () => void };
 
 export function prepareAudio(): Promise<void> {
@@ -20,6 +21,7 @@ export function loadSound(source: AudioSource, { loop = false } = {}): Sound {
 
   async function play(): Promise<void> {
     const player = await loading;
+    if (loop && player.playing) return;
     // A seek is queued and a play is not, so a replay that did not wait would start at the end.
     await player.seekTo(0);
     if (!released) player.play();

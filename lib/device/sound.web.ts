@@ -10,6 +10,7 @@ export const loadSound: typeof Phone.loadSound = (source, { loop = false } = {})
   audio.loop = loop;
   return {
     play() {
+      if (loop && !audio.paused) return;
       audio.currentTime = 0;
       audio.play().catch(() => undefined);
     },

@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { eraseAllData } from '@/lib/db/lifecycle';
 import {
   announcements,
-  choose,
   field,
   hasControl,
   killApp,
@@ -21,6 +20,7 @@ import {
 import { feedback } from '@/test/support/native/feedback';
 import { notifications, tapNotification } from '@/test/support/native/notifications';
 import { disk } from '@/test/support/native/sqlite';
+import { sleepPhone, system } from '@/test/support/native/system';
 
 const timesLeft = () => screen.queryAllByTestId('time-left').map((text) => text.props.children);
 const alertTimes = () =>
@@ -30,14 +30,14 @@ const isRinging = () => feedback.players.some((player) => player.playing);
 const banner = () => screen.queryByText(/Alerts only sound while the app is open/);
 
 async function startTimer(seconds, label = '') {
+  if (!hasControl('Start')) await press('Custom time');
   await type('Seconds', String(seconds));
   await type('Label', label);
   await press('Start');
 }
 
 async function pressOn(index, name) {
-  fireEvent.press(within(screen.getAllByTestId('timer')[index]).getByRole('button', { name }));
-  await settle();
+  await press(within(screen.getAllByTestId('timer')[index]).getByRole('button', { name }));
 }
 
 async function eraseFromSettings() {
@@ -62,6 +62,7 @@ test('acceptance 5: a 1-minute timer alerts in the background, and is done on re
   await press('Kitchen timer');
   expect(notifications.timesAsked).toBe(0);
   expect(banner()).toBeNull();
+  await press('Custom time');
   await type('Minutes', '1');
   await press('Start');
   expect(notifications.timesAsked).toBe(1);
@@ -86,8 +87,7 @@ test('acceptance 5: a 1-minute timer alerts in the background, and is done on re
   await wait(65_000);
   expect(notifications.sounded).toEqual([{ title: 'Kitchen timer', at: startOfTest + 60_000 }]);
   await setActivity('active');
-  expect(screen.getByText('Done')).toBeOnTheScreen();
-  expect(timesLeft()).toEqual(['00:00']);
+  expect(timesLeft()).toEqual(['Done']);
   expect(rings()).toEqual([]);
 
   expect(notifications.tray.size).toBe(1);
@@ -112,10 +112,8 @@ describe('with the timer screen open', () => {
     },
   );
 
-  test('a preset fills the fields, and paused time is not counted', async () => {
-    await type('Hours', '2');
-    await choose('3');
-    await press('Start');
+  test('a preset starts at one tap, and paused time is not counted', async () => {
+    await press('3');
     await wait(5000);
     expect(timesLeft()).toEqual(['02:55']);
     await press('Pause');
@@ -147,6 +145,7 @@ describe('with the timer screen open', () => {
   });
 
   test('it rings once, on another screen, until it is stopped', async () => {
+    system.installed = true;
     await startTimer(5, 'Tea');
     await press('Back');
     await press('Tip & split');
@@ -285,7 +284,7 @@ describe('with the timer screen open', () => {
     notifications.pending.set('timer:gone', { identifier: 'timer:gone', trigger: { date: 0 } });
     moveClocks({ wall: 100_000 });
     await openApp('timer');
-    expect([timesLeft(), alertTimes(), rings()]).toEqual([['00:00', '08:20'], [600_000], []]);
+    expect([timesLeft(), alertTimes(), rings()]).toEqual([['Done', '08:20'], [600_000], []]);
 
     await setActivity('background');
     notifications.pending.clear();
@@ -301,13 +300,13 @@ describe('with the timer screen open', () => {
     await wait(6000);
     act(tapNotification);
     await setActivity('active');
-    expect(timesLeft()).toEqual(['00:00', '00:14']);
+    expect(timesLeft()).toEqual(['Done', '00:14']);
 
     await killApp();
     await wait(20_000);
     tapNotification();
     await openApp();
-    expect(timesLeft()).toEqual(['00:00', '00:00']);
+    expect(timesLeft()).toEqual(['Done', 'Done']);
     await restartApp();
     expect(timesLeft()).toEqual([]);
   });
@@ -346,7 +345,130 @@ describe('with the timer screen open', () => {
     expect(banner() !== null).toBe(Platform.OS === 'android');
   });
 
+  test('in Expo Go, a failed channel and a missing sound file leave alerts on', async () => {
+    notifications.inExpoGo = true;
+    await startTimer(30);
+    expect([banner(), alertTimes()]).toEqual([null, [30_000]]);
+    expect([...notifications.pending.values()][0].content.sound).toBe(true);
+  });
+
+  test('other notifications are left alone', async () => {
+    notifications.tray.set('foreign', { identifier: 'foreign' });
+    await startTimer(30);
+    await press('Delete');
+    expect([...notifications.tray.keys()]).toEqual(['foreign']);
+  });
+
+  test('the fill drains, and +1 min lengthens the timer and its alert', async () => {
+    const fill = () => screen.getByTestId('progress');
+    await press('1');
+    await wait(30_000);
+    expect(fill()).toHaveStyle({ width: '50%' });
+    await press('+1 min');
+    expect([timesLeft(), alertTimes()]).toEqual([['01:30'], [120_000]]);
+    await restartApp('timer');
+    expect(fill()).toHaveStyle({ width: '75%' });
+  });
+
+  test('Undo runs a reset timer on as if it had never been reset', async () => {
+    await press('5');
+    await wait(10_000);
+    await press('Reset');
+    await wait(2000);
+    await press('Undo');
+    expect([timesLeft(), alertTimes()]).toEqual([['04:48'], [300_000]]);
+  });
+
+  test('only its own buttons silence the alarm, and +1 min rings again a minute later', async () => {
+    await startTimer(5);
+    await wait(5000);
+    await wait(1000);
+    fireEvent.press(screen.getByTestId('modal-backdrop', { includeHiddenElements: true }));
+    await settle();
+    expect([isRinging(), hasControl('Close')]).toEqual([true, false]);
+    await press('+1 min');
+    expect([isRinging(), timesLeft()]).toEqual([false, ['01:00']]);
+    await wait(60_000);
+    expect(rings()).toEqual([5000, 66_000]);
+  });
+
+  test('a timer that ended unseen stays on the strip until it is dismissed', async () => {
+    await startTimer(5, 'Eggs');
+    await wait(5000);
+    await wait(60_000);
+    await restartApp();
+    expect(hasControl('Open kitchen timer, Eggs done')).toBe(true);
+    await press('Dismiss');
+    expect(hasControl(/Open kitchen timer/)).toBe(false);
+    await press(/^Kitchen timer/);
+    expect([timesLeft(), hasControl('Restart')]).toEqual([['00:05'], true]);
+  });
+
+  test('a finished timer says when it ended, and without a name it goes when dismissed', async () => {
+    await press('1');
+    await killApp();
+    sleepPhone(180_000);
+    await openApp('timer');
+    expect(screen.getByText('Ended 2 min ago')).toBeOnTheScreen();
+    await press('Dismiss');
+    expect(disk.rows('SELECT * FROM timers')).toEqual([]);
+  });
+
+  test('with the media volume at zero, Android rings on the alarm channel until stopped', async () => {
+    Object.assign(system, { installed: true, mediaVolume: 0 });
+    await startTimer(5);
+    await wait(5000);
+    await wait(10_000);
+    await press('Stop alarm');
+    await wait(20_000);
+    expect(notifications.sounded.map(({ at }) => at - startOfTest)).toEqual(
+      Platform.select({ android: [5000, 14_000], ios: [] }),
+    );
+    expect(notifications.tray.size).toBe(0);
+  });
+
+  test('during a call the alarm still shows, and sounds once the call is over', async () => {
+    feedback.inCall = true;
+    await startTimer(5);
+    await wait(5000);
+    expect([hasControl('Stop alarm'), isRinging()]).toEqual([true, false]);
+    feedback.inCall = false;
+    await wait(1000);
+    await wait(3000);
+    expect(rings()).toEqual([6000]);
+  });
+
+  test.each([3_600_000, -3_600_000])(
+    'with the local module, a clock set by %i ms while away moves nothing',
+    async (wall) => {
+      system.installed = true;
+      await startTimer(600);
+      await setActivity('background');
+      sleepPhone(100_000);
+      moveClocks({ wall });
+      await setActivity('active');
+      expect([timesLeft(), alertTimes()]).toEqual([['08:20'], [wall + 600_000]]);
+
+      await killApp();
+      sleepPhone(20_000);
+      moveClocks({ wall });
+      await openApp('timer');
+      expect(timesLeft()).toEqual(['08:00']);
+    },
+  );
+
+  test('after a reboot, the wall clock says how long the phone was off', async () => {
+    system.installed = true;
+    await startTimer(600);
+    await killApp();
+    system.boots += 1;
+    moveClocks({ wall: 120_000, uptime: 30_000 });
+    await openApp('timer');
+    expect(timesLeft()).toEqual(['08:00']);
+  });
+
   test('bad input gets words, keeps the text and starts nothing', async () => {
+    await press('Custom time');
     await press('Start');
     expect(screen.getByText('Set a time of at least 1 second')).toBeOnTheScreen();
     await type('Hours', '100');
@@ -371,7 +493,7 @@ describe('with the timer screen open', () => {
     expect(screen.queryByText(/You already have/)).toBeNull();
     await press('Start');
     await press('Undo');
-    expect(screen.getByTestId('toast')).toHaveTextContent(/You already have 10 timers/);
+    expect(screen.getByText(/You already have 10 timers/)).toBeOnTheScreen();
     expect(disk.rows('SELECT id FROM timers')).toHaveLength(10);
     expect(alertTimes()).toHaveLength(10);
   });

@@ -1,61 +1,84 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { Heading, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
 import { useInView } from '@/hooks/use-in-view';
+import { useKept } from '@/hooks/use-kept';
 import { useQuery } from '@/hooks/use-query';
-import { askAlertPermission, readAlertPermission, type AlertPermission } from '@/lib/device/alerts';
-import { syncAlerts } from './alert-sync';
-import { NewTimer } from './new-timer';
+import { useSignal } from '@/hooks/use-signal';
+import { announce } from '@/lib/device/announce';
+import type { Outcome } from '@/lib/outcome';
+import { alertPermission, checkAlertPermission, sayIfRefused, startTimer } from './actions';
+import { CustomTime } from './custom-time';
+import { Presets } from './presets';
 import { currentTimers, timersQuery } from './store';
+import { timerName } from './text';
 import { TimerCard } from './timer-card';
+
+const cardsInSight = 2;
+
+function startAndSay(durationSec: number, label = ''): Outcome {
+  const outcome = startTimer(durationSec, label);
+  const say = currentTimers().length > cardsInSight ? showToast : announce;
+  if (outcome.ok) say(`${timerName({ label, durationSec })} started`);
+  return outcome;
+}
+
+export function TimerScreen(): ReactNode {
+  const timers = useQuery(timersQuery);
+  const [customOpen, setCustomOpen] = useKept('timer', 'customOpen', false);
+  if (!timers) return <Screen />;
+  return (
+    <Screen
+      aside={
+        <>
+          <Presets
+            onStart={(durationSec) => sayIfRefused(startAndSay(durationSec))}
+            customOpen={customOpen}
+            onCustom={() => setCustomOpen(!customOpen)}
+          />
+          {customOpen && <CustomTime timerCount={timers.length} onStart={startAndSay} />}
+        </>
+      }
+    >
+      {timers.map((timer) => (
+        <TimerCard key={timer.id} timer={timer} />
+      ))}
+      {timers.length === 0 && (
+        <EmptyState
+          icon="hourglass-empty"
+          title="No timers yet"
+          message="Tap a number of minutes, or the pencil for any other time."
+        />
+      )}
+      <AlertNote inUse={timers.length > 0} />
+    </Screen>
+  );
+}
 
 const onlyWhileOpen = 'Alerts only sound while the app is open.';
 const switchedOff = `${onlyWhileOpen} Allow notifications in your phone’s settings to hear them at any time.`;
 
-export function TimerScreen(): ReactNode {
-  const timers = useQuery(timersQuery);
+/** It comes last, so that nothing moves when the system answers. */
+function AlertNote({ inUse }: { inUse: boolean }): ReactNode {
+  const permission = useSignal(alertPermission);
   const inView = useInView();
-  const [permission, setPermission] = useState<AlertPermission>();
   useEffect(() => {
-    if (inView) void readAlertPermission().then(setPermission);
+    if (inView) checkAlertPermission();
   }, [inView]);
 
-  // The timer is already running: it does not wait for the answer.
-  function askForAlerts(): void {
-    void askAlertPermission().then((answer) => {
-      setPermission(answer);
-      if (answer !== permission) syncAlerts(currentTimers());
-    });
-  }
-
-  if (!timers) return <Screen />;
-  const refused = permission === 'denied' || (permission === 'askable' && timers.length > 0);
+  const refused = permission === 'denied' || (permission === 'askable' && inUse);
+  if (refused || permission === 'unavailable')
+    return <Banner icon="notifications-off" message={refused ? switchedOff : onlyWhileOpen} />;
   return (
-    <Screen>
-      {(refused || permission === 'unavailable') && (
-        <Banner icon="notifications-off" message={refused ? switchedOff : onlyWhileOpen} />
-      )}
-      {timers.map((timer) => (
-        <TimerCard key={timer.id} timer={timer} onStart={askForAlerts} />
-      ))}
-      {timers.length === 0 ? (
-        <EmptyState
-          icon="hourglass-empty"
-          title="No timers yet"
-          message="Set a time or choose a preset, then tap Start."
-        />
-      ) : (
-        <Heading>New timer</Heading>
-      )}
-      <NewTimer timerCount={timers.length} onStart={askForAlerts} />
-      {Platform.OS === 'ios' && permission === 'granted' && (
-        <Text variant="caption" tone="quiet">
-          Silent mode mutes alerts while the app is not open.
-        </Text>
-      )}
-    </Screen>
+    Platform.OS === 'ios' &&
+    permission === 'granted' && (
+      <Text variant="caption" tone="quiet">
+        Silent mode mutes alerts while the app is not open.
+      </Text>
+    )
   );
 }

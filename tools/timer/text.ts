@@ -1,4 +1,5 @@
 import { twoDigits } from '@/lib/dates/format';
+import { plural } from '@/lib/text/plural';
 import type { Timer } from './rules';
 
 function split(wholeSeconds: number): [hours: number, minutes: number, seconds: number] {
@@ -21,6 +22,17 @@ export function durationText(seconds: number): string {
     .join(' ');
 }
 
-export function timerName({ label, durationSec }: Timer): string {
+export function timerName({ label, durationSec }: Pick<Timer, 'label' | 'durationSec'>): string {
   return label || `${durationText(durationSec)} timer`;
+}
+
+/** Ended 2 min ago. */
+export function endedText(minutesAgo: number): string {
+  const days = Math.floor(minutesAgo / (24 * 60));
+  if (minutesAgo < 1) return 'Ended just now';
+  return `Ended ${days > 0 ? plural(days, 'day') : durationText(minutesAgo * 60)} ago`;
+}
+
+export function readingText({ state }: Timer, secondsLeft: number): string {
+  return state === 'done' ? 'Done' : clockText(secondsLeft);
 }

@@ -9,6 +9,8 @@ const fresh = () => ({
   gate: undefined,
   channels: new Map(),
   channelsSwitchedOff: false,
+  /** Expo Go can make no channel, and lacks the app's sound files. */
+  inExpoGo: false,
   pending: new Map(),
   tray: new Map(),
   /** Every alert that made a sound, with the time that it did. */
@@ -27,6 +29,11 @@ export function tapNotification() {
   notifications.lastTap = { notification: { request } };
   notifications.tapListeners.forEach((listener) => listener(notifications.lastTap));
 }
+
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => mockState.inExpoGo,
+  getExpoGoProjectConfig: () => null,
+}));
 
 jest.mock('expo-notifications', () => {
   const { AppState, Platform } = require('react-native');
@@ -64,6 +71,8 @@ jest.mock('expo-notifications', () => {
       return status();
     },
     async setNotificationChannelAsync(id, channel) {
+      if (mockState.inExpoGo && 'sound' in channel) console.error('Custom sound not found');
+      if (mockState.inExpoGo) throw new Error('No channels provider');
       mockState.channels.set(id, channel);
       return mockState.channelsSwitchedOff
         ? { ...channel, importance: channelTypes.AndroidImportance.NONE }
@@ -71,8 +80,11 @@ jest.mock('expo-notifications', () => {
     },
     async scheduleNotificationAsync(request) {
       await mockState.gate;
+      if (request.trigger.date <= Date.now()) throw new Error('The date has passed');
       mockState.pending.set(request.identifier, request);
-      setTimeout(() => deliver(request), request.trigger.date - Date.now());
+      const { date } = request.trigger;
+      if (date === undefined) void deliver(request);
+      else setTimeout(() => deliver(request), date - Date.now());
       return request.identifier;
     },
     getAllScheduledNotificationsAsync: async () => [...mockState.pending.values()],
