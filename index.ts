@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { launch } from '@/app/launch';
 import { Root } from '@/app/root';
+import { listenToLockScreen } from '@/tools/stopwatch/lock-screen/listen';
 
-void launch();
+listenToLockScreen(launch());
 registerRootComponent(Root);

@@ -15,7 +15,7 @@ export type Moment = {
 };
 
 /** `bankedMs` is what the clock read at its anchor. */
-export type Clock = { bankedMs: number; anchor: Moment; away?: boolean };
+export type Clock = { bankedMs: number; anchor: Moment };
 
 const jumpMs = 250;
 const jumpCheckMs = 1000;
@@ -57,11 +57,11 @@ export function msBetween(from: Moment, to: Moment): number {
 }
 
 export function readClock(clock: Clock, now: Moment): number {
-  return clock.bankedMs + msSince(clock, now);
+  return clock.bankedMs + msBetween(clock.anchor, now);
 }
 
-export function reanchor(clock: Clock, now: Moment, away = clock.away): Clock {
-  return { bankedMs: readClock(clock, now), anchor: now, away };
+export function reanchor(clock: Clock, now: Moment): Clock {
+  return { bankedMs: readClock(clock, now), anchor: now };
 }
 
 function tellWatchers(): void {
@@ -134,16 +134,4 @@ const longestBelievableDelayMs = 5000;
 export function delaySince(timestamp: number | undefined, now: Moment): number {
   const delay = now.mono - (timestamp ?? NaN);
   return delay >= 0 && delay <= longestBelievableDelayMs ? delay : 0;
-}
-
-export type Since = { anchor: Moment; away?: boolean };
-
-export function msSince({ anchor, away }: Since, now: Moment): number {
-  if (away === undefined) return msBetween(anchor, now);
-  return Math.max(0, now.mono - anchor.mono, away ? now.wall - anchor.wall : 0);
-}
-
-export function clockChangeMs(since: Since, now: Moment): number {
-  const drift = now.wall - since.anchor.wall - msSince(since, now);
-  return Math.abs(drift) > jumpMs ? Math.round(drift) : 0;
 }

@@ -63,8 +63,8 @@ beforeAll(() => {
 afterAll(() => rmSync(project, { recursive: true, force: true }));
 
 describe('the local module', () => {
-  const [language, path, ownCall] = Platform.select({
-    ios: ['swift', 'ios/EverydaySystemModule.swift', 'excludeFromBackup'],
+  const [language, path, ...ownCalls] = Platform.select({
+    ios: ['swift', 'ios/EverydaySystemModule.swift', 'excludeFromBackup', 'lastShortcut'],
     android: [
       'kotlin',
       'android/src/main/java/expo/modules/everydaysystem/EverydaySystemPackage.kt',
@@ -91,7 +91,7 @@ describe('the local module', () => {
       'EverydaySystem',
       'bootId',
       'copyPrivately',
-      ownCall,
+      ...ownCalls,
       'msSinceBoot',
     ]);
     const types = readFileSync('lib/device/system.ts', 'utf8');

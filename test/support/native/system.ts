@@ -5,6 +5,7 @@ const fresh = () => ({
   boots: 1,
   sleptMs: 0,
   mediaVolume: 0.8,
+  lastShortcut: null,
   privateCopies: [],
   outOfBackup: [],
   keyListeners: new Set(),
@@ -42,7 +43,10 @@ jest.mock('@/lib/device/system', () => {
   Object.assign(
     calls,
     Platform.select({
-      ios: { excludeFromBackup: async (path) => void mockSystem.outOfBackup.push(path) },
+      ios: {
+        lastShortcut: () => mockSystem.lastShortcut,
+        excludeFromBackup: async (path) => void mockSystem.outOfBackup.push(path),
+      },
       android: {
         mediaVolume: () => mockSystem.mediaVolume,
         addListener(_event, listener) {
