@@ -8,7 +8,7 @@ import { Column, Row, Stack } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/text-field';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useKept } from '@/hooks/use-kept';
-import { useNumberInput } from '@/hooks/use-number-input';
+import { useKeptNumber } from '@/hooks/use-number-input';
 import { clearKept } from '@/lib/kept';
 import type { Outcome } from '@/lib/outcome';
 import { checkDuration, checkLabel, durationFrom, partRule } from './rules';
@@ -16,9 +16,9 @@ import { checkDuration, checkLabel, durationFrom, partRule } from './rules';
 type Props = { timerCount: number; onStart: (durationSec: number, label: string) => Outcome };
 
 export function CustomTime({ timerCount, onStart }: Props): ReactNode {
-  const hours = useNumberInput('', partRule('h'));
-  const minutes = useNumberInput('', partRule('min'));
-  const seconds = useNumberInput('', partRule('s'));
+  const hours = useKeptNumber('timer', 'hours', '', partRule('h'));
+  const minutes = useKeptNumber('timer', 'minutes', '', partRule('min'));
+  const seconds = useKeptNumber('timer', 'seconds', '', partRule('s'));
   const [label, setLabel] = useKept('timer', 'label', '');
   const [refusal, setRefusal] = useState<{ error: string; attempt: string }>();
 

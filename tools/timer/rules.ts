@@ -1,7 +1,8 @@
 import { msBetween, wasAway, type Moment } from '@/lib/clock';
 import { minuteMs } from '@/lib/dates/calendar';
 import { alertTime } from '@/lib/device/alert-time';
-import type { NumberReading, NumberRule } from '@/lib/numbers/parse';
+import type { NumberReading } from '@/lib/numbers/parse';
+import type { NumberRule } from '@/lib/numbers/rule';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
 import { checkLength, tidyName } from '@/lib/text/short-name';
 
