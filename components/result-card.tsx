@@ -38,12 +38,13 @@ type Props = {
   footer?: ReactNode;
   /** Draws the value in place of the card's own text. */
   children?: ReactNode;
+  testID?: string;
 };
 
 const roomForCopy = size.target - space.md;
 
 export function ResultCard(props: Props): ReactNode {
-  const { caption, value, hint, note, details, copy, onCopy, footer } = props;
+  const { caption, value, hint, note, details, copy, onCopy, footer, testID = 'result' } = props;
   const pinned = use(AnswerPinned);
   const { textScale } = useTheme();
   const width = useContentWidth().width - heroInset;
@@ -64,14 +65,20 @@ export function ResultCard(props: Props): ReactNode {
       <KeptRoom height={lineHeightOf(variant, textScale)} style={styles.answer}>
         {value === undefined ? (
           <>
-            <View testID="result" style={StyleSheet.absoluteFill} />
+            <View testID={testID} style={StyleSheet.absoluteFill} />
             <Text variant={pinned ? 'caption' : 'body'}>
               {hint ?? 'The answer appears as you type'}
             </Text>
           </>
         ) : (
           (props.children ?? (
-            <Answer value={value} variant={variant} width={width} wrap={props.wrap} />
+            <Answer
+              value={value}
+              variant={variant}
+              width={width}
+              wrap={props.wrap}
+              testID={testID}
+            />
           ))
         )}
       </KeptRoom>
@@ -97,17 +104,21 @@ export function ResultCard(props: Props): ReactNode {
   );
 }
 
-type AnswerProps = { value: string; variant: 'large' | 'display'; width: number; wrap?: boolean };
+type AnswerProps = Pick<Props, 'wrap' | 'testID'> & {
+  value: string;
+  variant: 'large' | 'display';
+  width: number;
+};
 
 // Lines that break between words are never quite full.
 const lineFullness = 0.9;
 
-function Answer({ value, variant, width, wrap }: AnswerProps): ReactNode {
+function Answer({ value, variant, width, wrap, testID }: AnswerProps): ReactNode {
   const { textScale } = useTheme();
   const oneLineSize = fittedSize(value, width, variant, textScale);
   if (!wrap || oneLineSize >= scaledSize('large', textScale)) {
     return (
-      <Text variant={variant} size={oneLineSize} numberOfLines={1} testID="result">
+      <Text variant={variant} size={oneLineSize} numberOfLines={1} testID={testID}>
         {value}
       </Text>
     );
@@ -120,7 +131,7 @@ function Answer({ value, variant, width, wrap }: AnswerProps): ReactNode {
   );
   return (
     <ScrollView nestedScrollEnabled tabIndex={0} style={{ maxHeight, flexGrow: 0 }}>
-      <Text variant="figure" size={fitting ?? sizes.at(-1)} testID="result">
+      <Text variant="figure" size={fitting ?? sizes.at(-1)} testID={testID}>
         {value}
       </Text>
     </ScrollView>

@@ -44,7 +44,7 @@ function ButtonFace({ title, icon, variant = 'primary', grow, ...props }: Props)
           styles.flat,
           look,
           props.disabled && styles.disabled,
-          grow && styles.grow,
+          grow && [styles.grow, styles.snug],
         ]}
       >
         {content}
@@ -59,7 +59,12 @@ function ButtonFace({ title, icon, variant = 'primary', grow, ...props }: Props)
       shadow={danger ? hues.pink.shadow : hue.shadow}
       cornerRadius={radius.control}
       style={grow && styles.grow}
-      faceStyle={[styles.face, styles.raised, { backgroundColor: danger ? fills.bad : hue.from }]}
+      faceStyle={[
+        styles.face,
+        styles.raised,
+        grow && styles.snug,
+        { backgroundColor: danger ? fills.bad : hue.from },
+      ]}
     >
       <OnFill>{content}</OnFill>
     </Raised>
@@ -130,4 +135,5 @@ const styles = StyleSheet.create({
   disabled: { borderStyle: 'dashed' },
   title: { flexShrink: 1 },
   grow: { flexGrow: 1, flexShrink: 1 },
+  snug: { paddingHorizontal: space.sm },
 });

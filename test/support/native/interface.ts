@@ -16,7 +16,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
+jest.mock('expo-font', () => ({
+  loadAsync: async () => undefined,
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
 
 // A phone runs UI-thread jobs in order. Under Jest they are timers, which fake timers reorder or drop.
 jest.mock('react-native-worklets', () => {
