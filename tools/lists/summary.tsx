@@ -20,14 +20,14 @@ export function Summary({ id }: { id: string }): ReactNode {
       <Text variant="large" role="heading" aria-level={2}>
         {list.title}
       </Text>
-      <ProgressBar fraction={shareChecked(list)} />
+      {list.itemCount > 0 && <ProgressBar fraction={shareChecked(list)} />}
       <Text variant="caption" tone="quiet">
         {`${list.pinned ? 'Pinned · ' : ''}${progressText(list)}`}
       </Text>
       {list.archived ? (
         <Banner icon="archive" message="Archived. Unarchive it to make changes." />
       ) : (
-        <CheckedActions id={id} disabled={list.checkedCount === 0} />
+        list.itemCount > 0 && <CheckedActions id={id} disabled={list.checkedCount === 0} />
       )}
       <Rule />
     </Stack>

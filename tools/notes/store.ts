@@ -15,13 +15,17 @@ export const previewsQuery = createQuery<readonly Note[]>((db) =>
   ),
 );
 
-export const noteQuery = createQueryFamily<Note | null>((db, id) =>
-  db.getFirstAsync<Note>('SELECT * FROM notes WHERE id = ?', id),
+/** The newest note, until it has some text. */
+let unstored: Note | undefined;
+
+export const noteQuery = createQueryFamily<Note | null>(async (db, id) =>
+  id === unstored?.id ? unstored : db.getFirstAsync<Note>('SELECT * FROM notes WHERE id = ?', id),
 );
 
 /** A blank note is never stored, so not even a kill can leave one behind. */
 function putNote(id: string, note: Note | null): void {
   const kept = note && !isBlank(note.body) ? note : undefined;
+  if (id === unstored?.id) unstored = undefined;
   noteQuery(id).update(() => note);
   previewsQuery.update((previews) => {
     const others = previews.filter((preview) => preview.id !== id);
@@ -32,12 +36,8 @@ function putNote(id: string, note: Note | null): void {
 
 /** Returns the id of a note that exists only in memory until it has some text. */
 export function startNote(): string {
-  const note = { id: newId(), updatedAt: Date.now(), body: '' };
-  const query = noteQuery(note.id);
-  // The editor shows a failed read.
-  query.load().catch(() => undefined);
-  query.update(() => note);
-  return note.id;
+  unstored = { id: newId(), updatedAt: Date.now(), body: '' };
+  return unstored.id;
 }
 
 export function saveNote(id: string, body: string): void {
