@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 import { useNavigationTheme } from '@/components/ui/library-themes';
 import { OverlayHost } from '@/components/ui/overlay';
-import { ToastHost } from '@/components/ui/toast';
+import { ToastHost } from '@/components/ui/toast-host';
 import { isTab, type StackParams, type TabParams } from '@/constants/routes';
 import { OtherToolsContext } from '@/contexts/tool';
 import { onErase } from '@/lib/db/lifecycle';

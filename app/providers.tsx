@@ -4,7 +4,6 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '@/components/ui/keyboard';
-import { PaperTheme } from '@/components/ui/library-themes';
 import { hues, schemes } from '@/constants/palette';
 import { ThemeContext } from '@/contexts/theme';
 import { applyAppearance, useTextScale } from '@/lib/device/appearance';
@@ -29,7 +28,7 @@ export function Providers({
         <KeyboardRoot>
           <ThemeContext value={{ scheme, colours, hue: hues.yellow, textScale }}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <PaperTheme>{children}</PaperTheme>
+            {children}
           </ThemeContext>
         </KeyboardRoot>
       </SafeAreaProvider>

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/layout';
+import { usePanes } from '@/components/ui/panes';
 import { fittedSize, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { hues, ink, type HueName } from '@/constants/palette';
 import type { TabParams } from '@/constants/routes';
-import { radius, space, stroke } from '@/constants/tokens';
+import { radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { RunningStrips } from './running';
 
@@ -20,9 +21,10 @@ const tabs: Record<keyof TabParams, { label: string; icon: IconName; hue: HueNam
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colours, textScale } = useTheme();
   const { width, margin } = useContentWidth();
+  const { twoPanes } = usePanes();
   const labelSize = fittedSize(
     tabs.settings.label,
-    width / state.routes.length - space.lg,
+    width / state.routes.length - (twoPanes ? size.control : space.lg),
     'label',
     textScale,
   );
@@ -51,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               aria-selected={current}
               fill={current ? hues[hue].from : undefined}
               onPress={() => navigation.navigate(route.name)}
-              style={[styles.tab, current && styles.current]}
+              style={[styles.tab, twoPanes && styles.low, current && styles.current]}
             >
               <Icon name={icon} tone="quiet" />
               <Text variant="label" tone="quiet" size={labelSize}>
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.control,
   },
+  low: { flexDirection: 'row', justifyContent: 'center', gap: space.sm, minHeight: size.target },
   current: { borderColor: ink },
 });

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
-import { Row, Stack } from '@/components/ui/layout';
-import { space } from '@/constants/tokens';
+import { usePanes } from '@/components/ui/panes';
 import { HueScope } from '@/contexts/theme';
 import { useQuery } from '@/hooks/use-query';
 import { useSettings } from '@/hooks/use-settings';
@@ -11,64 +9,50 @@ import { favouritesQuery } from '@/lib/tool-prefs';
 import { groups, tools, type Group } from '@/tools/registry';
 import { openTool } from '../open-tool';
 import { dismissFavouriteHint, toggleWithFeedback } from '../tiles/favourite';
-import { Section } from '../tiles/section';
+import { Section, SectionColumns } from '../tiles/section';
 import { TileGrid } from '../tiles/tile-grid';
 
-const sideBySideWidth = 600;
-const tallTilesHeight = 760;
-
-/** The groups that begin in the first half of the tools, then the rest. */
-function inTwoColumns(): Group[][] {
-  const firstHalf = tools.slice(0, tools.length / 2);
-  const left = groups.filter((group) => group.tools.some((tool) => firstHalf.includes(tool)));
-  return [left, groups.slice(left.length)];
-}
+const firstHalf = tools.slice(0, tools.length / 2);
+const leftGroups = groups.filter((group) => group.tools.some((tool) => firstHalf.includes(tool)));
+const rightGroups = groups.slice(leftGroups.length);
 
 /** The favourites, then every tool in its group. */
-export function Groups({ width }: { width: number }): ReactNode {
-  const sideBySide = width >= sideBySideWidth;
-  const tall = useWindowDimensions().height >= tallTilesHeight && sideBySide;
+export function Groups(): ReactNode {
+  const drawn = (group: Group): ReactNode => <GroupTiles key={group.title} {...group} />;
   return (
-    <>
-      <Favourites width={width} tall={tall} />
-      <Row gap="xl" align="flex-start">
-        {(sideBySide ? inTwoColumns() : [groups]).map((column, index) => (
-          <Stack key={index} gap="sm" grow>
-            {column.map((group) => (
-              <Section key={group.title} title={group.title} hue={group.hue}>
-                <TileGrid
-                  tools={group.tools}
-                  width={sideBySide ? (width - space.xl) / 2 : width}
-                  tall={tall}
-                  onOpen={openTool}
-                  onToggleFavourite={toggleWithFeedback}
-                />
-              </Section>
-            ))}
-          </Stack>
-        ))}
-      </Row>
+    <SectionColumns
+      first={
+        <>
+          <Favourites />
+          {leftGroups.map(drawn)}
+        </>
+      }
+    >
+      {rightGroups.map(drawn)}
       <FavouriteHint />
-    </>
+    </SectionColumns>
   );
 }
 
-function Favourites({ width, tall }: { width: number; tall: boolean }): ReactNode {
+function GroupTiles(group: Pick<Group, 'title' | 'tools'> & Partial<Group>): ReactNode {
+  const { twoPanes, width, room } = usePanes();
+  return (
+    <Section title={group.title} hue={group.hue}>
+      <TileGrid
+        tools={group.tools}
+        width={width}
+        tall={twoPanes && room > 1}
+        onOpen={openTool}
+        onToggleFavourite={toggleWithFeedback}
+      />
+    </Section>
+  );
+}
+
+function Favourites(): ReactNode {
   const ids = useQuery(favouritesQuery);
   const favourites = tools.filter(({ id }) => ids?.includes(id));
-  return (
-    favourites.length > 0 && (
-      <Section title="Favourites">
-        <TileGrid
-          tools={favourites}
-          width={width}
-          tall={tall}
-          onOpen={openTool}
-          onToggleFavourite={toggleWithFeedback}
-        />
-      </Section>
-    )
-  );
+  return favourites.length > 0 && <GroupTiles title="Favourites" tools={favourites} />;
 }
 
 function FavouriteHint(): ReactNode {

@@ -2,29 +2,35 @@ import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from '@/components/ui/keyboard';
-import { Stack, useContentWidth } from '@/components/ui/layout';
+import { useContentWidth } from '@/components/ui/layout';
+import { paneGap, usePanes } from '@/components/ui/panes';
 import { size, space } from '@/constants/tokens';
 import { Groups } from './groups';
 import { Wordmark } from './wordmark';
 import { AfterFirstPaint } from '../first-paint';
-import { SearchField } from '../search/field';
+import { HomeSearchField } from '../search/field';
 import { Results } from '../search/results';
 import { createSearch } from '../search/search';
 import { GlanceFeed } from '../tiles/glances';
 
 export function HomeScreen(): ReactNode {
   const { top } = useSafeAreaInsets();
-  const { width, margin } = useContentWidth(size.gridWidth);
+  const { margin } = useContentWidth(size.gridWidth);
   const [search] = useState(createSearch);
   const { found } = search;
   const searching = useSyncExternalStore(found.subscribe, () => found.get().terms.length > 0);
+  const { twoPanes, width } = usePanes();
   const sides = { paddingHorizontal: margin };
   return (
     <View style={styles.screen}>
-      <Stack gap="sm" style={[styles.top, sides, { paddingTop: top + space.md }]}>
-        <Wordmark width={width} />
-        <SearchField search={search} />
-      </Stack>
+      <View style={[styles.top, twoPanes && styles.oneLine, sides, { paddingTop: top + space.md }]}>
+        <View style={{ width }}>
+          <Wordmark width={width} />
+        </View>
+        <View style={{ width }}>
+          <HomeSearchField search={search} />
+        </View>
+      </View>
       {/* Hidden, not unmounted: the tiles are back at once, scrolled as they were. */}
       <View style={searching ? styles.hidden : styles.screen}>
         <ScrollView
@@ -32,7 +38,7 @@ export function HomeScreen(): ReactNode {
           onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={[styles.content, sides]}
         >
-          <Groups width={width} />
+          <Groups />
         </ScrollView>
       </View>
       {searching && (
@@ -40,7 +46,7 @@ export function HomeScreen(): ReactNode {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, sides]}
         >
-          <Results search={search} width={width} />
+          <Results search={search} />
         </FormScroll>
       )}
       <AfterFirstPaint>
@@ -53,6 +59,7 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   hidden: { display: 'none' },
-  top: { paddingBottom: 6 },
+  top: { paddingBottom: 6, gap: space.sm },
+  oneLine: { flexDirection: 'row', alignItems: 'center', gap: paneGap },
   content: { paddingTop: 6, paddingBottom: space.lg, gap: space.sm },
 });

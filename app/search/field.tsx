@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { IconButton } from '@/components/ui/icon-button';
-import { TextField } from '@/components/ui/text-field';
+import { SearchField } from '@/components/search-field';
 import { useSignal } from '@/hooks/use-signal';
 import { openBest } from './open';
 import type { Search } from './search';
 
-export function SearchField({ search }: { search: Search }): ReactNode {
+const longestSearch = 500;
+
+export function HomeSearchField({ search }: { search: Search }): ReactNode {
   const { text } = useSignal(search.found);
   useFocusEffect(
     useCallback(() => {
@@ -16,23 +17,15 @@ export function SearchField({ search }: { search: Search }): ReactNode {
     }, [search]),
   );
   return (
-    <TextField
+    <SearchField
       label="Search tools"
-      hideLabel
       placeholder="Search, or try 350 °F"
-      icon="search"
-      autoCapitalize="none"
-      autoCorrect={false}
       returnKeyType="go"
+      limit={longestSearch}
       value={text}
       onFocus={search.prepare}
       onChangeText={search.type}
       onSubmitEditing={() => openBest(search.found.get())}
-      trailing={
-        text !== '' && (
-          <IconButton icon="close" label="Clear search" onPress={() => search.type('')} />
-        )
-      }
     />
   );
 }

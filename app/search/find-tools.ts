@@ -42,8 +42,9 @@ function scoreAsTyped(typed: Word, { title, joined, others }: Names): number {
   const is = (word: Word): boolean => word.stem === typed.stem;
   const begins = (word: Word): boolean =>
     word.spelt.startsWith(typed.spelt) || word.stem.startsWith(typed.spelt);
-  if (title.some(is) || is(joined)) return 5;
-  if (title.some(begins) || begins(joined)) return 4;
+  if (title.some(is) || is(joined)) return 6;
+  if (begins(joined)) return 5;
+  if (title.some(begins)) return 4;
   if (others.some(is)) return 3;
   if (typed.spelt.length > 2 && joined.spelt.includes(typed.spelt)) return 2;
   return others.some(begins) ? 1 : 0;
@@ -72,8 +73,8 @@ export function findTools(search: string): Tool[] {
   const all = searchWords(search);
   const telling = all.filter((word) => !fillers.has(word));
   const scores = [...new Set(telling.length > 0 ? telling : all)].map(toWord).map(scoreWord);
-  // A first letter begins some word of nearly every tool, so it finds titles only.
-  const least = all.join('').length > 1 ? 1 : 2;
+  // A letter or two begin some other word of most tools, so that alone is not enough.
+  const least = all.join('').length > 2 ? 1 : 2;
   return names
     .map(({ tool, title }, index) => {
       const own = scores.map((ofWord) => ofWord[index] ?? 0);

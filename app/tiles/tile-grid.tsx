@@ -24,7 +24,7 @@ export function TileGrid({ tools, width, reflows, ...options }: Props): ReactNod
   const sizes = planTiles(
     tools.map(({ title }) => title),
     width + depth.tile,
-    scaledSize('name', useTheme().textScale),
+    scaledSize(options.tall ? 'strong' : 'name', useTheme().textScale),
   );
   return (
     <View style={styles.grid}>
