@@ -132,6 +132,9 @@ export const groups: readonly Group[] = [
       words: 'laps splits race run swim pace chronometer timing timer intervals repeats finish',
       screen: () =>
         (require('./stopwatch/screen') as typeof import('./stopwatch/screen')).StopwatchScreen,
+      glance: () =>
+        (require('./stopwatch/glance') as typeof import('./stopwatch/glance')).stopwatchGlance,
+      find: () => (require('./stopwatch/find') as typeof import('./stopwatch/find')).findRuns,
       watcher: () =>
         (require('./stopwatch/watcher') as typeof import('./stopwatch/watcher')).StopwatchWatcher,
       strip: () =>

@@ -13,11 +13,12 @@ function bareQuestion(search: string): string {
     .trim();
 }
 
-/** The answer of the first tool that can read all of the search. */
+/** The answer of a tool that can read all of the search. */
 export function findAnswer(search: string, context: AnswerContext): ToolAnswer | undefined {
   const question = bareQuestion(search);
   if (!/[\d¼½¾⅓⅔⅛]/.test(question)) return undefined;
-  for (const tool of tools) {
+  // The calculator is listed first, and gets only what no more particular tool reads.
+  for (const tool of [...tools].reverse()) {
     const answer = tool.answer?.()(question, context);
     if (answer) return { ...answer, tool };
   }

@@ -3,7 +3,7 @@ import type { Found, Hit } from './search';
 import { openTool } from '../open-tool';
 
 export function openAnswer({ tool, open }: ToolAnswer): void {
-  open();
+  open?.();
   openTool(tool.id);
 }
 

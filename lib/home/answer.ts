@@ -12,7 +12,7 @@ export type Answer = {
   /** Names what `open` does, for an answer that is something to do. */
   offer?: string;
   /** Fills the tool in. It is shown straight after. */
-  open: () => void;
+  open?: () => void;
 };
 
 export type AnswerContext = { numbers: NumberFormatter; settings: Settings };
