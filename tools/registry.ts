@@ -26,7 +26,7 @@ type Entry = {
   words: string;
   screen: Lazy;
   pages?: readonly Page[];
-  /** What its first screen lists. It is read once Home is drawn. */
+  /** What its first screen lists, or its answers need. It is read once Home is drawn. */
   collection?: Lazy<Pick<Query<unknown>, 'load'>>;
   /** Mounted for the life of the app, for work that must go on while the tool is closed. */
   watcher?: Lazy;
@@ -56,6 +56,10 @@ export const groups: readonly Group[] = [
       words: 'sums maths arithmetic add subtract multiply divide basic',
       screen: () =>
         (require('./calculator/screen') as typeof import('./calculator/screen')).CalculatorScreen,
+      glance: () =>
+        (require('./calculator/glance') as typeof import('./calculator/glance')).calculatorGlance,
+      answer: () =>
+        (require('./calculator/answer') as typeof import('./calculator/answer')).calculatorAnswer,
     },
     {
       id: 'tip',
@@ -79,6 +83,8 @@ export const groups: readonly Group[] = [
       words: 'calculator % change increase decrease',
       screen: () =>
         (require('./percentage/screen') as typeof import('./percentage/screen')).PercentageScreen,
+      answer: () =>
+        (require('./percentage/answer') as typeof import('./percentage/answer')).percentageAnswer,
     },
     {
       id: 'loan',
@@ -103,6 +109,7 @@ export const groups: readonly Group[] = [
       words:
         'converter conversion length weight volume area temperature speed data storage metric imperial kg kilograms lb pounds ounces grams km miles metres kilometres centimetres cm feet inches litres gallons cups celsius fahrenheit mph bytes mb gb',
       screen: () => (require('./units/screen') as typeof import('./units/screen')).UnitsScreen,
+      answer: () => (require('./units/answer') as typeof import('./units/answer')).unitsAnswer,
     },
     {
       id: 'currency',
@@ -112,6 +119,10 @@ export const groups: readonly Group[] = [
         'converter conversion money exchange rates euros dollars pounds yen eur usd gbp travel',
       screen: () =>
         (require('./currency/screen') as typeof import('./currency/screen')).CurrencyScreen,
+      answer: () =>
+        (require('./currency/answer') as typeof import('./currency/answer')).currencyAnswer,
+      collection: () =>
+        (require('./currency/store') as typeof import('./currency/store')).ratesQuery,
     },
     {
       id: 'time-zones',

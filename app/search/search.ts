@@ -1,3 +1,4 @@
+import { readDateStyle } from '@/lib/device/date-style';
 import { readRegion } from '@/lib/device/region';
 import type { AnswerContext } from '@/lib/home/answer';
 import { findHits, loadSearchables, type Searchable } from '@/lib/home/find';
@@ -51,8 +52,11 @@ export function createSearch(): Search {
 
   function prepare(): Sources {
     if (sources) return sources;
+    const region = readRegion();
     const context = {
-      numbers: createNumberFormatter(readRegion().numbers),
+      region,
+      dateStyle: readDateStyle(),
+      numbers: createNumberFormatter(region.numbers),
       settings: settingsQuery.peek() ?? defaultSettings(),
     };
     const loading: Sources = { context, searchables: [], stored: 'loading' };

@@ -1,3 +1,5 @@
+import type { DateStyle } from '@/lib/dates/format';
+import type { Region } from '@/lib/device/region';
 import type { NumberFormatter } from '@/lib/numbers/format';
 import type { Settings } from '@/lib/settings';
 
@@ -5,9 +7,8 @@ export type Answer = {
   /** The question, as the tool read it. */
   caption: string;
   /** Undefined when the tool's rules refuse the question. The note then says why. */
-  value?: string;
-  /** The bare number, for pasting into a field. */
-  copy?: string;
+  figure?: string;
+  unit?: string;
   note?: string;
   /** Names what `open` does, for an answer that is something to do. */
   offer?: string;
@@ -15,7 +16,12 @@ export type Answer = {
   open?: () => void;
 };
 
-export type AnswerContext = { numbers: NumberFormatter; settings: Settings };
+export type AnswerContext = {
+  region: Region;
+  numbers: NumberFormatter;
+  dateStyle: DateStyle;
+  settings: Settings;
+};
 
 /** Reads all of the question, which has single spaces and plain digits, or gives no answer. */
 export type Answerer = (question: string, context: AnswerContext) => Answer | undefined;
