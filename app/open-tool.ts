@@ -32,18 +32,25 @@ export function forgetPlaces(): void {
   toolInFront = undefined;
 }
 
-/** Shows a tool, and these pages over it, in place of whatever is open. Back then leads Home. */
-export function openTool(id: ToolId, pages: readonly Page[] = []): void {
+/** Shows a page over whatever is open, so that Back returns there. */
+export function openPage({ name, params }: Page): void {
+  Keyboard.dismiss();
+  navigationRef.dispatch(CommonActions.navigate(name, params));
+}
+
+/** Shows a tool in place of whatever is open. Back then leads Home. */
+export function openTool(id: ToolId): void {
   Keyboard.dismiss();
   const tab = isTab(id) ? id : 'home';
   if (navigationRef.getCurrentRoute()?.name !== (tab as string))
     navigationRef.navigate('tabs', { screen: tab }, { pop: true });
   if (!isTab(id)) navigationRef.navigate(id);
-  for (const { name, params } of pages)
-    navigationRef.dispatch(CommonActions.navigate(name, params));
 }
 
 /** Goes back into a tool at the page where it was left, such as the list that was open. */
 export function returnToTool(id: ToolId): void {
-  if (id !== toolInFront) openTool(id, pagesLeftOpen.get(id));
+  if (id === toolInFront) return;
+  const pages = pagesLeftOpen.get(id);
+  openTool(id);
+  pages?.forEach(openPage);
 }

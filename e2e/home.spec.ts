@@ -1,5 +1,6 @@
-import { choose, control, expect, field, press, reload, test } from './support/app';
+import { choose, control, expect, field, press, reload, result, test } from './support/app';
 import { expectSoundLook } from './support/look';
+import { hold } from './support/touch';
 
 const favourites = (page) => page.getByTestId('section-Favourites').getByRole('button');
 
@@ -100,3 +101,60 @@ for (const [reducedMotion, seconds] of [
     await expect(face).toHaveCSS('transition-duration', seconds);
   });
 }
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 360, height: 640 }, hasTouch: true });
+
+  test('a fresh install shows three hues and the whole Stopwatch tile', async ({ page }) => {
+    await page.goto('/');
+    for (const title of ['Discount', 'Time zones', 'Stopwatch'])
+      await expect(control(page, title)).toBeInViewport({ ratio: 1 });
+    await hold(page, control(page, 'Stopwatch'), 1200);
+    await expect(favourites(page)).toHaveAccessibleName('Stopwatch, favourite');
+    await expect(page).toHaveURL('/');
+  });
+
+  test('two strips leave the calculator its answer and keys, and Switch tool keeps the sum', async ({
+    page,
+  }) => {
+    await page.goto('/stopwatch');
+    await press(page, 'Start');
+    await press(page, 'Back');
+    await field(page, 'Search tools').fill('10 min');
+    await press(page, 'Start timer');
+    await press(page, 'Back');
+    await field(page, 'Search tools').fill('12*7.5');
+    await expect(result(page)).toHaveText('90');
+    await expectSoundLook(page);
+    await field(page, 'Search tools').press('Enter');
+    await expect(page).toHaveURL('/calculator');
+
+    const strips = page.getByRole('button', { name: /^Open (stopwatch|kitchen timer)/ });
+    await expect(strips).toHaveCount(2);
+    const strip = await strips.last().boundingBox();
+    const answer = await result(page).boundingBox();
+    expect(answer.y).toBeGreaterThan(strip.y + strip.height);
+    expect(answer.y + answer.height).toBeLessThan((await control(page, 'Clear').boundingBox()).y);
+    await expect(control(page, 'Equals')).toBeInViewport({ ratio: 1 });
+    await expectSoundLook(page);
+
+    await press(page, 'Switch tool');
+    await expectSoundLook(page);
+    await press(page, 'Stopwatch');
+    await press(page, 'Switch tool');
+    await press(page, 'Calculator');
+    await expect(result(page)).toHaveText('90');
+    await page.goBack();
+    await expect(page).toHaveURL('/');
+    await expect(field(page, 'Search tools')).toBeVisible();
+  });
+});
+
+test('a wide window sets the groups side by side', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await page.goto('/');
+  const left = await page.getByTestId('section-Calculators').boundingBox();
+  const right = await page.getByTestId('section-Lists').boundingBox();
+  expect(right.y).toBe(left.y);
+  expect(right.x).toBeGreaterThan(left.x + left.width);
+});

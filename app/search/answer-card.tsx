@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ResultCard } from '@/components/result-card';
@@ -12,6 +13,8 @@ import { openAnswer } from './open';
 export function AnswerCard({ answer }: { answer: ToolAnswer }): ReactNode {
   const { tool, caption, value, copy, note, offer } = answer;
   const action = offer ?? `Open in ${tool.title}`;
+  // Home stays mounted under a tool, whose answer must be the only one there.
+  if (!useIsFocused()) return null;
   return (
     <HueScope hue={tool.hue}>
       <ResultCard

@@ -1,6 +1,6 @@
 import type { ToolAnswer } from './answers';
 import type { Found, Hit } from './search';
-import { openTool } from '../open-tool';
+import { openPage, openTool } from '../open-tool';
 
 export function openAnswer({ tool, open }: ToolAnswer): void {
   open?.();
@@ -12,7 +12,8 @@ export async function openHit(
   terms: readonly string[],
 ): Promise<void> {
   const inText = terms.filter((term) => !foldedTitle.includes(term));
-  openTool(tool.id, locate && [await locate(inText)]);
+  if (locate) openPage(await locate(inText));
+  else openTool(tool.id);
 }
 
 /** Opens whatever stands first in the results. */
