@@ -191,6 +191,7 @@ export const groups: readonly Group[] = [
       icon: 'hourglass-top',
       words: 'alarm cooking egg oven countdown minutes',
       screen: () => (require('./timer/screen') as typeof import('./timer/screen')).TimerScreen,
+      answer: () => (require('./timer/answer') as typeof import('./timer/answer')).timerAnswer,
       watcher: () => (require('./timer/watcher') as typeof import('./timer/watcher')).TimerWatcher,
       strip: () => (require('./timer/strip') as typeof import('./timer/strip')).TimerStrip,
     },

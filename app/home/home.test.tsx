@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
@@ -15,6 +16,7 @@ import {
 } from '@/test/support/app';
 import { iconMenu } from '@/test/support/native/icon-shortcuts';
 import { disk } from '@/test/support/native/sqlite';
+import { system } from '@/test/support/native/system';
 import { storeSamples } from '@/test/support/samples';
 import { tools } from '@/tools/registry';
 import { glanceOf } from '../tiles/glances';
@@ -152,7 +154,9 @@ test('the app’s icon offers the stopwatch and three favourites, and each opens
   disk.rows(
     "INSERT INTO toolPrefs (toolId, favourite) VALUES ('qr', 1), ('stopwatch', 1), ('lists', 1), ('tip', 1), ('units', 1)",
   );
-  Object.assign(iconMenu, { refuses: false, launchedBy: 'tip' });
+  iconMenu.refuses = false;
+  if (Platform.OS === 'ios') Object.assign(system, { installed: true, lastShortcut: 'tip' });
+  else iconMenu.launchedBy = 'tip';
   await restartApp();
   expect(heading()).toHaveTextContent('Tip & split');
   expect(offered()).toEqual(['Stopwatch', 'Tip & split', 'Units', 'Lists']);

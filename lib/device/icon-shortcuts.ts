@@ -1,4 +1,5 @@
 import { addListener, initial, setItems } from 'expo-quick-actions';
+import { system } from './system';
 
 export type IconShortcut = { id: string; title: string; icon: 'time' | 'favorite' };
 
@@ -13,9 +14,11 @@ export function setIconShortcuts(shortcuts: IconShortcut[]): void {
 
 /** Also hears, once, of the shortcut that launched the app. */
 export function onIconShortcut(listener: (id: string) => void): () => void {
-  if (initial && !launchHandled) {
+  // An iOS app with scenes gets it too early for the library, so the app's own module holds it.
+  const launchedBy = initial?.id ?? system?.lastShortcut?.();
+  if (launchedBy && !launchHandled) {
     launchHandled = true;
-    listener(initial.id);
+    listener(launchedBy);
   }
   const subscription = addListener(({ id }) => listener(id));
   return () => subscription.remove();
