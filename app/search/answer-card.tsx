@@ -13,8 +13,8 @@ import { openAnswer } from './open';
 export function AnswerCard({ answer }: { answer: ToolAnswer }): ReactNode {
   const { tool, caption, value, copy, note, offer } = answer;
   const action = offer ?? `Open in ${tool.title}`;
-  // Home stays mounted under a tool, whose answer must be the only one there.
-  if (!useIsFocused()) return null;
+  // Home stays mounted under a tool, whose own answer is then the result.
+  const testID = useIsFocused() ? 'result' : 'covered-result';
   return (
     <HueScope hue={tool.hue}>
       <ResultCard
@@ -25,6 +25,7 @@ export function AnswerCard({ answer }: { answer: ToolAnswer }): ReactNode {
         note={note}
         noteLines={value && note ? 1 : 0}
         silent
+        testID={testID}
         footer={
           <Touchable label={action} onPress={() => openAnswer(answer)} style={styles.action}>
             <Text variant="label" grow>

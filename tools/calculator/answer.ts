@@ -4,6 +4,8 @@ import { keepEntry } from './kept';
 import { readSum } from './typing';
 
 export const calculatorAnswer: Answerer = (question, { numbers }) => {
+  // The keypad drops a last operator, which would answer a question that is still being typed.
+  if (/(?:[-−+*×x/÷]|of)$/i.test(question)) return undefined;
   const entry = readSum(question, numbers.locale);
   if (!entry) return undefined;
   const { expression, answer } = showEntry(entry, numbers);

@@ -34,7 +34,7 @@ export const timerAnswer: Answerer = (question, { numbers }) => {
   if (refusal) return { caption: 'Timer', note: refusal };
   return {
     caption: `A timer for ${durationText(seconds)}`,
-    value: clockText(seconds),
+    figure: clockText(seconds),
     offer: 'Start timer',
     open() {
       const started = startTimer(seconds);
