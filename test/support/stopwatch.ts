@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { control, moveClocks, press, settle, wait } from './app';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { choose, control, moveClocks, press, settle, type, wait } from './app';
+import { land } from './touch';
 
 const frameMs = 16;
 
@@ -18,17 +20,43 @@ export async function shown(testID = 'elapsed') {
   moveClocks({ wall: wall - Date.now(), uptime: uptime - performance.now() });
   return screen
     .getByTestId(testID)
-    .findAllByType('TextInput')
-    .map((input) => input.props.jestAnimatedProps.value.text)
+    .findAll((part) => part.type === 'TextInput' || part.type === 'Text')
+    .map(({ props }) => props.jestAnimatedProps?.value.text ?? props.children)
     .join('');
 }
 
 /** A whole touch, whose finger landed `lateMs` before JavaScript heard of it. */
 export async function touch(name, lateMs = 0) {
-  const button = control(name);
-  const event = { nativeEvent: { timestamp: performance.now() - lateMs } };
-  for (const phase of ['pressIn', 'pressOut', 'press']) fireEvent(button, phase, event);
+  land(control(name), { lateMs }).lift();
   await settle();
+}
+
+let freeX = 0;
+
+/** Lands while another finger is on `first`. Android tells only that view, and gives the place. */
+export function landSecond(element, first) {
+  if (Platform.OS !== 'android') return land(element);
+  const x = (freeX += 100);
+  for (let view = element; view; view = view.parent) {
+    if (view.instance?.measure) view.instance.measure = (report) => report(0, 0, 48, 48, x - 24, 0);
+  }
+  return land(first, { x, y: 24 });
+}
+
+/** Makes marks, each `[ms from now, button]`. */
+export async function markAt(marks) {
+  const zero = performance.now();
+  for (const [ms, name] of marks) {
+    pass(zero + ms - performance.now());
+    await touch(name);
+  }
+}
+
+export async function planDrill(kind, { rest, ...fields }) {
+  await choose(kind);
+  if (rest) await choose(rest);
+  for (const [label, text] of Object.entries(fields)) await type(label, text);
+  await press('Done');
 }
 
 export async function runLaps(lapsMs) {

@@ -3,111 +3,156 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MainButton } from '@/components/ui/button';
 import { Fill } from '@/components/ui/fill';
-import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Control } from '@/components/ui/touchable';
 import { paper } from '@/constants/palette';
-import { size, space } from '@/constants/tokens';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { depth, size, space } from '@/constants/tokens';
+import { TextScaleLimit, useTheme } from '@/contexts/theme';
 import { vibrate } from '@/lib/device/haptics';
-import { BigTimes } from './big-times';
-import { pressLapIfRunning, pressStartOrStop } from './presses';
-import { useLandingPress } from './use-landing-press';
-import { useHandsFree, useStopwatch } from './use-stopwatch';
+import { Corners } from './big/corners';
+import { BigGroup, BigTimes } from './big/times';
+import { HoldToStop } from './controls/hold-to-stop';
+import { stageOf, startOrStop } from './controls/main-buttons';
+import { markJob } from './controls/mark-job';
+import { pressMark, pressStart } from './controls/presses';
+import { LandingButton } from './controls/thumb-button';
+import { UndoStop, useFreshStop } from './controls/undo-buttons';
+import { useHandsFree } from './controls/use-hands-free';
+import { useRunClock } from './live/live-clock';
+import { usePhase } from './live/use-phase';
+import { useStopwatch, type Stopwatch } from './live/use-stopwatch';
+import { usePeopleTaps } from './people/refusals';
+import { FingerField, useFingerControl } from './touch/finger-controls';
+import { createBounceCheck, onTap } from './touch/gestures';
 
-const unlockHoldMs = 800;
+/** A hand that grips the phone reaches this far in from its edges. */
+const gripWidth = 44;
+const buttonWidth = 260;
 
 export function BigDisplay(): ReactNode {
   const stopwatch = useStopwatch();
-  const running = stopwatch?.running ?? false;
-  const navigation = useAppNavigation();
+  const { scheme, colours } = useTheme();
+  const Ground = scheme === 'dark' ? View : Fill;
+  return (
+    <Ground style={[styles.fill, { backgroundColor: colours.background }]}>
+      <StatusBar hidden />
+      <TextScaleLimit max={1.3}>{stopwatch && <Display stopwatch={stopwatch} />}</TextScaleLimit>
+    </Ground>
+  );
+}
+
+function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
+  const { session } = stopwatch;
+  const { plan } = session;
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [locked, setLocked] = useState(false);
-  const lap = useLandingPress(pressLapIfRunning);
-  const startOrStop = useLandingPress(pressStartOrStop);
-  useHandsFree(running, locked);
+  const [isBounce] = useState(createBounceCheck);
+  const clock = useRunClock(session);
+  const phase = usePhase(plan, session.lanes[0], clock);
+  const freshStop = useFreshStop(session);
+  const { tapPerson, notice } = usePeopleTaps();
+  useHandsFree(stopwatch, locked);
   usePreventRemove(locked, () => vibrate('press'));
 
-  function unlock(): void {
-    vibrate('pick');
-    setLocked(false);
+  const stage = stageOf(session);
+  const job = markJob(plan, phase);
+  const group = plan.kind === 'group';
+  function mark(timestamp?: number): void {
+    if (plan.kind === 'finish' || (!group && !isBounce(timestamp))) pressMark(timestamp);
   }
+  function start(timestamp?: number): void {
+    if (!isBounce(timestamp)) pressStart(timestamp);
+  }
+  const surface = useFingerControl(onTap(mark), mark, { disabled: locked || stage !== 'running' });
 
-  const side = Math.max(insets.left, insets.right) + space.lg;
-  const width = window.width - 2 * side;
+  const padding = {
+    paddingTop: insets.top + space.sm,
+    paddingBottom: Math.max(gripWidth, insets.bottom + space.lg),
+    paddingHorizontal: Math.max(insets.left, insets.right) + space.lg,
+  };
+  const width = window.width - 2 * padding.paddingHorizontal;
+  const onSide = window.width > window.height;
+  const button = {
+    width: Math.min(buttonWidth, window.width - 2 * gripWidth),
+    height: onSide ? size.control + space.sm : size.mainButton,
+  };
+  const footHeight = button.height + depth.button + (onSide ? 0 : size.control + space.lg);
   const height =
-    window.height - insets.top - insets.bottom - size.target - size.mainButton - 3 * space.xl;
-  const hint = locked
-    ? 'Hold the lock to release'
-    : running
-      ? 'Tap anywhere for a lap'
-      : 'Ready when you are';
+    window.height - padding.paddingTop - padding.paddingBottom - size.control - footHeight;
+  const hints = {
+    ready: 'Ready when you are',
+    running: group ? 'Tap each person' : job.hint,
+    stopped: 'Stopped',
+  };
+
   return (
-    <Fill
-      style={[
-        styles.screen,
-        {
-          paddingTop: insets.top + space.sm,
-          paddingBottom: insets.bottom + space.lg,
-          paddingHorizontal: side,
-        },
-      ]}
-    >
-      <StatusBar hidden />
-      <Control
-        label="Lap"
-        disabled={locked || !running}
-        {...lap}
-        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.flash]}
-      />
-      <Row style={styles.corners}>
-        <IconButton
-          icon="fullscreen-exit"
-          label="Close big display"
-          disabled={locked}
-          onPress={() => navigation.goBack()}
+    <FingerField style={padding}>
+      {!group && (
+        <Control
+          label={job.label}
+          {...surface}
+          style={({ pressed }) => [styles.surface, pressed && styles.flash]}
         />
-        <IconButton
-          icon={locked ? 'lock' : 'lock-open'}
-          label={locked ? 'Hold to unlock' : 'Lock'}
-          outlined={locked}
-          onPress={() => setLocked(true)}
-          onLongPress={locked ? unlock : undefined}
-          delayLongPress={unlockHoldMs}
-          accessibilityActions={locked ? [{ name: 'longpress', label: 'Unlock' }] : []}
-          onAccessibilityAction={unlock}
-        />
-      </Row>
-      <View style={styles.middle}>
-        {stopwatch && <BigTimes stopwatch={stopwatch} width={width} height={height} />}
-        <Text variant="heading" role="heading" size={14}>
-          {hint}
-        </Text>
+      )}
+      <Corners locked={locked} onLocked={setLocked} canUndo={session.marks.length > 0} />
+      <View style={[styles.middle, (locked || !group) && styles.untouchable]}>
+        {group ? (
+          <BigGroup
+            timing={session}
+            clock={clock}
+            width={width}
+            height={height}
+            onTapPerson={tapPerson}
+          />
+        ) : (
+          <BigTimes
+            stopwatch={stopwatch}
+            phase={phase}
+            clock={clock}
+            width={width}
+            height={height}
+          />
+        )}
       </View>
-      <MainButton
-        width={Math.min(width, size.readableWidth)}
-        look="white"
-        label={running ? 'Stop' : 'Start'}
-        icon={running ? 'pause' : 'play-arrow'}
-        disabled={locked}
-        {...startOrStop}
-      />
-    </Fill>
+      <View style={[styles.foot, { height: footHeight }, onSide && styles.footOnSide]}>
+        <View
+          style={[
+            styles.hint,
+            onSide ? styles.fill : styles.stretched,
+            !freshStop && !notice && styles.untouchable,
+          ]}
+        >
+          {freshStop ? (
+            <UndoStop disabled={locked} />
+          ) : (
+            (notice ?? (
+              <Text variant="heading" role="heading" tone="quiet" align="center" size={14}>
+                {locked ? 'Hold the lock to release' : hints[stage]}
+              </Text>
+            ))
+          )}
+        </View>
+        {stage === 'running' ? (
+          <HoldToStop {...button} disabled={locked} onShort={mark} />
+        ) : (
+          <LandingButton {...button} {...startOrStop[stage]} disabled={locked} act={start} />
+        )}
+      </View>
+    </FingerField>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center' },
-  flash: { backgroundColor: paper, opacity: 0.5 },
-  corners: {
-    alignSelf: 'stretch',
-    justifyContent: 'space-between',
-    height: size.control,
-    pointerEvents: 'box-none',
-  },
-  middle: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', pointerEvents: 'none' },
+  fill: { flex: 1 },
+  stretched: { alignSelf: 'stretch' },
+  // A browser would take a second finger for a pinch.
+  surface: { ...StyleSheet.absoluteFill, ...({ touchAction: 'none' } as object) },
+  flash: { backgroundColor: paper, opacity: 0.25 },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
+  untouchable: { pointerEvents: 'none' },
+  foot: { alignItems: 'center', gap: space.lg, pointerEvents: 'box-none' },
+  footOnSide: { flexDirection: 'row', paddingHorizontal: 2 * gripWidth },
+  hint: { height: size.control, justifyContent: 'center' },
 });

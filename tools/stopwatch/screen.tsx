@@ -1,85 +1,138 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useFixedLayout } from '@/components/ui/fixed-layout';
-import { Row, Stack } from '@/components/ui/layout';
+import type { ReactNode } from 'react';
+import { Stack } from '@/components/ui/layout';
+import { Panes, usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { TextScaleLimit, useTheme } from '@/contexts/theme';
-import { useQuery } from '@/hooks/use-query';
-import { MainButtons, UndoButtons } from './controls';
-import { Face } from './face';
-import { LiveTabs } from './live-tabs';
-import type { RunTab } from './run-tabs';
-import { Standing } from './standing';
-import { StopwatchActions } from './stopwatch-actions';
-import { savedRunQuery } from './store/queries';
-import { useHandsFree, useStopwatch, type Stopwatch } from './use-stopwatch';
+import { MainButtons, stageOf } from './controls/main-buttons';
+import { markJob } from './controls/mark-job';
+import { UndoMark, UndoStop, useFreshStop } from './controls/undo-buttons';
+import { useHandsFree } from './controls/use-hands-free';
+import { Face } from './face/face';
+import { Standing } from './face/standing';
+import { useRunClock } from './live/live-clock';
+import { usePhase } from './live/use-phase';
+import { useStopwatch, type Stopwatch } from './live/use-stopwatch';
+import { HeaderActions } from './menu/header-actions';
+import { GroupFace } from './people/group-face';
+import { PeopleGrid } from './people/people-grid';
+import { usePeopleTaps } from './people/refusals';
+import { PlanLine } from './plan/plan-line';
+import { LockScreenOffer } from './ready/lock-screen-offer';
+import { Choices, ReadyFace } from './ready/ready';
+import { runOf } from './rules/watch';
+import { RunTabs } from './tabs/run-tabs';
+import { FingerField } from './touch/finger-controls';
 
 export function StopwatchScreen(): ReactNode {
-  const latest = useStopwatch();
-  const settled = useDeferredValue(latest);
-  // A new lap's row is painted before the rest of the screen follows. Start and Stop never wait.
-  const stopwatch = settled?.running && latest?.running ? settled : latest;
-  return stopwatch ? <Loaded stopwatch={stopwatch} /> : <Screen />;
+  return (
+    <FingerField>
+      <Screen wide scroll={false} actions={<HeaderActions />}>
+        <WhenLoaded />
+      </Screen>
+    </FingerField>
+  );
 }
 
-function Loaded({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
-  const { session, running, run } = stopwatch;
-  const [tab, setTab] = useState<RunTab>('laps');
-  const rival = useQuery(savedRunQuery(session.rivalId ?? ''));
-  const { sideBySide, width, room } = useFixedLayout();
-  const { textScale } = useTheme();
-  useHandsFree(running);
+/** Only this follows the run, so that a lap redraws nothing around it. */
+function WhenLoaded(): ReactNode {
+  const stopwatch = useStopwatch();
+  return stopwatch && <Timekeeper stopwatch={stopwatch} />;
+}
 
-  const compact = room < Math.min(textScale, 1.3);
-  const controlScale = room < 1 ? 1.1 : 1.4;
-  const begun = session.startedAt !== null;
+function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
+  const { session, rival } = stopwatch;
+  const { plan } = session;
+  const { twoPanes, width, room } = usePanes();
+  const compact = room < Math.min(useTheme().textScale, 1.3);
+  const clock = useRunClock(session);
+  const phase = usePhase(plan, session.lanes[0], clock);
+  const freshStop = useFreshStop(session);
+  const { tapPerson, notice } = usePeopleTaps();
+  useHandsFree(stopwatch);
 
-  const face = (
-    <Face
-      stopwatch={stopwatch}
+  const run = runOf(session);
+  const stage = stageOf(session);
+  const group = plan.kind === 'group';
+  const planLine = (
+    <TextScaleLimit max={1.2}>
+      {(group && (freshStop ? <UndoStop /> : notice)) || <PlanLine />}
+    </TextScaleLimit>
+  );
+
+  let face: ReactNode;
+  let body: ReactNode;
+  if (stage === 'ready') {
+    const digits = <ReadyFace width={width} compact={compact} />;
+    face = twoPanes && digits;
+    body = (
+      <Choices session={session} width={width} compact={compact}>
+        {!twoPanes && digits}
+        {session.beforeReset && <LockScreenOffer offered={stopwatch.options.lockScreenOffered} />}
+      </Choices>
+    );
+  } else {
+    face = (
+      <>
+        {group ? (
+          <GroupFace clock={clock} width={width} />
+        ) : (
+          <Face
+            stopwatch={stopwatch}
+            run={run}
+            phase={phase}
+            clock={clock}
+            freshStop={freshStop}
+            width={width}
+            compact={compact}
+          />
+        )}
+        {!group && <Standing run={run} rival={rival} finished={stage === 'stopped'} />}
+        {planLine}
+      </>
+    );
+    body = (
+      <RunTabs
+        run={run}
+        rival={rival}
+        width={width}
+        running={stage === 'running'}
+        action={<UndoMark outlined disabled={session.marks.length === 0} />}
+        people={
+          group ? (
+            <PeopleGrid timing={session} clock={clock} width={width} onTapPerson={tapPerson} />
+          ) : undefined
+        }
+      />
+    );
+  }
+  const buttons = (
+    <MainButtons
+      plan={plan}
+      stage={stage}
+      job={markJob(plan, phase)}
       width={width}
       compact={compact}
-      summary={tab === 'stats' && begun && !running}
     />
   );
-  const standing = tab === 'laps' && (
-    <TextScaleLimit max={controlScale}>
-      <Standing run={run} rival={rival} />
-    </TextScaleLimit>
-  );
-  const tabs = <LiveTabs rival={rival} width={width} tab={tab} onTab={setTab} compact={compact} />;
-  const undo = (
-    <TextScaleLimit max={controlScale}>
-      <UndoButtons session={session} width={width} />
-    </TextScaleLimit>
-  );
-  const buttons = <MainButtons running={running} begun={begun} width={width} />;
 
-  return (
-    <Screen
-      scroll={false}
-      actions={<StopwatchActions stopwatch={stopwatch} racing={Boolean(rival)} />}
-    >
-      {sideBySide ? (
-        <Row gap="lg" align="stretch" grow>
+  return twoPanes ? (
+    <Panes
+      first={
+        <Stack gap="sm" grow>
           <Stack gap="sm" grow>
             {face}
-            <Stack grow>{standing}</Stack>
-            {buttons}
           </Stack>
-          <Stack gap="sm" grow>
-            {tabs}
-            {undo}
-          </Stack>
-        </Row>
-      ) : (
-        <Stack gap="sm" grow>
-          {face}
-          {standing}
-          {tabs}
-          {undo}
           {buttons}
         </Stack>
-      )}
-    </Screen>
+      }
+    >
+      {body}
+    </Panes>
+  ) : (
+    <Stack gap="sm" grow>
+      {face}
+      {body}
+      {buttons}
+    </Stack>
   );
 }

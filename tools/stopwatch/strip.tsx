@@ -1,69 +1,82 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { useContentWidth } from '@/components/ui/layout';
 import { Strip } from '@/components/ui/strip';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useQuery } from '@/hooks/use-query';
+import { markJob } from './controls/mark-job';
+import { pressMark, pressStop } from './controls/presses';
+import { statusText } from './face/readouts';
 import { Digits } from './live/digits';
-import { totalClock } from './live/live-clock';
-import { pressLapIfRunning, pressStartOrStop } from './presses';
+import { countingFrom, useRunClock } from './live/live-clock';
+import { usePhase } from './live/use-phase';
+import { needsHoldToStop } from './rules/plan';
 import { isRunning, type Watch } from './rules/watch';
 import { sessionQuery } from './store/queries';
-import { useLandingPress } from './use-landing-press';
+import { useLandingPress } from './touch/finger-controls';
+import type { Act } from './touch/gestures';
 
 // Long enough to read the result, and for a second tap not to fall on the tile underneath.
 const lingerMs = 3000;
 
 export function StopwatchStrip(): ReactNode {
-  // A lap is painted first on the stopwatch's own screen, which covers this one.
-  const session = useDeferredValue(useQuery(sessionQuery));
-  const [lingering, setLingering] = useState(false);
+  const session = useQuery(sessionQuery);
+  const [presses, setPresses] = useState(0);
   useEffect(() => {
-    if (!lingering) return;
-    const timeout = setTimeout(() => setLingering(false), lingerMs);
+    if (presses === 0) return;
+    const timeout = setTimeout(() => setPresses(0), lingerMs);
     return () => clearTimeout(timeout);
-  }, [lingering]);
+  }, [presses]);
   return (
     session &&
-    (isRunning(session) || lingering) && (
-      <Readout watch={session} onStop={() => setLingering(true)} />
+    (isRunning(session) || presses > 0) && (
+      <Readout watch={session} onPress={() => setPresses((count) => count + 1)} />
     )
   );
 }
 
-function Readout({ watch, onStop }: { watch: Watch; onStop: () => void }): ReactNode {
+function Readout({ watch, onPress }: { watch: Watch; onPress: () => void }): ReactNode {
   const navigation = useAppNavigation();
-  const { width } = useContentWidth();
-  const running = isRunning(watch);
-  const lap = useLandingPress(pressLapIfRunning);
-  const stop = useLandingPress((timestamp) => {
-    if (!running) return;
-    onStop();
-    pressStartOrStop(timestamp);
-  });
-  const status = running ? `Lap ${watch.marks.length + 1}` : 'Stopped';
+  const { plan } = watch;
+  const clock = useRunClock(watch);
+  const phase = usePhase(plan, watch.lanes[0], clock);
+  const running = clock.moving;
+  const noting =
+    (act: Act): Act =>
+    (timestamp) => {
+      onPress();
+      act(timestamp);
+    };
+  const mark = useLandingPress(noting(pressMark), !running);
+  const stop = useLandingPress(noting(pressStop), !running);
+  const status = running ? statusText(watch, phase) : 'Stopped';
+  const restEndMs =
+    running && plan.kind === 'repeats' && phase.kind === 'rest' ? phase.untilMs : null;
   return (
     <Strip
       icon="timer"
       label={`Open stopwatch, ${status}`}
-      onPress={() => navigation.navigate('stopwatch')}
+      onPress={() => navigation.navigate('stopwatch', undefined, { pop: true })}
       actions={
         <>
-          <Button variant="plain" label="Lap" disabled={!running} {...lap} />
-          <IconButton outlined icon="pause" label="Stop" disabled={!running} {...stop} />
+          {plan.kind !== 'group' && (
+            <Button variant="plain" label={markJob(plan, phase).label} {...mark} />
+          )}
+          {!needsHoldToStop(plan) && <IconButton outlined icon="pause" label="Stop" {...stop} />}
         </>
       }
     >
       <Digits
-        clock={totalClock(watch)}
-        width={width / 2.6}
-        size={24}
-        fraction={running ? 'none' : 'full'}
-        countsIn
+        width={120}
+        size={18}
+        {...(restEndMs === null
+          ? { clock, format: running ? 'seconds' : 'full', countsIn: true }
+          : { clock: countingFrom(clock, restEndMs), format: 'brief' })}
       />
-      <Text variant="label">{status}</Text>
+      <Text variant="caption" grow numberOfLines={1} aria-hidden>
+        {status}
+      </Text>
     </Strip>
   );
 }

@@ -1,67 +1,54 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { Stack } from '@/components/ui/layout';
-import { useTheme } from '@/contexts/theme';
-import { planColumns } from './columns';
-import { rowHeight } from './lap-row';
-import { LapSheet } from './lap-sheet';
-import { LapTable } from './lap-table';
-import { rowMaker } from './row-maker';
-import type { Lap } from '../rules/timing';
+import { useState, type ReactNode } from 'react';
+import { BarScale } from './bar';
+import { useColumns, widestTexts } from './columns';
+import { EvenList } from './even-list';
+import { LapRow } from './lap-row';
+import { briefRemarks } from './remarks';
 import type { Run } from '../rules/run';
-import { lapRemarks } from '../text/figures';
+import { rankOf, type Lap } from '../rules/timing';
 
-type Props = { run: Run; rival?: Run | null; width: number; above?: ReactElement };
+export type RowsProps = { run: Run; width: number; running: boolean; onPress: (lap: Lap) => void };
 
-// The newest laps stand above the table's own rows, and join them this many at a time.
-// A new lap then redraws no older row, and the table follows a frame later.
-const batch = 5;
+/** Laps or reps, newest first. */
+export function LapList({
+  run,
+  rival,
+  width,
+  running,
+  onPress,
+}: RowsProps & { rival: Run | undefined }): ReactNode {
+  const { plan } = run;
+  const { laps, fastestMs, slowestMs } = run.lanes[0];
+  const [countAtFirst] = useState(laps.length);
+  const [number, time] = widestTexts(laps.length, run.totalMs);
+  const remarkCount = laps[0] ? briefRemarks(plan, laps[0], rival).length : 0;
+  const columns = useColumns(width, number, time, remarkCount, plan.rest !== 'none');
 
-export function LapList({ run, rival, width, above }: Props): ReactNode {
-  const { textScale } = useTheme();
-  const [editing, setEditing] = useState<Lap>();
-  const [aboveHeight, setAboveHeight] = useState(0);
-  const { laps } = run.lanes[0];
-  const settled = useDeferredValue(run);
-  const settledCount = settled.lanes[0].laps.length;
-  const olderCount = Math.floor(Math.max(0, settledCount - 1) / batch) * batch;
-  const columns = planColumns(width, laps.length, run.totalMs, textScale);
-  const height = rowHeight(
-    columns.fontSize,
-    laps[0] ? lapRemarks(run.plan, laps[0], rival).length : 0,
-    textScale,
-  );
-  const look = { ...columns, height, onPress: setEditing };
-  const makeRow = rowMaker(run, rival, look);
-
-  return (
-    <>
-      <LapTable
-        {...look}
-        run={settled}
-        rival={rival}
-        count={olderCount}
-        childrenHeight={(above ? aboveHeight : 0) + (settledCount - olderCount) * height}
-      >
-        <>
-          {above && (
-            <Stack onLayout={(event) => setAboveHeight(event.nativeEvent.layout.height)}>
-              {above}
-            </Stack>
-          )}
-          {laps
-            .slice(olderCount)
-            .map((lap, at) => makeRow(lap, olderCount + at, olderCount + at >= settledCount))
-            .reverse()}
-        </>
-      </LapTable>
-      {editing && (
-        <LapSheet
-          runId={run.id}
-          lap={editing}
-          number={editing.number}
-          onClose={() => setEditing(undefined)}
+  function renderRow(position: number): ReactNode {
+    const lap = laps.at(-1 - position);
+    return (
+      lap && (
+        <LapRow
+          key={lap.mark.id}
+          plan={plan}
+          lap={lap}
+          rank={rankOf(run, lap)}
+          rival={rival}
+          columns={columns}
+          fresh={lap.number > countAtFirst && position === 0}
+          onPress={onPress}
         />
-      )}
-    </>
+      )
+    );
+  }
+  return (
+    <BarScale value={{ fastestMs, slowestMs }}>
+      <EvenList
+        count={laps.length}
+        rowHeight={columns.height + columns.restHeight}
+        renderRow={renderRow}
+        growsAt={running ? 'top' : undefined}
+      />
+    </BarScale>
   );
 }

@@ -1,113 +1,124 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/ui/badge';
-import { Enter } from '@/components/ui/motion';
-import { scaledSize, Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { fills } from '@/constants/palette';
-import { radius, space } from '@/constants/tokens';
+import { Text } from '@/components/ui/text';
 import { useTheme } from '@/contexts/theme';
-import { rowPadding, TableLine, type Columns } from './columns';
-import type { Lap, Rank } from '../rules/timing';
-import { signedTime, spokenTime, timeText } from '../text/time';
+import { sizeToFit } from '@/lib/text/fit';
+import { Bar, ranks, type Rank } from './bar';
+import type { Columns } from './columns';
+import { briefRemarks } from './remarks';
+import { RowFrame, rowPadding } from './row-frame';
+import type { Plan } from '../rules/plan';
+import type { Run } from '../rules/run';
+import type { Lap } from '../rules/timing';
+import { lapTitle } from '../text/kinds';
+import { clockText, signedTime, spokenTime, timeText } from '../text/time';
 
-export type RowLook = Columns & { height: number; onPress: (lap: Lap) => void };
-
-// Only simple values, so that a new lap renders none of the rows already shown.
-type Props = RowLook & {
+type Props = {
+  plan: Plan;
   lap: Lap;
-  number: number;
-  lapMs: number;
-  changeMs: number | undefined;
-  mark: Rank | undefined;
-  /** One remark a line. */
-  remarks: string;
-  /** Slides in. */
+  rank: Rank | undefined;
+  rival: Run | undefined;
+  columns: Columns;
   fresh: boolean;
+  onPress: (lap: Lap) => void;
 };
 
-const marks = {
-  fastest: { label: 'Fastest', icon: 'bolt', fill: fills.good },
-  slowest: { label: 'Slowest', icon: 'hourglass-bottom', fill: fills.bad },
-} as const;
-
-const remarkSize = (fontSize: number): number => Math.round(fontSize * 0.8);
-
-export function rowHeight(fontSize: number, remarkCount: number, textScale: number): number {
-  const lines = [
-    fontSize,
-    scaledSize('label', textScale),
-    ...Array<number>(remarkCount).fill(remarkSize(fontSize)),
-  ];
-  return lines.reduce((height, size) => height + Math.ceil(size * 1.25), space.lg);
-}
+// Text is measured in the heaviest weight, which is this much wider than a caption's.
+const heavyOverCaption = 1.12;
 
 export const LapRow = memo(function LapRow({
+  plan,
   lap,
-  number,
-  lapMs,
-  changeMs,
-  mark,
-  remarks,
-  height,
+  rank,
+  rival,
+  columns,
   fresh,
   onPress,
-  ...columns
 }: Props): ReactNode {
-  const { colours } = useTheme();
-  const look = mark && marks[mark];
-  const change = changeMs === undefined ? '' : signedTime(changeMs);
-  const label = [
-    `Lap ${number}`,
-    lap.mark.name,
-    spokenTime(lapMs),
-    look?.label,
-    change && `change ${change}`,
-    `split ${spokenTime(lap.splitMs)}`,
-    remarks,
-  ];
-  const indent = { marginLeft: columns.numberWidth };
-  const row = (
-    <Touchable
-      testID={`lap-${number}`}
-      label={label.filter(Boolean).join(', ')}
-      accessibilityHint="Name or merge this lap"
-      fill={look?.fill}
-      unstable_pressDelay={60}
-      onPress={() => onPress(lap)}
-      style={[styles.row, { height, borderColor: colours.hairline }, look && styles.marked]}
-    >
-      <TableLine
-        columns={columns}
-        cells={[String(number), timeText(lapMs), change, timeText(lap.splitMs)]}
-      />
-      {(look || lap.mark.name !== '') && (
-        <View style={[styles.tags, indent]}>
-          {look && <Badge label={look.label} icon={look.icon} />}
-          <Text variant="strong" size={remarkSize(columns.fontSize) + 1} numberOfLines={1} grow>
-            {lap.mark.name}
-          </Text>
-        </View>
-      )}
-      {remarks !== '' && (
-        <Text
-          variant="caption"
-          tone="quiet"
-          size={remarkSize(columns.fontSize)}
-          numberOfLines={remarks.split('\n').length}
-          style={indent}
-        >
-          {remarks}
+  const { fontSize, smallSize, numberWidth, timeWidth, barWidth, lineWidth, height } = columns;
+  const { name, approximate } = lap.mark;
+  const change = lap.changeMs === null ? '' : signedTime(lap.changeMs);
+  const remarks = briefRemarks(plan, lap, rival);
+  const firstLine = [approximate && 'Approximate', name, remarks[0]].filter(Boolean).join(' · ');
+  const lines = firstLine ? [firstLine, ...remarks.slice(1)] : [];
+  const remarkWidth = lineWidth - (0.6 * change.length + 0.5) * smallSize;
+  const remarkSize = sizeToFit(remarks[0] ?? '', remarkWidth * heavyOverCaption, smallSize);
+  return (
+    <>
+      <RowFrame
+        number={lap.number}
+        spoken={[
+          lapTitle(plan, lap.number),
+          name,
+          spokenTime(lap.ms),
+          approximate && 'approximate',
+          rank && ranks[rank].label,
+          change && `change ${change}`,
+          `split ${spokenTime(lap.splitMs)}`,
+          ...remarks,
+        ]}
+        height={height}
+        fresh={fresh}
+        onPress={() => onPress(lap)}
+      >
+        <Text variant="strong" size={smallSize + 2} style={{ width: numberWidth }}>
+          {lap.number}
         </Text>
-      )}
-    </Touchable>
+        <View style={{ width: timeWidth + barWidth }}>
+          <View style={styles.line}>
+            <Text variant="figure" size={fontSize} style={{ width: timeWidth }}>
+              {timeText(lap.ms)}
+            </Text>
+            <Bar ms={lap.ms / lap.share} rank={rank} fullWidth={barWidth} />
+          </View>
+          {lines.map((line) => (
+            <Text
+              key={line}
+              aria-hidden
+              variant="caption"
+              size={remarkSize}
+              numberOfLines={1}
+              style={{ width: remarkWidth, maxWidth: remarkWidth }}
+            >
+              {line}
+            </Text>
+          ))}
+        </View>
+        <View style={styles.end}>
+          <Text variant="strong" size={smallSize + 2}>
+            {timeText(lap.splitMs)}
+          </Text>
+          {(change !== '' || lines.length > 0) && (
+            <Text
+              variant="strong"
+              tone="quiet"
+              size={smallSize}
+              style={{ height: Math.max(1, lines.length) * Math.ceil(smallSize * 1.25) }}
+            >
+              {change}
+            </Text>
+          )}
+        </View>
+      </RowFrame>
+      {columns.restHeight > 0 && lap.restMs !== null && <Rest ms={lap.restMs} columns={columns} />}
+    </>
   );
-  const [slides] = useState(fresh);
-  return slides ? <Enter effect="drop">{row}</Enter> : row;
 });
 
+function Rest({ ms, columns }: { ms: number; columns: Columns }): ReactNode {
+  const borderColor = useTheme().colours.hairline;
+  const { restHeight: height, numberWidth, smallSize } = columns;
+  return (
+    <View style={[styles.rest, { height, paddingLeft: rowPadding + numberWidth, borderColor }]}>
+      <Text variant="caption" tone="quiet" size={smallSize}>
+        Rest {clockText(ms)}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', gap: 1, paddingHorizontal: rowPadding, borderBottomWidth: 1 },
-  marked: { borderRadius: radius.control },
-  tags: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  end: { flex: 1, alignItems: 'flex-end' },
+  rest: { justifyContent: 'center', borderBottomWidth: 1 },
 });

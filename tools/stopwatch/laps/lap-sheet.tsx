@@ -1,27 +1,74 @@
 import type { ReactNode } from 'react';
 import { NameSheet } from '@/components/name-sheet';
 import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Heading, Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { checkName } from '@/lib/text/short-name';
-import { type Lap } from '../rules/timing';
-import { nameMarks, removeMark } from '../store/marks';
+import { briefRemarks } from './remarks';
+import type { Run } from '../rules/run';
+import type { Lane, Lap } from '../rules/timing';
+import { moveMark, nameMarks, removeMark } from '../store/marks';
+import { lapTitle } from '../text/kinds';
+import { timeText } from '../text/time';
 
-type Props = { runId: string; lap: Lap; number: number; onClose: () => void };
+type Props = { run: Run; lap: Lap; rival: Run | undefined; onClose: () => void };
 
-export function LapSheet({ runId, lap, number, onClose }: Props): ReactNode {
-  function merge(): void {
+/** Names a lap or rep, removes it, or gives it to another person. */
+export function LapSheet({ run, lap, rival, onClose }: Props): ReactNode {
+  const { mark } = lap;
+  const title = [run.lanes[mark.person]?.name, lapTitle(run.plan, lap.number)]
+    .filter(Boolean)
+    .join(', ');
+  const others = run.lanes.filter(({ person }) => person !== mark.person);
+  const merges = run.plan.kind === 'laps';
+
+  function remove(): void {
     onClose();
-    showToast(`Lap ${number} merged into the next`, removeMark(runId, lap.mark));
+    showToast(`${title} ${merges ? 'merged into the next' : 'removed'}`, removeMark(run.id, mark));
+  }
+  function moveTo({ person, name }: Lane): void {
+    onClose();
+    showToast(`Moved to ${name}`, moveMark(run.id, mark, person));
   }
   return (
     <NameSheet
-      title={`Lap ${number}`}
+      title={title}
       label="Lap name"
-      name={lap.mark.name}
+      name={mark.name}
       check={checkName}
-      onSave={(name) => nameMarks(runId, [{ mark: lap.mark, name }])}
+      onSave={(name) => nameMarks(run.id, [{ mark, name }])}
       onClose={onClose}
-      actions={<Button variant="plain" icon="merge" label="Merge into next lap" onPress={merge} />}
+      actions={
+        <>
+          <Button
+            variant="plain"
+            icon={merges ? 'merge' : 'delete'}
+            label={merges ? 'Merge into next lap' : 'Remove'}
+            onPress={remove}
+          />
+          {others.length > 0 && (
+            <>
+              <Heading>Move to</Heading>
+              <Row wrap>
+                {others.map((lane) => (
+                  <Button
+                    key={lane.person}
+                    variant="plain"
+                    grow
+                    label={`Move to ${lane.name}`}
+                    title={lane.name}
+                    onPress={() => moveTo(lane)}
+                  />
+                ))}
+              </Row>
+            </>
+          )}
+          <Text variant="caption" tone="quiet">
+            {[timeText(lap.ms), ...briefRemarks(run.plan, lap, rival)].join(' · ')}
+          </Text>
+        </>
+      }
     />
   );
 }

@@ -5,12 +5,13 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
-import { rowPadding } from './columns';
+import { rowPadding } from './row-frame';
 import { unfinishedMs, type Run } from '../rules/run';
+import { countLastLap } from '../store/marks';
 import { timeText } from '../text/time';
 
 /** The time after the last split of a stopped run. It is in no statistic until it is counted. */
-export function UnfinishedLap({ run, onCount }: { run: Run; onCount: () => void }): ReactNode {
+export function UnfinishedLap({ run }: { run: Run }): ReactNode {
   const { colours } = useTheme();
   return (
     <Row wrap testID="unfinished-lap" style={[styles.row, { borderColor: colours.hairline }]}>
@@ -22,12 +23,17 @@ export function UnfinishedLap({ run, onCount }: { run: Run; onCount: () => void 
           Unfinished
         </Text>
       </View>
-      <Button label="Count as final lap" title="Count it" icon="sports-score" onPress={onCount} />
+      <Button
+        label="Count as final lap"
+        title="Count it"
+        icon="sports-score"
+        onPress={() => countLastLap(run)}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: rowPadding, paddingVertical: space.sm, borderBottomWidth: 1 },
+  row: { paddingLeft: rowPadding, paddingBottom: space.xs, borderBottomWidth: 1 },
   words: { flexGrow: 1 },
 });

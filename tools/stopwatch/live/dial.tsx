@@ -1,26 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { hues, ink, paper } from '@/constants/palette';
-import { lapClock } from './live-clock';
+import { hues, ink, paper, type HueName } from '@/constants/palette';
+import type { LiveClock } from './live-clock';
 import { LiveTurn } from './painters';
-import type { Watch } from '../rules/watch';
 
-type Props = { watch: Watch; targetMs: number | null; size: number };
+export type Turn = {
+  clock: LiveClock;
+  periodMs: number;
+  /** Marked on the rim. */
+  fastestMs?: number;
+  /** The colour of the part that the hand has swept. */
+  swept: HueName;
+};
 
-const minute = 60_000;
+function disc(diameter: number): ViewStyle {
+  return { width: diameter, height: diameter, borderRadius: diameter / 2 };
+}
 
-/** One turn is the target lap, or else the previous lap, or else a minute. */
-export function Dial({ watch, targetMs, size }: Props): ReactNode {
-  const { laps, fastestMs } = watch.lanes[0];
-  const periodMs = targetMs ?? (laps.at(-1)?.ms || minute);
-  const turn = { clock: lapClock(watch), periodMs };
+export function Dial({
+  clock,
+  periodMs,
+  fastestMs,
+  swept,
+  size,
+}: Turn & { size: number }): ReactNode {
+  const turn = { clock, periodMs };
   const half = size / 2;
   const line = Math.max(2, Math.round(size / 24));
-  const disc = (diameter: number): ViewStyle => ({
-    width: diameter,
-    height: diameter,
-    borderRadius: diameter / 2,
-  });
 
   // A half disc turns into view behind each half of the face, which draws the swept part.
   const sweep = (
@@ -30,7 +36,7 @@ export function Dial({ watch, targetMs, size }: Props): ReactNode {
         height: size,
         borderTopLeftRadius: half,
         borderBottomLeftRadius: half,
-        backgroundColor: hues.yellow.from,
+        backgroundColor: hues[swept].from,
       }}
     />
   );
@@ -59,7 +65,7 @@ export function Dial({ watch, targetMs, size }: Props): ReactNode {
         />
       </LiveTurn>
       <View style={[styles.layer, disc(3 * line), { backgroundColor: ink }]} />
-      {laps.length > 0 && (
+      {fastestMs !== undefined && (
         <View
           testID="fastest-mark"
           style={[

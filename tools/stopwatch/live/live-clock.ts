@@ -1,23 +1,23 @@
-import { useEffect, useState } from 'react';
-import { cutToHundredths, lastMarkMs } from '../rules/timing';
+import { useSyncExternalStore } from 'react';
 import type { Watch } from '../rules/watch';
 
-/** A reading that moves by itself from `sinceMono` on, or stands still when that is null. */
-export type LiveClock = { baseMs: number; sinceMono: number | null };
+/** It reads `offsetMs`, plus the monotonic clock while it is moving. */
+export type LiveClock = { offsetMs: number; moving: boolean };
 
-export function readLive({ baseMs, sinceMono }: LiveClock): number {
-  return sinceMono === null ? baseMs : baseMs + performance.now() - sinceMono;
+export function readLive({ offsetMs, moving }: LiveClock): number {
+  return moving ? offsetMs + performance.now() : offsetMs;
 }
 
-export function totalClock({ stoppedAtMs, clock }: Watch): LiveClock {
-  return stoppedAtMs === null
-    ? { baseMs: clock.bankedMs, sinceMono: clock.anchor.mono }
-    : { baseMs: stoppedAtMs, sinceMono: null };
+/** The run's clock. It stays the same object from one mark to the next. */
+export function useRunClock({ stoppedAtMs, clock }: Watch): LiveClock {
+  const offsetMs = stoppedAtMs ?? Math.round(clock.bankedMs - clock.anchor.mono);
+  const moving = stoppedAtMs === null;
+  return { offsetMs, moving };
 }
 
-export function lapClock(watch: Watch): LiveClock {
-  const total = totalClock(watch);
-  return { ...total, baseMs: total.baseMs - cutToHundredths(lastMarkMs(watch)) };
+/** A clock that reads zero when `clock` reads `ms`. */
+export function countingFrom({ offsetMs, moving }: LiveClock, ms: number): LiveClock {
+  return { offsetMs: offsetMs - ms, moving };
 }
 
 /** How far round a dial is, kept within `from` and `to`. */
@@ -26,25 +26,36 @@ export function turnDegrees(ms: number, periodMs: number, from: number, to: numb
   return Math.min(to, Math.max(from, ((Math.max(0, ms) % periodMs) / periodMs) * 360));
 }
 
-const hour = 3_600_000;
-/** The readings at which the face changes shape: a count-in ends, or the time gains a digit. */
-const shapeChanges = [0, hour, 10 * hour, 100 * hour, 1000 * hour, 10_000 * hour];
+// A timeout cannot be weeks long, so a far reading is approached a day at a time.
+const longestWaitMs = 86_400_000;
 
-/** A reading with the same shape as the live one. It renders again only when that shape changes. */
-export function useShapeReading({ baseMs, sinceMono }: LiveClock): number {
-  const [passed, setPassed] = useState({ baseMs, sinceMono, ms: baseMs });
-  const reading = passed.baseMs === baseMs && passed.sinceMono === sinceMono ? passed.ms : baseMs;
-  useEffect(() => {
-    const next = shapeChanges.find((ms) => ms > reading);
-    if (sinceMono === null || next === undefined) return;
-    const wait = next - readLive({ baseMs, sinceMono });
-    // A timeout cannot be weeks long, so a far change is approached a day at a time.
-    const step = Math.min(wait, 24 * hour);
-    const timeout = setTimeout(
-      () => setPassed({ baseMs, sinceMono, ms: next - (wait - step) }),
-      Math.max(0, step),
+/** Calls back once the clock has reached `ms`, and never early. Returns how to call it off. */
+export function whenReached(clock: LiveClock, ms: number, reached: () => void): () => void {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  function wait(): void {
+    timeout = setTimeout(
+      () => (readLive(clock) >= ms ? reached() : wait()),
+      Math.min(Math.ceil(ms - readLive(clock)), longestWaitMs),
     );
-    return () => clearTimeout(timeout);
-  }, [baseMs, sinceMono, reading]);
-  return reading;
+  }
+  if (clock.moving) wait();
+  return () => clearTimeout(timeout);
+}
+
+/** The last of the rising `readings` that the clock has reached. It renders only as that changes. */
+export function useLastReached(clock: LiveClock, readings: readonly number[]): number | undefined {
+  function subscribe(onChange: () => void): () => void {
+    let cancel: (() => void) | undefined;
+    function awaitNext(): void {
+      const next = readings.find((ms) => ms > readLive(clock));
+      if (next === undefined) return;
+      cancel = whenReached(clock, next, () => {
+        awaitNext();
+        onChange();
+      });
+    }
+    awaitNext();
+    return () => cancel?.();
+  }
+  return useSyncExternalStore(subscribe, () => readings.findLast((ms) => ms <= readLive(clock)));
 }

@@ -16,9 +16,9 @@ function paintAll(): void {
   painters.forEach((paint) => paint());
 }
 
-function usePainter({ baseMs, sinceMono }: LiveClock, paint: (ms: number) => void): void {
-  const moving = useInView() && sinceMono !== null;
-  const paintNow = useEffectEvent(() => paint(readLive({ baseMs, sinceMono })));
+function usePainter(clock: LiveClock, paint: (ms: number) => void): void {
+  const moving = useInView() && clock.moving;
+  const paintNow = useEffectEvent(() => paint(readLive(clock)));
   useLayoutEffect(() => paintNow());
   useLayoutEffect(() => {
     if (!moving) return;
@@ -66,14 +66,14 @@ export const LiveText: typeof Phone.LiveText = ({ clock, format, style }) => {
 
 /** The browser's compositor turns it, so a frame costs the main thread nothing. */
 export const LiveTurn: typeof Phone.LiveTurn = ({
-  clock: { baseMs, sinceMono },
+  clock: { offsetMs, moving },
   periodMs,
   from = 0,
   to = 360,
   children,
 }) => {
   const element = useRef<HTMLDivElement>(null);
-  const moving = useInView() && sinceMono !== null;
+  const inView = useInView();
   useLayoutEffect(() => {
     const keyframes = [0, from, to, 360].map((degrees) => ({
       offset: degrees / 360,
@@ -86,10 +86,10 @@ export const LiveTurn: typeof Phone.LiveTurn = ({
       fill: 'backwards',
     });
     if (!turn) return;
-    if (!moving) turn.pause();
-    turn.currentTime = readLive({ baseMs, sinceMono });
+    if (!moving || !inView) turn.pause();
+    turn.currentTime = readLive({ offsetMs, moving });
     return () => turn.cancel();
-  }, [baseMs, sinceMono, moving, periodMs, from, to]);
+  }, [offsetMs, moving, inView, periodMs, from, to]);
   return (
     <div ref={element} style={{ position: 'absolute', inset: 0 }}>
       {children}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { HeroCard, heroInset } from '@/components/ui/card';
 import { Panes, usePanes } from '@/components/ui/panes';
@@ -11,12 +11,10 @@ import { useQuery } from '@/hooks/use-query';
 import { MissingRun } from './missing-run';
 import { RunMenu } from './run-menu';
 import { useTakeOver } from './use-take-over';
-import { UnfinishedLap } from '../laps/unfinished-lap';
-import { unfinishedMs, type Run } from '../rules/run';
-import { RunTabs, type RunTab } from '../run-tabs';
-import { countLastLap } from '../store/marks';
+import type { Run } from '../rules/run';
 import { runAgain } from '../store/plan';
 import { savedRunQuery } from '../store/queries';
+import { RunTabs } from '../tabs/run-tabs';
 import { raceText } from '../text/figures';
 import { kinds } from '../text/kinds';
 import { joinFacts, planText } from '../text/plan';
@@ -34,7 +32,6 @@ export function RunScreen(): ReactNode {
 }
 
 function RunDetail({ run }: { run: Run }): ReactNode {
-  const [tab, setTab] = useState<RunTab>('laps');
   const { twoPanes, width } = usePanes();
   const numbers = useNumbers();
   const titleOf = useRunTitle();
@@ -64,18 +61,7 @@ function RunDetail({ run }: { run: Run }): ReactNode {
   );
   return (
     <Panes first={summary}>
-      <RunTabs
-        run={run}
-        rival={rival}
-        width={width}
-        tab={tab}
-        onTab={setTab}
-        aboveLaps={
-          unfinishedMs(run) > 0 ? (
-            <UnfinishedLap run={run} onCount={() => countLastLap(run)} />
-          ) : undefined
-        }
-      />
+      <RunTabs run={run} rival={rival ?? undefined} width={width} />
       {!twoPanes && again}
       {question}
     </Panes>

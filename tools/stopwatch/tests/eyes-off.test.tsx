@@ -1,39 +1,150 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
+  activate,
   announcements,
   choose,
   control,
   hasControl,
+  hold,
   openApp,
   press,
+  restartApp,
   setActivity,
   settle,
+  type,
   wait,
 } from '@/test/support/app';
 import { feedback } from '@/test/support/native/feedback';
 import { disk } from '@/test/support/native/sqlite';
-import { fromMenu, pass, rowCount, runLaps, shown, touch } from '@/test/support/stopwatch';
+import { pressVolumeKey, system } from '@/test/support/native/system';
+import {
+  fromMenu,
+  landSecond,
+  markAt,
+  pass,
+  row,
+  rowCount,
+  runLaps,
+  shown,
+  touch,
+} from '@/test/support/stopwatch';
+import { land } from '@/test/support/touch';
 
 beforeEach(() => openApp('stopwatch'));
 
-test('on the big display a tap anywhere is a lap, until it is locked; a long press releases it', async () => {
-  await touch('Start');
-  await press('Big display');
-  pass(2000);
-  await touch('Lap');
-  await press('Lock');
-  pass(2000);
-  for (const name of ['Lap', 'Stop', 'Close big display', 'Hold to unlock']) await touch(name);
-  expect([hasControl('Stop'), hasControl('Hold to unlock'), await shown()]).toEqual([
-    true,
-    true,
-    '00:04',
-  ]);
+describe('the big display', () => {
+  async function lapsMade() {
+    await press('Close big display');
+    return screen
+      .queryAllByTestId(/^lap-\d/)
+      .map(({ props }) => /[\d.]+(?= seconds)/.exec(props.accessibilityLabel)[0])
+      .reverse();
+  }
 
-  fireEvent(control('Hold to unlock'), 'longPress');
-  await settle();
-  await press('Close big display');
+  beforeEach(async () => {
+    await touch('Start');
+    await press('Big display');
+    pass(2000);
+  });
+
+  test('a lap has the time of landing, and a bounce, a swipe or a resting finger makes none', async () => {
+    const tap = land(control('Lap'));
+    pass(200);
+    expect(screen.queryByTestId('held-lap')).toBeNull();
+    tap.lift();
+    pass(50);
+    await touch('Lap');
+    pass(1000);
+    land(control('Lap')).cancel();
+    const grip = land(control('Lap'));
+    pass(1500);
+    landSecond(control('Lap'), control('Lap')).lift();
+    pass(500);
+    grip.lift();
+    expect(await lapsMade()).toEqual(['2.00', '2.75']);
+  });
+
+  test('Hold to stop is a lap when tapped, and stops at the moment of landing when held', async () => {
+    await touch('Hold to stop');
+    pass(1000);
+    await hold('Hold to stop', 700);
+    expect([await shown(), hasControl('Resume')]).toEqual(['00:03.00', true]);
+    await press('Undo stop');
+    pass(1300);
+    await touch('Lap');
+    expect(await lapsMade()).toEqual(['2.00', '3.00']);
+  });
+
+  test('the lock stops every touch, and stays released when the holding finger lifts', async () => {
+    await press('Lock');
+    for (const name of ['Lap', 'Close big display', 'Hold to unlock']) await touch(name);
+    await hold('Hold to stop', 700);
+    expect([hasControl('Hold to stop'), hasControl('Hold to unlock')]).toEqual([true, true]);
+    await hold('Hold to unlock', 900);
+    expect(hasControl('Lock')).toBe(true);
+    expect(await lapsMade()).toEqual([]);
+  });
+
+  test('Undo lap works beside a gripping finger, and makes no lap itself', async () => {
+    await markAt([
+      [0, 'Lap'],
+      [1000, 'Lap'],
+    ]);
+    const grip = land(control('Lap'));
+    pass(2000);
+    landSecond(control('Undo lap'), control('Lap')).lift();
+    grip.lift();
+    expect(await lapsMade()).toEqual(['2.00']);
+  });
+});
+
+test('a lap is spoken when asked, and held large for a few seconds, with ahead or behind', async () => {
+  await runLaps([5000]);
+  expect(feedback.spoken).toEqual([]);
+  await fromMenu('Pace, target and sound');
+  await type('Target seconds', '72');
+  await press('Speak laps', 'switch');
+  await press('Close');
+  await press('Big display');
+  await markAt([[71_400, 'Lap']]);
+  expect(feedback.spoken.at(-1)).toBe('Lap 2, 1 minute 11.40 seconds, 0.60 ahead');
+  expect(screen.getByTestId('held-lap')).toHaveTextContent(/Lap 21:11\.40.*0\.60 ahead/);
+  await wait(5000);
+  expect(screen.queryByTestId('held-lap')).toBeNull();
+});
+
+test('the volume keys work on Android once switched on, in view, and stop no locked display', async () => {
+  const key = async (...how) => {
+    let taken;
+    act(() => void (taken = pressVolumeKey(...how)));
+    await settle();
+    return taken;
+  };
+  system.installed = true;
+  await restartApp('stopwatch');
+  expect(await key('up')).toBe(false);
+  await fromMenu('Pace, target and sound');
+  expect(hasControl('Volume keys', 'switch')).toBe(Platform.OS === 'android');
+  if (Platform.OS !== 'android') return;
+  await press('Volume keys', 'switch');
+  await press('Close');
+  await key('up');
+  pass(5200);
+  await key('down', { msAgo: 200, repeats: 3 });
   expect(rowCount()).toBe(1);
+  expect(row(1)).toHaveTextContent(/^100:05\.00/);
+  await press('Big display');
+  await press('Lock');
+  await key('up');
+  await key('down');
+  await activate('Hold to unlock');
+  await press('Close big display');
+  expect([rowCount(), hasControl('Stop')]).toEqual([2, true]);
+  await key('up');
+  expect(hasControl('Resume')).toBe(true);
+  await press('Saved runs');
+  expect(await key('up')).toBe(false);
 });
 
 test('the screen stays awake only while a running stopwatch is in view', async () => {
@@ -66,7 +177,10 @@ test('start, lap and stop each feel different, are spoken, and are silent unless
   await press('Beep on each press', 'switch');
   await press('Close');
   pass(1000);
-  await runLaps([1000]);
+  await markAt([
+    [0, 'Resume'],
+    [1000, 'Lap'],
+  ]);
   expect(feedback.sounds.map(({ name }) => name)).toEqual(['go', 'beep']);
 });
 

@@ -1,0 +1,63 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/tokens';
+import { PersonButton, type TapPerson } from './person-button';
+import type { LiveClock } from '../live/live-clock';
+import type { Timing } from '../rules/timing';
+
+type Props = { timing: Timing; clock: LiveClock; width: number; onTapPerson: TapPerson };
+
+const gap = space.sm;
+const narrowest = 150;
+const [lowest, tallest] = [78, 136];
+const alwaysInSight = 6;
+
+/** A button for each person, in the order of their names. */
+export function PeopleGrid({
+  timing: { plan, lanes },
+  clock,
+  width,
+  onTapPerson,
+}: Props): ReactNode {
+  const window = useRef<View>(null);
+  const [room, setRoom] = useState(0);
+  const columns = Math.min(lanes.length, Math.max(2, Math.floor(width / narrowest)));
+  const rows = Math.ceil(lanes.length / columns);
+  const rowsInSight = Math.min(
+    rows,
+    Math.max(Math.ceil(alwaysInSight / columns), Math.floor((room + gap) / (lowest + gap))),
+  );
+  const height = Math.min(tallest, Math.max(lowest, Math.floor((room + gap) / rowsInSight - gap)));
+  return (
+    <View
+      ref={window}
+      collapsable={false}
+      style={styles.window}
+      onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+    >
+      {/* A list that cannot scroll must not take a touch that slips a little. */}
+      <ScrollView
+        scrollEnabled={rows * (height + gap) - gap > room}
+        contentContainerStyle={styles.grid}
+      >
+        {lanes.map((lane) => (
+          <PersonButton
+            key={lane.person}
+            plan={plan}
+            lane={lane}
+            clock={clock}
+            width={Math.floor((width + gap) / columns - gap)}
+            height={height}
+            within={window}
+            onTapPerson={onTapPerson}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap },
+});
