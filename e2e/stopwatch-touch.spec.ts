@@ -1,5 +1,5 @@
-import { choose, control, expect, press, test } from './support/app';
 import { elapsed, openWithClockHeld, planGroup } from './stopwatch-steps';
+import { choose, control, expect, press, test } from './support/app';
 import { land, pointOf, tap } from './support/touch';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });

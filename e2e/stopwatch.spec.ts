@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { elapsed, fromMenu, openWithClockHeld, planGroup, runLaps } from './stopwatch-steps';
 import { choose, control, expect, field, press, reload, test } from './support/app';
 import { expectSoundLook, setTextScale } from './support/look';
-import { elapsed, fromMenu, openWithClockHeld, planGroup, runLaps } from './stopwatch-steps';
 
 test('acceptance 6: laps', async ({ page }) => {
   await openWithClockHeld(page);

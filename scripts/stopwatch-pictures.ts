@@ -22,6 +22,11 @@ export async function drawStopwatchPictures(
 
   async function runTo(ms: number): Promise<void> {
     await page.clock.fastForward(ms - readingMs);
+    // The dial is turned by the compositor, which the test clock does not reach.
+    await page.evaluate((skippedMs) => {
+      for (const turn of document.getAnimations())
+        if (turn.playState === 'running') turn.currentTime = Number(turn.currentTime) + skippedMs;
+    }, ms - readingMs);
     readingMs = ms;
   }
   async function time(taps: Tap[], untilMs: number): Promise<void> {

@@ -93,7 +93,7 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
         <Control
           label={job.label}
           {...surface}
-          style={({ pressed }) => [styles.surface, pressed && styles.flash]}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.flash]}
         />
       )}
       <Corners locked={locked} onLocked={setLocked} canUndo={session.marks.length > 0} />
@@ -147,8 +147,7 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stretched: { alignSelf: 'stretch' },
-  // A browser would take a second finger for a pinch.
-  surface: { ...StyleSheet.absoluteFill, ...({ touchAction: 'none' } as object) },
+
   flash: { backgroundColor: paper, opacity: 0.25 },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   untouchable: { pointerEvents: 'none' },

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Stack } from '@/components/ui/layout';
 import { Panes, usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { TextScaleLimit, useTheme } from '@/contexts/theme';
-import { MainButtons, stageOf } from './controls/main-buttons';
+import { MainButtons, onItsSide, stageOf } from './controls/main-buttons';
 import { markJob } from './controls/mark-job';
 import { UndoMark, UndoStop, useFreshStop } from './controls/undo-buttons';
 import { useHandsFree } from './controls/use-hands-free';
@@ -59,6 +60,8 @@ function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
     </TextScaleLimit>
   );
 
+  const planOverRows = twoPanes && room < onItsSide && !group;
+
   let face: ReactNode;
   let body: ReactNode;
   if (stage === 'ready') {
@@ -87,41 +90,38 @@ function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
           />
         )}
         {!group && <Standing run={run} rival={rival} finished={stage === 'stopped'} />}
-        {planLine}
+        {!planOverRows && planLine}
       </>
     );
     body = (
-      <RunTabs
-        run={run}
-        rival={rival}
-        width={width}
-        running={stage === 'running'}
-        action={<UndoMark outlined disabled={session.marks.length === 0} />}
-        people={
-          group ? (
-            <PeopleGrid timing={session} clock={clock} width={width} onTapPerson={tapPerson} />
-          ) : undefined
-        }
-      />
+      <Stack gap="sm" grow>
+        {planOverRows && planLine}
+        <RunTabs
+          run={run}
+          rival={rival}
+          width={width}
+          running={stage === 'running'}
+          action={<UndoMark outlined disabled={session.marks.length === 0} />}
+          people={
+            group ? (
+              <PeopleGrid timing={session} clock={clock} width={width} onTapPerson={tapPerson} />
+            ) : undefined
+          }
+        />
+      </Stack>
     );
   }
   const buttons = (
-    <MainButtons
-      plan={plan}
-      stage={stage}
-      job={markJob(plan, phase)}
-      width={width}
-      compact={compact}
-    />
+    <MainButtons plan={plan} stage={stage} job={markJob(plan, phase)} width={width} room={room} />
   );
 
   return twoPanes ? (
     <Panes
       first={
         <Stack gap="sm" grow>
-          <Stack gap="sm" grow>
-            {face}
-          </Stack>
+          <ScrollView>
+            <Stack gap="sm">{face}</Stack>
+          </ScrollView>
           {buttons}
         </Stack>
       }

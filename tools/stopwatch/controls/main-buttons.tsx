@@ -10,7 +10,11 @@ import type { Watch } from '../rules/watch';
 
 export type Stage = 'ready' | 'running' | 'stopped';
 
-type Props = { plan: Plan; stage: Stage; job: Face; width: number; compact: boolean };
+type Props = { plan: Plan; stage: Stage; job: Face; width: number; room: number };
+
+/** The `room` below which a window is as short as a phone on its side. */
+export const onItsSide = 0.7;
+const sideHeight = 64;
 
 export function stageOf({ startedAt, stoppedAtMs }: Watch): Stage {
   return stoppedAtMs === null ? 'running' : startedAt === null ? 'ready' : 'stopped';
@@ -23,15 +27,23 @@ export const startOrStop = {
 } as const;
 
 /** Each side stays one button as its job changes, so a screen reader keeps its place. */
-export function MainButtons({ plan, stage, job, width, compact }: Props): ReactNode {
+export function MainButtons({ plan, stage, job, width, room }: Props): ReactNode {
   const finishing = plan.kind === 'finish' && stage !== 'stopped';
   const alone = plan.kind === 'group' && stage !== 'stopped';
   const rightWidth = Math.round((width - space.md) * (finishing ? 0.32 : alone ? 0.66 : 0.5));
+  const height = room < onItsSide ? sideHeight : size.mainButton;
+  const finisherHeight = room < onItsSide ? sideHeight : room < 1 ? 96 : 120;
   const leftWidth = width - space.md - rightWidth;
   return (
     <Row gap="md" align="flex-end" style={styles.row}>
       {stage === 'stopped' ? (
-        <LandingButton label="Reset" icon="restart-alt" width={leftWidth} act={pressReset} />
+        <LandingButton
+          label="Reset"
+          icon="restart-alt"
+          width={leftWidth}
+          height={height}
+          act={pressReset}
+        />
       ) : (
         !alone && (
           <LandingButton
@@ -39,16 +51,16 @@ export function MainButtons({ plan, stage, job, width, compact }: Props): ReactN
             icon={job.icon}
             hue={job.hue}
             width={leftWidth}
-            height={finishing ? (compact ? 96 : 120) : size.mainButton}
+            height={finishing ? finisherHeight : height}
             disabled={stage === 'ready'}
             act={pressMark}
           />
         )
       )}
       {stage === 'running' && needsHoldToStop(plan) ? (
-        <HoldToStop width={rightWidth} />
+        <HoldToStop width={rightWidth} height={height} />
       ) : (
-        <LandingButton {...startOrStop[stage]} width={rightWidth} />
+        <LandingButton {...startOrStop[stage]} width={rightWidth} height={height} />
       )}
     </Row>
   );

@@ -26,8 +26,8 @@ export function ThumbButton({
   const { textScale } = useTheme();
   const { label, disabled } = control;
   const tone = disabled ? 'quiet' : 'text';
-  const room = width - depth.button - 2 * (stroke.thick + space.xs);
-  const oneLine = fittedSize(label, room - iconSize - space.sm, 'title', textScale);
+  const room = width - depth.button - 2 * (stroke.thick + space.sm);
+  const oneLine = fittedSize(label, room - iconSize - space.xs, 'title', textScale);
   const narrow = oneLine < smallestOneLine;
   return (
     <Slab
@@ -43,7 +43,14 @@ export function ThumbButton({
         variant="title"
         tone={tone}
         align="center"
-        size={narrow ? 16 : oneLine}
+        size={
+          narrow
+            ? Math.min(
+                16,
+                ...label.split(' ').map((word) => fittedSize(word, room, 'title', textScale)),
+              )
+            : oneLine
+        }
         style={styles.words}
       >
         {label}
@@ -61,6 +68,12 @@ export function LandingButton({
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
   words: { flexShrink: 1 },
 });

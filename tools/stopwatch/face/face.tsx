@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard, heroInset } from '@/components/ui/card';
+import { Row, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { size, space } from '@/constants/tokens';
 import { HueScope, TextScaleLimit } from '@/contexts/theme';
@@ -17,6 +18,7 @@ import type { Phase } from '../rules/phase';
 import { unfinishedMs, type Run } from '../rules/run';
 import { distanceText } from '../text/figures';
 import { kinds } from '../text/kinds';
+import { joinFacts } from '../text/plan';
 
 type Props = {
   stopwatch: Stopwatch;
@@ -51,37 +53,84 @@ export function Face({
   const inner = width - heroInset;
   const times = readouts(stopwatch, phase, clock);
   const lapping = running && kind !== 'finish';
-  const hue = kind === 'finish' ? 'violet' : running && phase.kind === 'rest' ? 'blue' : 'pink';
+
   const dialShown = lapping || unfinishedMs(run) > 0;
 
+  if (lapping && phase.kind === 'rest')
+    return <RestFace {...times} width={inner} compact={compact} />;
   return (
-    <HueScope hue={hue}>
+    <HueScope hue={kind === 'finish' ? 'violet' : 'pink'}>
       <HeroCard compact={compact}>
-        <MainDigits
-          {...(lapping ? times.big : totalReadout(clock))}
-          width={inner}
-          height={scale.big}
-          swaps={running && kind === 'laps'}
-        />
-        <View style={[styles.below, { height: kind === 'finish' ? size.control : scale.below }]}>
-          {dialShown && <Dial {...times.turn} size={scale.below - space.xs} />}
-          {lapping ? (
-            <SmallTimes {...times} scale={scale} width={inner - scale.below - size.target} />
-          ) : (
-            <TextScaleLimit max={1.1}>
-              <View style={[styles.words, !dialShown && styles.centred]}>
-                {freshStop ? (
-                  <UndoStop />
-                ) : (
-                  <Summary run={run} status={running && statusText(run, phase)} />
-                )}
-              </View>
-            </TextScaleLimit>
-          )}
-          <View style={styles.corner}>
-            <BigDisplayButton />
+        <View>
+          <MainDigits
+            {...(lapping ? times.big : totalReadout(clock))}
+            width={inner}
+            height={scale.big}
+            swaps={running && kind === 'laps'}
+          />
+          <View style={[styles.below, { height: kind === 'finish' ? size.control : scale.below }]}>
+            {dialShown && <Dial {...times.turn} size={scale.below - space.xs} />}
+            {lapping ? (
+              <SmallTimes {...times} scale={scale} width={inner - scale.below - size.target} />
+            ) : (
+              <TextScaleLimit max={1.1}>
+                <View style={[styles.words, !dialShown && styles.centred]}>
+                  {freshStop ? (
+                    <UndoStop />
+                  ) : (
+                    <Summary run={run} status={running ? statusText(run, phase) : undefined} />
+                  )}
+                </View>
+              </TextScaleLimit>
+            )}
+            <View style={styles.corner}>
+              <BigDisplayButton />
+            </View>
           </View>
         </View>
+      </HeroCard>
+    </HueScope>
+  );
+}
+
+function RestFace({
+  big,
+  small,
+  caption,
+  turn,
+  width,
+  compact,
+}: Readouts & { width: number; compact: boolean }): ReactNode {
+  const scale = sizes[compact ? 'compact' : 'roomy'];
+  const height = scale.big + scale.below;
+  const dialSize = 2 * Math.round(Math.min(height * 0.4, width * 0.16));
+  const rest = width - dialSize - space.sm;
+  return (
+    <HueScope hue="blue">
+      <HeroCard compact={compact}>
+        <Row style={{ height }}>
+          <Dial {...turn} size={dialSize} />
+          <Stack gap="none" grow>
+            <MainDigits {...big} width={rest} height={height - 3 * scale.caption} />
+            <Row gap="xs" style={styles.indented}>
+              <Text variant="strong" size={scale.caption}>
+                {small.label}
+              </Text>
+              <Digits
+                clock={small.clock}
+                testID={small.testID}
+                width={rest / 2}
+                size={scale.caption}
+              />
+            </Row>
+            <Text variant="strong" size={scale.caption} style={styles.indented}>
+              {caption}
+            </Text>
+          </Stack>
+          <View style={[styles.corner, styles.low]}>
+            <BigDisplayButton />
+          </View>
+        </Row>
       </HeroCard>
     </HueScope>
   );
@@ -108,15 +157,21 @@ function SmallTimes({
   );
 }
 
-function Summary({ run, status }: { run: Run; status: string | false }): ReactNode {
+function Summary({ run, status }: { run: Run; status: string | undefined }): ReactNode {
   const numbers = useNumbers();
   const count = run.lanes[0].laps.length;
-  const covered =
-    count > 0 ? [plural(count, kinds[run.plan.kind].noun), distanceText(run, numbers)] : [];
+  const covered = joinFacts([plural(count, kinds[run.plan.kind].noun), distanceText(run, numbers)]);
   return (
-    <Text variant="heading" align="center">
-      {status || ['Stopped', ...covered].filter(Boolean).join(' · ')}
-    </Text>
+    <>
+      <Text variant="heading" align="center">
+        {status ?? 'Stopped'}
+      </Text>
+      {!status && count > 0 && (
+        <Text variant="strong" align="center">
+          {covered}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -129,6 +184,8 @@ const styles = StyleSheet.create({
     paddingRight: space.xxl,
   },
   words: { flexShrink: 1 },
+  indented: { marginLeft: space.md },
+  low: { bottom: -space.xs },
   centred: { marginLeft: space.xxl },
   corner: { position: 'absolute', right: -space.md },
 });

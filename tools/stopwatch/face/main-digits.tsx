@@ -7,6 +7,7 @@ import { size } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { now } from '@/lib/clock';
 import { announce } from '@/lib/device/announce';
+import { sizeToFit } from '@/lib/text/fit';
 import { statusText, type Readout } from './readouts';
 import { Digits } from '../live/digits';
 import { phaseOf } from '../rules/phase';
@@ -57,7 +58,7 @@ export function MainDigits({
       style={({ pressed }) => [styles.digits, { height }, pressed && styles.pressed]}
     >
       {named && (
-        <Text variant="label" size={12}>
+        <Text variant="label" size={sizeToFit(label.toUpperCase(), width, 12, 1)}>
           {label}
         </Text>
       )}

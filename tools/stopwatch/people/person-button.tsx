@@ -49,7 +49,7 @@ export const PersonButton = memo(function PersonButton({
   });
   const last = lane.laps.at(-1);
   const state = phase.kind === 'lap' ? lapTitle(plan, phase.number) : states[phase.kind];
-  const lastName = phase.kind === 'lap' ? 'Last' : lapTitle(plan, lane.laps.length);
+  const lastName = phase.kind === 'lap' ? 'Last' : `${lapTitle(plan, lane.laps.length)}:`;
   const own =
     phase.kind === 'done'
       ? { offsetMs: last?.splitMs ?? 0, moving: false }

@@ -16,6 +16,7 @@ import {
   wait,
 } from '@/test/support/app';
 import { feedback } from '@/test/support/native/feedback';
+import { notifications } from '@/test/support/native/notifications';
 import { disk } from '@/test/support/native/sqlite';
 import { pressVolumeKey, system } from '@/test/support/native/system';
 import {
@@ -27,6 +28,7 @@ import {
   rowCount,
   runLaps,
   shown,
+  stopAndReset,
   touch,
 } from '@/test/support/stopwatch';
 import { land } from '@/test/support/touch';
@@ -218,4 +220,18 @@ describe('with a count-in', () => {
       [{ startedAt: null }],
     ]);
   });
+});
+
+test('Android is offered the lock screen once after the first Reset, and under More until it has it', async () => {
+  const offer = 'Show on the lock screen';
+  const android = Platform.OS === 'android';
+  for (const offered of [android, false]) {
+    await runLaps([1000]);
+    expect(hasControl(offer)).toBe(false);
+    await stopAndReset();
+    expect([hasControl(offer), notifications.timesAsked]).toEqual([offered, 0]);
+  }
+  if (android) await fromMenu(offer);
+  await press('More');
+  expect([hasControl(offer), notifications.timesAsked]).toEqual([false, Number(android)]);
 });

@@ -192,10 +192,10 @@ describe('Group', () => {
       [42_000, lane1],
     ]);
     expect(screen.getByText(/Lane 1 .*rest/)).toBeOnTheScreen();
-    expect(person(1)).toHaveTextContent(/Rep 1 00:30\.00/);
+    expect(person(1)).toHaveTextContent(/Rep 1: 00:30\.00/);
     pass(3000);
     await press('Record anyway');
-    expect(person(1)).toHaveTextContent(/Rep 2 00:12\.00/);
+    expect(person(1)).toHaveTextContent(/Rep 2: 00:12\.00/);
     expect(hasControl('Record anyway')).toBe(false);
   });
 

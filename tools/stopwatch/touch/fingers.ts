@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import {
   Platform,
   type GestureResponderEvent,
@@ -13,10 +13,10 @@ import { ignore, type Follow, type Following, type Point } from './gestures';
 // The responder system serves one finger at a time, so these follow raw touches by identifier.
 
 type ViewRef = RefObject<View | null>;
-type Target = { view: ViewRef; within: ViewRef | undefined; follow: Follow };
+type Place = { view: ViewRef; within: ViewRef | undefined };
 
-const targets = new Set<Target>();
-const fingers = new Map<string, { landedAt: number; target: Target; following: Following }>();
+const targets = new Map<Follow, Place>();
+const fingers = new Map<string, { landedAt: number; follow: Follow; following: Following }>();
 
 function pointOf({ pageX, pageY, timestamp }: NativeTouchEvent): Point {
   return { x: pageX, y: pageY, timestamp };
@@ -32,13 +32,13 @@ function areaAround(view: ViewRef, { x, y }: Point): number {
   return area;
 }
 
-function innermostAt(point: Point): Target | undefined {
-  let found: Target | undefined;
+function innermostAt(point: Point): Follow | undefined {
+  let found: Follow | undefined;
   let smallest = Infinity;
-  for (const target of targets) {
-    if (target.within && areaAround(target.within, point) === Infinity) continue;
-    const area = areaAround(target.view, point);
-    if (area < smallest) [found, smallest] = [target, area];
+  for (const [follow, { view, within }] of targets) {
+    if (within && areaAround(within, point) === Infinity) continue;
+    const area = areaAround(view, point);
+    if (area < smallest) [found, smallest] = [follow, area];
   }
   return found;
 }
@@ -49,7 +49,7 @@ function release(identifier: string): Following | undefined {
   return following;
 }
 
-function land({ nativeEvent }: GestureResponderEvent, hearer: Target): void {
+function land({ nativeEvent }: GestureResponderEvent, hearer: Follow): void {
   const alone = nativeEvent.touches.length === 1;
   for (const touch of nativeEvent.changedTouches) {
     const taken = fingers.get(touch.identifier)?.landedAt === touch.timestamp;
@@ -58,10 +58,10 @@ function land({ nativeEvent }: GestureResponderEvent, hearer: Target): void {
     release(touch.identifier)?.cancel?.();
     const point = pointOf(touch);
     // Android sends every finger to the view under the first one.
-    const target = Platform.OS === 'android' && !alone ? innermostAt(point) : hearer;
-    if (!target) continue;
-    const following = target.follow({ ...point, alone });
-    fingers.set(touch.identifier, { landedAt: touch.timestamp, target, following });
+    const follow = Platform.OS === 'android' && !alone ? innermostAt(point) : hearer;
+    if (!follow) continue;
+    const following = follow({ ...point, alone });
+    fingers.set(touch.identifier, { landedAt: touch.timestamp, follow, following });
   }
 }
 
@@ -84,16 +84,16 @@ const afterLanding: ViewProps = {
 export function useFingers(follow: Follow, within?: ViewRef): ViewProps & { ref?: ViewRef } {
   const view = useRef<View>(null);
   const latest = useLatestCallback(follow);
-  const [target] = useState<Target>({ view, within, follow: latest });
+
   const listening = useIsFocused() && follow !== ignore;
   useEffect(() => {
     if (!listening) return;
-    targets.add(target);
+    targets.set(latest, { view, within });
     return () => {
-      targets.delete(target);
+      targets.delete(latest);
       for (const [identifier, finger] of fingers)
-        if (finger.target === target) release(identifier)?.cancel?.();
+        if (finger.follow === latest) release(identifier)?.cancel?.();
     };
-  }, [listening, target]);
-  return { ref: view, onTouchStart: (event) => land(event, target), ...afterLanding };
+  }, [listening, latest, within]);
+  return { ref: view, onTouchStart: (event) => land(event, latest), ...afterLanding };
 }

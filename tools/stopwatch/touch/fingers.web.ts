@@ -1,7 +1,7 @@
-import { useEffect, useState, type PointerEvent, type SyntheticEvent } from 'react';
+import { useEffect, useRef, useState, type PointerEvent, type SyntheticEvent } from 'react';
 import type { ViewProps } from 'react-native';
 import type * as Phone from './fingers';
-import type { Following, Point } from './gestures';
+import { ignore, type Following, type Point } from './gestures';
 
 // A browser's pointer events cover the mouse too, and each goes to the view under it.
 
@@ -9,7 +9,13 @@ function pointOf({ nativeEvent }: PointerEvent): Point {
   return { x: nativeEvent.pageX, y: nativeEvent.pageY, timestamp: nativeEvent.timeStamp };
 }
 
-export const useFingers: typeof Phone.useFingers = (follow) => {
+export const useFingers: typeof Phone.useFingers = (follow, within) => {
+  const view = useRef<HTMLElement>(null);
+  const listening = follow !== ignore;
+  useEffect(() => {
+    // The browser would take a second finger for a pinch, and cancel both.
+    if (listening) view.current?.style.setProperty('touch-action', within ? 'pan-y' : 'none');
+  }, [listening, within]);
   const [fingers] = useState(() => new Map<number, Following>());
   useEffect(() => () => fingers.forEach((following) => following.cancel?.()), [fingers]);
 
@@ -19,6 +25,7 @@ export const useFingers: typeof Phone.useFingers = (follow) => {
     return following;
   }
   return {
+    ref: view,
     onPointerDown(event: PointerEvent) {
       if (event.button === 0)
         fingers.set(event.pointerId, follow({ ...pointOf(event), alone: event.isPrimary }));
