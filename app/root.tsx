@@ -1,7 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { useSettings } from '@/hooks/use-settings';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useSignal } from '@/hooks/use-signal';
+import { somethingToLoseQuery } from '@/lib/backup/holdings';
+import { askToKeepFile } from '@/lib/db/raw-file';
 import { hideSplash } from '@/lib/device/start-up';
+import { settingsQuery } from '@/lib/settings';
 import { launchState } from './launch';
 import { Navigator } from './navigator';
 import { Providers } from './providers';
@@ -23,9 +25,23 @@ export function Root(): ReactNode {
 }
 
 function App(): ReactNode {
+  const { value: settings, error } = useSignal(settingsQuery.state);
+  // The theme holds while a restore reads the settings again, so the wrong one never flashes.
+  const [theme, setTheme] = useState(settings?.theme ?? 'system');
+  if (settings && settings.theme !== theme) setTheme(settings.theme);
   return (
-    <Providers theme={useSettings().theme}>
-      <Navigator />
+    <Providers theme={theme}>
+      {error ? <StorageProblem problem="unreadable" /> : <Navigator />}
+      <LastingStorage />
     </Providers>
   );
+}
+
+/** Asks no sooner than it must, because some browsers put the question to the user. */
+function LastingStorage(): ReactNode {
+  const somethingToLose = useSignal(somethingToLoseQuery.state).value;
+  useEffect(() => {
+    if (somethingToLose) askToKeepFile();
+  }, [somethingToLose]);
+  return null;
 }

@@ -11,6 +11,8 @@ export type Settings = {
   defaultFrom: string;
   defaultTo: string;
   favouriteHintSeen: boolean;
+  backupHintSeen: boolean;
+  lastBackupAt: number | null;
 };
 
 export const maxDecimals = 6;
@@ -23,18 +25,31 @@ export function defaultSettings(): Settings {
     defaultFrom: 'EUR',
     defaultTo: 'USD',
     favouriteHintSeen: false,
+    backupHintSeen: false,
+    lastBackupAt: null,
   };
 }
 
 export const settingsQuery = createQuery<Settings>(async (db) => {
   const row = await db.getFirstAsync<Stored<Settings>>('SELECT * FROM settings');
-  return row ? { ...row, favouriteHintSeen: Boolean(row.favouriteHintSeen) } : defaultSettings();
+  if (!row) return defaultSettings();
+  return {
+    ...row,
+    favouriteHintSeen: Boolean(row.favouriteHintSeen),
+    backupHintSeen: Boolean(row.backupHintSeen),
+  };
 });
+
+/** Choosing the currency that is on the other side swaps the two. */
+function withTwoCurrencies(before: Settings, after: Settings): Settings {
+  if (after.defaultFrom !== after.defaultTo) return after;
+  return { ...after, defaultFrom: before.defaultTo, defaultTo: before.defaultFrom };
+}
 
 export function changeSettings(changes: Partial<Settings>): void {
   const before = settingsQuery.peek();
   if (!before) return;
-  const settings = { ...before, ...changes };
+  const settings = withTwoCurrencies(before, { ...before, ...changes });
   settingsQuery.update(() => settings);
   void save(upsert('settings', { ...settings, id: 1 }));
 

@@ -4,8 +4,12 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Rule, Stack } from '@/components/ui/layout';
 import { Heading, Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { useMomentFormat } from '@/hooks/use-date-format';
+import { useSettings } from '@/hooks/use-settings';
 import { eraseAllData, type EraseResult } from '@/lib/db/lifecycle';
 import { clearHistory } from '@/lib/history';
+import { RestoreButton } from './restore-button';
+import { SaveBackupButton } from './save-backup-button';
 
 const eraseNotices: Record<EraseResult, string> = {
   erased: 'All data erased',
@@ -23,6 +27,8 @@ async function erase(): Promise<void> {
 
 export function DataSection(): ReactNode {
   const [asking, setAsking] = useState<'clear' | 'erase'>();
+  const { lastBackupAt } = useSettings();
+  const momentText = useMomentFormat();
   const close = (): void => setAsking(undefined);
   return (
     <Stack gap="md">
@@ -32,6 +38,16 @@ export function DataSection(): ReactNode {
         Everything stays on this device. There is no account, and there are no ads or tracking. The
         app goes online only when you refresh currency rates.
       </Text>
+      <Text>
+        This is the only copy, and no cloud backup includes it. A backup file keeps it safe, and
+        moves it to a new phone.
+      </Text>
+      <Text variant="strong">
+        {lastBackupAt === null ? 'No backup yet' : `Last backup: ${momentText(lastBackupAt)}`}
+      </Text>
+      <SaveBackupButton />
+      <RestoreButton onRestored={() => showToast('Backup restored')} />
+      <Rule />
       <Button
         variant="plain"
         icon="history"
@@ -47,7 +63,7 @@ export function DataSection(): ReactNode {
       {asking === 'clear' && (
         <ConfirmDialog
           title="Clear history?"
-          message="This empties the calculator’s and the random picker’s history. Saved runs, lists and notes stay."
+          message="This empties the calculator’s and the random picker’s history, and the inputs that each tool reopens with. Saved runs, lists and notes stay."
           confirmLabel="Clear"
           onConfirm={() => void clear()}
           onClose={close}

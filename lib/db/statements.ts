@@ -37,3 +37,8 @@ export function insertAll(table: string, rows: readonly Row[]): Statement[] {
 export function deleteById(table: string, id: string): Statement {
   return [`DELETE FROM ${table} WHERE id = ?`, id];
 }
+
+/** The table that a statement writes to. */
+export function tableOf([sql]: Statement): string {
+  return /\b(?:INTO|UPDATE|DELETE FROM)\s+(\w+)/.exec(sql)?.[1] ?? '';
+}

@@ -11,10 +11,11 @@ export type SharedFile = {
 
 const outbox = (): Directory => new Directory(Paths.cache, 'shared');
 
-/** Shared copies hold the user's data, so Erase all removes them too. */
+/** Copies that were shared or picked hold the user's data, so Erase all removes them too. */
 export function deleteCachedFiles(): void {
-  const folder = outbox();
-  if (folder.exists) folder.delete();
+  for (const folder of [outbox(), new Directory(Paths.cache, 'DocumentPicker')]) {
+    if (folder.exists) folder.delete();
+  }
 }
 
 /** Resolves to whether the share sheet opened. React Native's own Share drops files on Android. */

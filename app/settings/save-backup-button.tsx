@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { showToast } from '@/components/ui/toast';
+import { saveBackup } from '@/lib/backup/save-backup';
+import { backupClocks } from './clocks';
+import { ProgressDialog } from './progress-dialog';
+
+export function SaveBackupButton(): ReactNode {
+  const [progress, setProgress] = useState<number>();
+  const [error, setError] = useState<string>();
+
+  async function save(): Promise<void> {
+    setError(undefined);
+    setProgress(0);
+    const outcome = await saveBackup(backupClocks(), setProgress);
+    setProgress(undefined);
+    // Not "saved": a share sheet does not tell whether the file was sent anywhere.
+    if (outcome.ok) showToast('Backup made. Keep it off this device.');
+    else setError(outcome.error);
+  }
+
+  return (
+    <>
+      <Button icon="save-alt" label="Save a backup" onPress={() => void save()} />
+      {error && <Banner tone="error" message={error} />}
+      {progress !== undefined && <ProgressDialog title="Making a backup…" fraction={progress} />}
+    </>
+  );
+}
