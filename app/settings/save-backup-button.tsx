@@ -7,14 +7,14 @@ import { backupClocks } from './clocks';
 import { ProgressDialog } from './progress-dialog';
 
 export function SaveBackupButton(): ReactNode {
-  const [progress, setProgress] = useState<number>();
+  const [progress, setProgress] = useState(1);
   const [error, setError] = useState<string>();
 
   async function save(): Promise<void> {
     setError(undefined);
     setProgress(0);
     const outcome = await saveBackup(backupClocks(), setProgress);
-    setProgress(undefined);
+    setProgress(1);
     // Not "saved": a share sheet does not tell whether the file was sent anywhere.
     if (outcome.ok) showToast('Backup made. Keep it off this device.');
     else setError(outcome.error);
@@ -24,7 +24,7 @@ export function SaveBackupButton(): ReactNode {
     <>
       <Button icon="save-alt" label="Save a backup" onPress={() => void save()} />
       {error && <Banner tone="error" message={error} />}
-      {progress !== undefined && <ProgressDialog title="Making a backup…" fraction={progress} />}
+      {progress < 1 && <ProgressDialog title="Making a backup…" fraction={progress} />}
     </>
   );
 }
