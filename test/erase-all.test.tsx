@@ -1,6 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { sampleDatabase } from '@/bench/sample-data';
-import { openApp, press, restartApp } from './support/app';
+import { eraseAllData, onErase } from '@/lib/db/lifecycle';
+import { addPick } from '@/lib/history';
+import { noteActivity } from '@/tools/stopwatch/store/session';
+import { hasControl, openApp, press, restartApp, setActivity, settle } from './support/app';
 import { disk } from './support/native/sqlite';
 
 let filled;
@@ -27,6 +31,39 @@ test('acceptance 12: after Erase all and a restart, lists, notes, countdowns and
   expect(disk.rows('SELECT id FROM historyEntries UNION ALL SELECT id FROM pickerEntries')).toEqual(
     [],
   );
-  const file = disk.bytes();
-  expect([...Object.values(traces), 'Choice'].filter((text) => file.includes(text))).toEqual([]);
+  expect([...Object.values(traces), 'Choice'].filter(disk.holds)).toEqual([]);
+});
+
+test('a running stopwatch that is saved at any point of an erase does not outlive it', async () => {
+  await openApp('stopwatch');
+  await press('Start');
+  await act(async () => {
+    let done = false;
+    const stopListening = onErase(() => noteActivity(false));
+    void eraseAllData().then(() => (done = true));
+    for (let turn = 0; !done; turn += 1) await noteActivity(turn % 2 === 1);
+    stopListening();
+  });
+  await setActivity('background');
+  expect(disk.tables().stopwatchSession).toEqual([]);
+  await restartApp('stopwatch');
+  expect(hasControl('Start')).toBe(true);
+});
+
+test('picks store their list once, and Clear history gives its space back, in an upgraded file too', async () => {
+  disk.replace(readFileSync(`${__dirname}/fixtures/version-1.db`));
+  await openApp('settings');
+  const fileSize = () =>
+    disk.rows('SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size')[0]
+      .size;
+  const before = fileSize();
+  const options = Array.from({ length: 5000 }, (_, at) => `Raffle ticket ${at}`);
+  act(() => options.slice(0, 20).forEach((option) => addPick(options, option)));
+  await settle();
+  expect((fileSize() - before) / JSON.stringify(options).length).toBeCloseTo(1, 0);
+
+  await press('Clear history');
+  await press('Clear');
+  expect(fileSize()).toBeLessThanOrEqual(before);
+  expect(disk.holds('Raffle')).toBe(false);
 });

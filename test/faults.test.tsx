@@ -1,5 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { sampleDatabase } from '@/bench/sample-data';
+import { noteQuery, saveNote } from '@/tools/notes/store';
+import { runsQuery, savedRunQuery } from '@/tools/stopwatch/store/queries';
+import { deleteRun } from '@/tools/stopwatch/store/runs';
 import {
   announcements,
   choose,
@@ -10,8 +14,12 @@ import {
   press,
   restartApp,
   result,
+  setActivity,
+  settle,
   type,
+  wait,
 } from './support/app';
+import { files } from './support/native/files';
 import { disk } from './support/native/sqlite';
 
 const storedSettings = () => disk.rows('SELECT theme, decimals FROM settings');
@@ -34,6 +42,62 @@ test('on a full disk a change shows, the failure is shown, nothing stored is los
   await press('Retry');
   expect(hasControl('Retry')).toBe(false);
   expect(storedSettings()).toEqual([{ theme: 'light', decimals: 2 }]);
+});
+
+test('a write to a damaged table fails alone and is named, and Erase all still works', async () => {
+  disk.replace(await sampleDatabase('small'));
+  await openApp('settings');
+  await noteQuery('note-1').load();
+  disk.damage('notes');
+  act(() => saveNote('note-1', 'Rewritten'));
+  await choose('Dark');
+  expect(screen.getByText(/Couldn't save a change to a note/)).toBeOnTheScreen();
+  expect([hasControl('Retry'), storedSettings()]).toEqual([
+    false,
+    [{ theme: 'dark', decimals: 4 }],
+  ]);
+
+  await press('Erase all data');
+  await press('Erase');
+  expect(screen.getByText('All data erased')).toBeOnTheScreen();
+  expect(disk.rows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  expect(disk.holds('Memo')).toBe(false);
+});
+
+test('an Undo that fires twice brings a run back once, and later saves go through', async () => {
+  disk.replace(await sampleDatabase('small'));
+  await openApp('settings');
+  const run = await savedRunQuery('run-1').load();
+  act(() => {
+    const undo = deleteRun(run);
+    undo();
+    undo();
+  });
+  await choose('Dark');
+  expect([hasControl('Retry'), storedSettings().length]).toEqual([false, 1]);
+  await restartApp();
+  expect(await savedRunQuery('run-1').load()).toEqual(run);
+});
+
+test('on a full disk, a first read includes the changes that wait', async () => {
+  await openApp('stopwatch');
+  for (const name of ['Start', 'Lap', 'Lap', 'Stop', 'Reset']) {
+    await press(name);
+    await wait(1100);
+  }
+  expect(disk.tables().stopwatchRuns).toHaveLength(1);
+  disk.setFull(true);
+  await press('Undo reset');
+  expect(await runsQuery.load()).toEqual([]);
+});
+
+test('leaving the app with nothing changed writes nothing', async () => {
+  await openApp();
+  disk.setFull(true);
+  const before = disk.writesTried;
+  await setActivity('background');
+  await setActivity('active');
+  expect([disk.writesTried, hasControl('Retry')]).toEqual([before, false]);
 });
 
 test('an Erase all that fails says so and changes nothing', async () => {
@@ -81,6 +145,41 @@ test.each([
   await openApp();
   expect(screen.getByText("Couldn't open your data")).toBeOnTheScreen();
   expect(disk.writesTried).toBe(0);
+});
+
+describe('with a file that cannot be opened', () => {
+  let damaged;
+  beforeEach(async () => {
+    await openApp('settings');
+    await choose('Dark');
+    await press('Save a backup');
+    await settle();
+    await killApp();
+    damaged = disk.bytes().fill('!', 0, 64);
+    disk.replace(damaged);
+    await openApp('settings');
+  });
+
+  test('it can be shared, and a backup restored over it', async () => {
+    await press('Share the damaged file');
+    expect(damaged.equals(files.shared[1].content)).toBe(true);
+    files.toPick = files.shared[0].content;
+    await press('Restore a backup');
+    await press('Restore');
+    await settle();
+    expect(control('Dark', 'radio')).toBeChecked();
+  });
+
+  test('Start afresh asks first, then opens an empty app that saves', async () => {
+    await press('Start afresh');
+    await press('Cancel');
+    expect(disk.bytes().equals(damaged)).toBe(true);
+    await press('Start afresh');
+    await press('Erase');
+    await settle();
+    await choose('Light');
+    expect(storedSettings()).toEqual([{ theme: 'light', decimals: 4 }]);
+  });
 });
 
 test('a read ahead that fails is made again when its tool opens', async () => {

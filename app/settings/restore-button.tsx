@@ -7,7 +7,7 @@ import type { Backup } from '@/lib/backup/file';
 import { describeBackup, describeStored } from '@/lib/backup/holdings';
 import { pickBackup, restoreBackup } from '@/lib/backup/restore';
 import { backupClocks } from './clocks';
-import { ProgressDialog } from './progress-dialog';
+import { ProgressSheet } from './progress-sheet';
 
 type Step =
   | { kind: 'working'; title: string; fraction: number }
@@ -45,7 +45,7 @@ export function RestoreButton({ onRestored }: { onRestored: () => void }): React
         label="Restore a backup"
         onPress={() => void pick()}
       />
-      {step?.kind === 'working' && <ProgressDialog title={step.title} fraction={step.fraction} />}
+      {step?.kind === 'working' && <ProgressSheet title={step.title} fraction={step.fraction} />}
       {step?.kind === 'failed' && (
         <Banner tone="error" message={`${step.error} Nothing was changed.`} />
       )}

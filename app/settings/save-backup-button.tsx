@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
 import { saveBackup } from '@/lib/backup/save-backup';
 import { backupClocks } from './clocks';
-import { ProgressDialog } from './progress-dialog';
+import { ProgressSheet } from './progress-sheet';
 
 export function SaveBackupButton(): ReactNode {
   const [progress, setProgress] = useState(1);
@@ -24,7 +24,7 @@ export function SaveBackupButton(): ReactNode {
     <>
       <Button icon="save-alt" label="Save a backup" onPress={() => void save()} />
       {error && <Banner tone="error" message={error} />}
-      {progress < 1 && <ProgressDialog title="Making a backup…" fraction={progress} />}
+      {progress < 1 && <ProgressSheet title="Making a backup…" fraction={progress} />}
     </>
   );
 }

@@ -23,6 +23,7 @@ async function open(file?) {
 
 async function backUp() {
   expect(await saveBackup([], ignore)).toMatchObject({ ok: true });
+  await save();
   return Buffer.from(files.shared.at(-1).content);
 }
 

@@ -1,5 +1,6 @@
 // Real SQLite behind expo-sqlite's native module, so the library's own JavaScript runs.
 import initSqlJs from 'sql.js';
+import { allRows, rowsOf } from '../tables';
 
 let SQL;
 let database;
@@ -75,20 +76,9 @@ export const disk = {
     );
     setFile(disk.bytes().fill('!', at, at + 64));
   },
-  /** Every table's rows, in their stored order. */
-  tables: () =>
-    Object.fromEntries(
-      disk
-        .rows("SELECT name FROM sqlite_master WHERE type = 'table'")
-        .map(({ name }) => [name, disk.rows(`SELECT * FROM ${name} NOT INDEXED`)]),
-    ),
+  tables: () => allRows(database),
   /** Runs SQL behind the app's back and returns the rows as objects. */
-  rows(sql, values = []) {
-    const [result] = database.exec(sql, values.length ? values : undefined);
-    return (result?.values ?? []).map((row) =>
-      Object.fromEntries(result.columns.map((column, index) => [column, row[index]])),
-    );
-  },
+  rows: (sql, values?) => rowsOf(database, sql, values),
 };
 
 class NativeDatabase {

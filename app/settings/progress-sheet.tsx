@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Dialog } from '@/components/ui/dialog';
 import { ProgressBar } from '@/components/ui/progress';
+import { Sheet } from '@/components/ui/sheet';
 
 type Props = { title: string; fraction: number };
 
 /** Cannot be dismissed, so nothing is edited while all the data is being copied. */
-export function ProgressDialog({ title, fraction }: Props): ReactNode {
+export function ProgressSheet({ title, fraction }: Props): ReactNode {
   return (
-    <Dialog title={title}>
+    <Sheet title={title}>
       <View
         accessible
         role="progressbar"
@@ -19,6 +19,6 @@ export function ProgressDialog({ title, fraction }: Props): ReactNode {
       >
         <ProgressBar fraction={fraction} />
       </View>
-    </Dialog>
+    </Sheet>
   );
 }
