@@ -1,3 +1,4 @@
+import { currencies } from '@/data/currencies';
 import { createQuery } from '@/lib/db/query';
 import { save } from '@/lib/db/save';
 import { upsert, type Stored } from '@/lib/db/statements';
@@ -18,12 +19,14 @@ export type Settings = {
 export const maxDecimals = 6;
 
 export function defaultSettings(): Settings {
+  const { unitSystem, currency } = readRegion();
+  const local = currencies.find(({ code }) => code === currency && code !== 'EUR');
   return {
-    unitSystem: readRegion().unitSystem,
+    unitSystem,
     theme: 'system',
     decimals: 4,
     defaultFrom: 'EUR',
-    defaultTo: 'USD',
+    defaultTo: local?.code ?? 'USD',
     favouriteHintSeen: false,
     backupHintSeen: false,
     lastBackupAt: null,

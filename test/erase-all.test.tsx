@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { sampleDatabase } from '@/bench/sample-data';
 import { eraseAllData, onErase } from '@/lib/db/lifecycle';
 import { addPick } from '@/lib/history';
-import { noteActivity } from '@/tools/stopwatch/store/session';
+import { renewAnchor } from '@/tools/stopwatch/store/session';
 import { hasControl, openApp, press, restartApp, setActivity, settle } from './support/app';
 import { disk } from './support/native/sqlite';
 
@@ -38,10 +38,14 @@ test('a running stopwatch that is saved at any point of an erase does not outliv
   await openApp('stopwatch');
   await press('Start');
   await act(async () => {
-    let done = false;
-    const stopListening = onErase(() => noteActivity(false));
-    void eraseAllData().then(() => (done = true));
-    for (let turn = 0; !done; turn += 1) await noteActivity(turn % 2 === 1);
+    let erased = false;
+    const stopListening = onErase(() => {
+      renewAnchor();
+      erased = true;
+    });
+    const erasing = eraseAllData();
+    for (let turn = 0; turn < 500; turn += 1) await renewAnchor();
+    expect([erased, await erasing]).toEqual([true, 'erased']);
     stopListening();
   });
   await setActivity('background');

@@ -15,7 +15,7 @@ import { itemsQuery, listsQuery } from '@/tools/lists/store/queries';
 import { noteQuery, saveNote } from '@/tools/notes/store';
 import { savedRunQuery, sessionQuery } from '@/tools/stopwatch/store/queries';
 import { deleteRun } from '@/tools/stopwatch/store/runs';
-import { recordLap, resetWatch, startWatch, stopWatch } from '@/tools/stopwatch/store/session';
+import { recordMark, resetWatch, startWatch, stopWatch } from '@/tools/stopwatch/store/session';
 import { startNewTimer, timersQuery } from '@/tools/timer/store';
 import { disk } from './support/native/sqlite';
 
@@ -31,7 +31,7 @@ const edits = {
   deleteList: () => deleteList('list-2'),
   note: (n) => saveNote('note-1', `Draft ${n}`),
   start: () => startWatch(),
-  lap: () => recordLap(),
+  lap: () => recordMark(),
   stop: () => stopWatch(),
   reset: () => resetWatch(),
   deleteRun: (n) => savedRun(n).peek() && deleteRun(savedRun(n).peek()),

@@ -19,15 +19,25 @@ const shown = {
 
 test('a version 1 database, with a row in every table, opens whole', async () => {
   disk.replace(versionOne);
-  const tables = disk
-    .rows("SELECT name FROM sqlite_master WHERE type = 'table'")
-    .map(({ name }) => name);
-  const readAll = () => tables.map((table) => disk.rows(`SELECT * FROM ${table}`));
-  const before = readAll();
-  expect(before.filter((rows) => rows.length === 0)).toEqual([]);
+  const before = disk.tables();
+  expect(Object.values(before)).not.toContainEqual([]);
+  const { pickerEntries, stopwatchLaps, stopwatchOptions, ...unmoved } = before;
 
   await openApp();
-  expect(readAll()).toMatchObject(before);
+  expect(disk.tables()).toMatchObject(unmoved);
+  expect(
+    disk.rows(
+      'SELECT pick.*, options FROM pickerEntries pick JOIN pickerLists list ON list.id = listId',
+    ),
+  ).toMatchObject(pickerEntries);
+  expect(disk.rows('SELECT runId, atMs AS splitMs, name FROM stopwatchMarks')).toEqual(
+    stopwatchLaps,
+  );
+  expect(
+    disk.rows(
+      'SELECT *, rivalId AS rivalRunId FROM stopwatchOptions JOIN stopwatchSession USING (id)',
+    ),
+  ).toMatchObject(stopwatchOptions);
   for (const [path, text] of Object.entries(shown)) {
     await restartApp(path);
     expect(screen.queryAllByText(new RegExp(text))).not.toEqual([]);

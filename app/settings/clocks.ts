@@ -1,6 +1,7 @@
 import type { BackupClock } from '@/lib/backup/clock';
+import { stopwatchBackup } from '@/tools/stopwatch/store/backup';
 
 /** A function, so that the tools' code is not loaded with Settings. */
 export function backupClocks(): BackupClock[] {
-  return [];
+  return [stopwatchBackup];
 }

@@ -1,7 +1,20 @@
 import { screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { Appearance } from 'react-native';
 import { schemes } from '@/constants/palette';
-import { choose, control, openApp, press, restartApp, select } from '@/test/support/app';
+import { settingsQuery } from '@/lib/settings';
+import {
+  choose,
+  control,
+  hasControl,
+  moveClocks,
+  openApp,
+  press,
+  restartApp,
+  select,
+  settle,
+} from '@/test/support/app';
+import { files } from '@/test/support/native/files';
 import { setLocale } from '@/test/support/native/locale';
 import { disk } from '@/test/support/native/sqlite';
 
@@ -43,4 +56,75 @@ test('Erase all asks first, then leaves no stale setting on screen', async () =>
   await press('Erase');
   expect(control('System', 'radio')).toBeChecked();
   expect(screen.getByText('All data erased')).toBeOnTheScreen();
+});
+
+const pair = () => [settingsQuery.peek().defaultFrom, settingsQuery.peek().defaultTo];
+
+test.each([
+  ['de-DE', 'USD'],
+  ['en-US', 'USD'],
+  ['en-IN', 'INR'],
+])('in %s the currency pair starts as EUR to %s', async (locale, code) => {
+  setLocale(locale);
+  await openApp('settings');
+  expect(pair()).toEqual(['EUR', code]);
+});
+
+test('choosing one currency for both sides swaps them', async () => {
+  setLocale('en-US');
+  await openApp('settings');
+  await select('Currency from', 'US dollar (USD)');
+  expect(pair()).toEqual(['USD', 'EUR']);
+});
+
+async function backUpAndErase() {
+  await press('Save a backup');
+  await settle();
+  const stored = disk.tables();
+  await press('Erase all data');
+  await press('Erase');
+  files.toPick = files.shared[0].content;
+  return stored;
+}
+
+test('a full database survives backup, erase and restore unchanged, and open screens follow', async () => {
+  disk.replace(readFileSync(`${__dirname}/../../test/fixtures/version-1.db`));
+  await openApp('lists');
+  await press('Settings', 'tab');
+  const before = await backUpAndErase();
+  expect(files.shared[0].uri).toMatch(/everyday-backup-2027-01-06\.json$/);
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+
+  await press('Restore a backup');
+  expect(screen.getByText(/6 Jan 2027.* holds 3 lists, 20 notes, 3 saved runs/)).toHaveTextContent(
+    /replace all the data in this app, which is now only history and settings/,
+  );
+  await press('Cancel');
+  expect(disk.tables().notes).toEqual([]);
+
+  await press('Restore a backup');
+  await press('Restore');
+  await settle();
+  expect(disk.tables()).toEqual(before);
+  expect(screen.getByText(/Last backup: 6 Jan 2027/)).toBeOnTheScreen();
+  expect(control('Dark', 'radio')).toBeChecked();
+  await press('Lists', 'tab');
+  expect(screen.getByText('Errands 2')).toBeOnTheScreen();
+});
+
+test('running clocks come back paused at their backed-up reading', async () => {
+  await openApp('stopwatch');
+  await press('Start');
+  await press('Back');
+  await press('Settings', 'tab');
+  moveClocks({ wall: 65_430, uptime: 65_430 });
+  await backUpAndErase();
+  moveClocks({ wall: 86_400_000 });
+  await press('Restore a backup');
+  await press('Restore');
+  await settle();
+
+  await restartApp('stopwatch');
+  expect(hasControl('Resume')).toBe(true);
+  expect(disk.tables().stopwatchSession).toMatchObject([{ stoppedAtMs: 65_430 }]);
 });

@@ -44,8 +44,7 @@ export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<
     reading.catch((error: Error) => {
       if (latest !== reading) return;
       latest = undefined;
-      // With no screen to show the failure, the next one to open tries the read afresh.
-      state.set(subscribers > 0 ? { error } : {});
+      state.set({ error });
     });
     latest = reading;
     return reading;
@@ -67,8 +66,6 @@ export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<
         return () => {
           subscribers -= 1;
           unsubscribe();
-          // The next screen to open tries the read afresh.
-          if (subscribers === 0 && state.get().error) state.set({});
         };
       },
     },
