@@ -47,8 +47,13 @@ export async function readStoredDatabase(page: Page): Promise<Buffer> {
   return Buffer.from(await withAppClosed(page, null), 'base64');
 }
 
+const pagesWithFile = new WeakSet<Page>();
+
 export async function storeDatabase(page: Page, bytes: Buffer): Promise<void> {
-  await page.goto('/');
-  await page.getByRole('textbox', { name: 'Search tools' }).waitFor();
+  if (!pagesWithFile.has(page)) {
+    await page.goto('/');
+    await page.getByRole('textbox', { name: 'Search tools' }).waitFor();
+    pagesWithFile.add(page);
+  }
   await withAppClosed(page, bytes);
 }

@@ -1,4 +1,3 @@
-import { BigNumber } from 'bignumber.js';
 import fc from 'fast-check';
 import { sampleDatabase } from '@/bench/sample-data';
 import { deleteColour, paletteQuery } from '@/lib/colour/palette-store';
@@ -38,7 +37,11 @@ const edits = {
   timer: (n) => startNewTimer('Tea', 60 + n),
   countdown: (n) => saveCountdown({ ...blankCountdown(), title: `Trip ${n}`, date: '2030-01-01' }),
   zone: (n) => addZone({ label: `Place ${n}`, ianaZone: 'UTC' }),
-  rate: (n) => setManualRate({ from: 'EUR', to: 'USD' }, new BigNumber(n + 1)),
+  rate: (n) =>
+    setManualRate(
+      { from: 'EUR', to: 'USD' },
+      { fromCode: 'EUR', toCode: 'USD', rate: `${n + 1}`, rateDate: '2027-01-06' },
+    ),
   sum: (n) => addHistoryEntry('calculator', `${n} + 0`, `${n}`),
   pick: (n) => addPick(['a', `${n}`], 'a'),
   clearHistory: () => clearHistory(),

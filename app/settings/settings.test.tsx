@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { Appearance } from 'react-native';
 import { schemes } from '@/constants/palette';
@@ -16,7 +16,11 @@ import {
 } from '@/test/support/app';
 import { files } from '@/test/support/native/files';
 import { setLocale } from '@/test/support/native/locale';
+import { notifications } from '@/test/support/native/notifications';
 import { disk } from '@/test/support/native/sqlite';
+import { sessionQuery } from '@/tools/stopwatch/store/queries';
+import { startWatch } from '@/tools/stopwatch/store/session';
+import { startTimer } from '@/tools/timer/actions';
 
 test.each([
   ['en-US', 'Imperial'],
@@ -77,21 +81,16 @@ test('choosing one currency for both sides swaps them', async () => {
   expect(pair()).toEqual(['USD', 'EUR']);
 });
 
-async function backUpAndErase() {
-  await press('Save a backup');
-  await settle();
-  const stored = disk.tables();
-  await press('Erase all data');
-  await press('Erase');
-  files.toPick = files.shared[0].content;
-  return stored;
-}
-
 test('a full database survives backup, erase and restore unchanged, and open screens follow', async () => {
   disk.replace(readFileSync(`${__dirname}/../../test/fixtures/version-1.db`));
   await openApp('lists');
   await press('Settings', 'tab');
-  const before = await backUpAndErase();
+  await press('Save a backup');
+  await settle();
+  const before = disk.tables();
+  await press('Erase all data');
+  await press('Erase');
+  files.toPick = files.shared[0].content;
   expect(files.shared[0].uri).toMatch(/everyday-backup-2027-01-06\.json$/);
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 
@@ -112,19 +111,21 @@ test('a full database survives backup, erase and restore unchanged, and open scr
   expect(screen.getByText('Errands 2')).toBeOnTheScreen();
 });
 
-test('running clocks come back paused at their backed-up reading', async () => {
-  await openApp('stopwatch');
-  await press('Start');
-  await press('Back');
-  await press('Settings', 'tab');
-  moveClocks({ wall: 65_430, uptime: 65_430 });
-  await backUpAndErase();
-  moveClocks({ wall: 86_400_000 });
+test('running clocks come back paused at their backed-up reading, and alerts follow', async () => {
+  await openApp('settings');
+  act(() => void [startWatch(), startTimer(600)]);
+  await settle();
+  moveClocks({ wall: 65_000, uptime: 65_000 });
+  await press('Save a backup');
+  await settle();
+  expect(notifications.pending.size).toBe(1);
+
+  moveClocks({ wall: 100_000, uptime: 100_000 });
+  files.toPick = files.shared[0].content;
   await press('Restore a backup');
   await press('Restore');
   await settle();
-
-  await restartApp('stopwatch');
-  expect(hasControl('Resume')).toBe(true);
-  expect(disk.tables().stopwatchSession).toMatchObject([{ stoppedAtMs: 65_430 }]);
+  expect(notifications.pending.size).toBe(0);
+  expect(sessionQuery.peek()).toMatchObject({ stoppedAtMs: 65_000 });
+  expect(disk.tables().timers).toMatchObject([{ state: 'paused', remainingSec: 535 }]);
 });

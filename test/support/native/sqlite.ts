@@ -4,6 +4,7 @@ import { allRows, rowsOf } from '../tables';
 
 let SQL;
 let database;
+let lastGiven;
 let holder;
 let generation = 0;
 let statementsUntilKill = Infinity;
@@ -36,6 +37,7 @@ const writesToDisk = (owner, sql) =>
   !owner.memory && /\b(INSERT|UPDATE|DELETE|DROP|CREATE|ALTER|VACUUM)\b/i.test(sql);
 
 function setFile(bytes?) {
+  lastGiven = bytes;
   database?.close();
   database = new SQL.Database(bytes && new Uint8Array(bytes));
 }
@@ -59,7 +61,15 @@ export const disk = {
     full = value;
   },
   /** The file as it stands. Taking it resets the connection's pragmas, so take it last. */
-  bytes: () => Buffer.from(database.export()),
+  bytes() {
+    try {
+      database.exec('PRAGMA user_version');
+    } catch {
+      // sql.js can neither change nor export a file that is not a database.
+      return Buffer.from(lastGiven);
+    }
+    return Buffer.from(database.export());
+  },
   replace(bytes?) {
     generation += 1;
     Object.assign(disk, { writesTried: 0, calls: 0, commits: 0 });
