@@ -4,12 +4,12 @@ import { Button } from '@/components/ui/button';
 import { Fill } from '@/components/ui/fill';
 import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { ProgressFill } from '@/components/ui/progress';
 import { FitText, Text } from '@/components/ui/text';
 import { hues, ink } from '@/constants/palette';
 import { depth, radius, space, stroke } from '@/constants/tokens';
-import { HueScope, useTheme } from '@/contexts/theme';
+import { HueScope, TextScaleLimit, useTheme } from '@/contexts/theme';
 import { useLocalClock } from '@/hooks/use-local-clock';
 import { minuteMs } from '@/lib/dates/calendar';
 import {
@@ -67,13 +67,13 @@ function Face({ timer, reading }: Props & { reading: string }): ReactNode {
   const { act, ...main } = mainActions[timer.state];
   return (
     <View style={styles.face}>
-      <Row wrap gap="none">
-        <Column minWidth={140}>
+      <Row gap="none">
+        <Stack grow gap="none">
           <Text variant="strong">{name}</Text>
           <Text variant="caption">
             <Standing timer={timer} />
           </Text>
-        </Column>
+        </Stack>
         <IconButton
           icon="replay"
           label="Reset"
@@ -88,20 +88,20 @@ function Face({ timer, reading }: Props & { reading: string }): ReactNode {
           onPress={() => deleteWithUndo(timer)}
         />
       </Row>
-      <Row wrap>
-        <Column minWidth={100}>
-          <FitText variant="reading" role="timer" testID="time-left">
+      <TextScaleLimit max={1.4}>
+        <Row>
+          <FitText grow variant="reading" role="timer" testID="time-left">
             {reading}
           </FitText>
-        </Column>
-        <Button
-          variant="plain"
-          label="+1 min"
-          accessibilityHint={name}
-          onPress={() => lengthenTimer(timer)}
-        />
-        <IconButton outlined {...main} accessibilityHint={name} onPress={() => act(timer)} />
-      </Row>
+          <Button
+            variant="plain"
+            label="+1 min"
+            accessibilityHint={name}
+            onPress={() => lengthenTimer(timer)}
+          />
+          <IconButton outlined {...main} accessibilityHint={name} onPress={() => act(timer)} />
+        </Row>
+      </TextScaleLimit>
     </View>
   );
 }
