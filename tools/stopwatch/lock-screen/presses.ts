@@ -4,6 +4,7 @@ import { vibrate } from '@/lib/device/haptics';
 import { createSignal } from '@/lib/signal';
 import { buttonsOf, type ButtonId } from './card';
 import { syncLockScreen } from './sync';
+import { armRestAlerts } from '../feedback/rest-alerts';
 import { lastMarkMs } from '../rules/timing';
 import { readingMs, type Watch } from '../rules/watch';
 import { loadStopwatch, recordMark, startWatch, stopWatch, type Tap } from '../store/session';
@@ -32,5 +33,5 @@ export async function pressCard(id: string, tap: Tap = {}): Promise<void> {
   // The card on show can be older than the run.
   const button = buttonsOf(watch, now()).find((each) => each.id === id);
   if (button) actions[button.id](tap, watch);
-  await Promise.all([save(), syncLockScreen()]);
+  await Promise.all([save(), syncLockScreen(), loadStopwatch().then(armRestAlerts)]);
 }
