@@ -1,4 +1,4 @@
-import { expect, field, press, reload, result, test } from './support/app';
+import { control, expect, field, press, reload, result, test } from './support/app';
 import { expectSoundLook } from './support/look';
 import { expectSoundLookWhenFull } from './support/look-when-full';
 
@@ -53,4 +53,16 @@ test('the picker has a sound look with a pick, a range and its history', async (
     await press(page, 'History');
     await expect(page.getByTestId('past-pick').first()).toBeVisible();
   });
+});
+
+test('Pick stays in sight and in place, whatever it answers', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto('/random');
+  await expect(control(page, 'Pick')).toBeInViewport({ ratio: 1 });
+  const place = await control(page, 'Pick').boundingBox();
+  for (const options of ['Tea', 'Tea\nCoffee', `${'A long walk. '.repeat(30)}\n`.repeat(2)]) {
+    await field(page, 'Options').fill(options);
+    await press(page, 'Pick');
+    await expect.poll(() => control(page, 'Pick').boundingBox()).toEqual(place);
+  }
 });

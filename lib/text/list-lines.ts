@@ -41,9 +41,9 @@ function areMarkers(numbered: readonly Numbered[]): boolean {
   return countsUp && (others.length === 0 || others.some(({ rest }) => rest !== first?.rest));
 }
 
-/** The lines that are not blank, each with single spaces and without its bullet, number or box. */
-export function readListLines(text: string): ListLine[] {
-  const lines = splitLines(text)
+/** The first step of `readListLines`, in which no line depends on another. */
+export function readEachLine(text: string): ListLine[] {
+  return splitLines(text)
     .map((line, index) =>
       withoutMarkers({
         text: tidyName(line).replace(blankEnds, ''),
@@ -52,6 +52,9 @@ export function readListLines(text: string): ListLine[] {
       }),
     )
     .filter((line) => line.text !== '');
+}
+
+export function withoutNumbering(lines: ListLine[]): ListLine[] {
   const numbered = lines.map(readNumbering);
   if (!areMarkers(numbered.filter((each) => each !== undefined))) return lines;
   return lines.map((line, index) => {
@@ -59,4 +62,9 @@ export function readListLines(text: string): ListLine[] {
     const item = rest === undefined ? line : withoutMarkers({ ...line, text: rest });
     return item.text === '' ? line : item;
   });
+}
+
+/** The lines that are not blank, each with single spaces and without its bullet, number or box. */
+export function readListLines(text: string): ListLine[] {
+  return withoutNumbering(readEachLine(text));
 }

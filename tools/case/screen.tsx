@@ -1,37 +1,45 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { LongTextField } from '@/components/long-text-field';
 import { copyWithNotice } from '@/components/share';
 import { HeroCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row, Rule, Stack } from '@/components/ui/layout';
+import { usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { emptyTally, totalsOf, type Tally } from '@/lib/text/tally';
+import { useKept } from '@/hooks/use-kept';
+import { previewOf } from '@/lib/text/preview';
 import { caseForms, type CaseForm } from './forms';
-import { previewOf } from './preview';
+
+/** Only this much is converted at each key. */
+const previewCharacters = 200;
 
 // The field comes first here: six answers that grow with each key would push it off the screen.
 export function CaseScreen(): ReactNode {
-  const [tally, setTally] = useState<Tally>(emptyTally);
-  // A key is painted before its six forms are.
-  const settled = useDeferredValue(tally);
+  const [text, setText] = useKept('case', 'text', '', { memoryOnly: true });
+  const { twoPanes } = usePanes();
+  const copy = useLatestCallback((form: CaseForm) => void copyWithNotice(form.convert(text)));
   return (
-    <Screen>
-      <LongTextField tally={tally} setTally={setTally} lines={4} />
-      {totalsOf(settled) && <Forms text={settled.text} />}
+    <Screen
+      aside={<LongTextField value={text} onChangeText={setText} lines={twoPanes ? 8 : 4} />}
+      clears="case"
+    >
+      <Forms {...previewOf(text, previewCharacters)} onCopy={copy} />
     </Screen>
   );
 }
 
-function Forms({ text }: { text: string }): ReactNode {
-  const { start, shortened } = previewOf(text);
+type FormsProps = { start: string; shortened: boolean; onCopy: (form: CaseForm) => void };
+
+function Forms({ start, shortened, onCopy }: FormsProps): ReactNode {
   if (start === '') {
     return (
       <EmptyState
         icon="text-fields"
         title="No text yet"
-        message="Type or paste above to see it in six cases, each ready to copy."
+        message="Type or paste text to see it in six cases, each ready to copy."
       />
     );
   }
@@ -39,20 +47,22 @@ function Forms({ text }: { text: string }): ReactNode {
     <HeroCard>
       {shortened && <Text variant="caption">Previews are shortened. Copy takes all the text.</Text>}
       {caseForms.map((form, index) => (
-        <Stack key={form.name} gap="xs">
+        <Fragment key={form.name}>
           {(index > 0 || shortened) && <Rule />}
-          <FormRow form={form} text={text} start={start} shortened={shortened} />
-        </Stack>
+          <FormRow
+            form={form}
+            preview={form.convert(start) + (shortened ? '…' : '')}
+            onCopy={onCopy}
+          />
+        </Fragment>
       ))}
     </HeroCard>
   );
 }
 
-type RowProps = { form: CaseForm; text: string; start: string; shortened: boolean };
+type RowProps = Pick<FormsProps, 'onCopy'> & { form: CaseForm; preview: string };
 
-function FormRow({ form, text, start, shortened }: RowProps): ReactNode {
-  const converted = form.convert(start);
-  const preview = shortened ? `${converted}…` : converted;
+function FormRow({ form, preview, onCopy }: RowProps): ReactNode {
   return (
     <Row align="flex-start">
       <Stack gap="none" grow accessible>
@@ -63,7 +73,7 @@ function FormRow({ form, text, start, shortened }: RowProps): ReactNode {
         icon="content-copy"
         label={`Copy ${form.name}`}
         disabled={preview === ''}
-        onPress={() => void copyWithNotice(form.convert(text))}
+        onPress={() => onCopy(form)}
       />
     </Row>
   );

@@ -2,27 +2,30 @@ import { useState, type ReactNode } from 'react';
 import { LongTextField } from '@/components/long-text-field';
 import { ResultCard } from '@/components/result-card';
 import { Screen } from '@/components/ui/screen';
+import { useKept } from '@/hooks/use-kept';
 import { useNumbers } from '@/hooks/use-numbers';
-import { emptyTally, totalsOf, type Tally } from '@/lib/text/tally';
+import { createTally } from './tally';
 
 export function CounterScreen(): ReactNode {
-  const [tally, setTally] = useState<Tally>(emptyTally);
+  const [text, setText] = useKept('counter', 'text', '', { memoryOnly: true });
+  const [tally] = useState(createTally);
   const { exact } = useNumbers();
-  const totals = totalsOf(tally);
+  const totals = tally(text);
   const answer = (
     <ResultCard
       caption="Characters"
-      value={totals && exact(totals.characters)}
+      value={exact(totals.characters)}
+      copy={String(totals.characters)}
       details={[
-        { label: 'Without spaces', value: totals && exact(totals.charactersNoSpaces) },
-        { label: 'Words', value: totals && exact(totals.words) },
-        { label: 'Lines', value: totals && exact(totals.lines) },
+        { label: 'Without spaces', value: exact(totals.charactersNoSpaces) },
+        { label: 'Words', value: exact(totals.words) },
+        { label: 'Lines', value: exact(totals.lines) },
       ]}
     />
   );
   return (
-    <Screen answer={answer}>
-      <LongTextField tally={tally} setTally={setTally} lines={8} />
+    <Screen answer={answer} clears="counter">
+      <LongTextField value={text} onChangeText={setText} lines={8} />
     </Screen>
   );
 }

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { createNumberFormatter } from '@/lib/numbers/format';
 import { isEven, seededSource } from '@/test/support/chance';
-import { drawFrom, listPool, rangePool, readOptions } from './pool';
+import { createOptionReader, drawFrom, listPool, rangePool } from './pool';
 
 const numbers = createNumberFormatter({ decimal: '.', group: ',' });
 const numbered = (count) => Array.from({ length: count }, (_, index) => `Option ${index}`);
+
+const readOptions = (text) => createOptionReader()(text).options();
+const poolOf = (options) => listPool(createOptionReader()(options.join('\n')), numbers);
 
 function drawMany(count, pool, seed) {
   const source = seededSource(seed);
@@ -20,13 +23,21 @@ test('blank lines are ignored, and the rest stays as typed', () => {
   ]);
 });
 
+test('a long numbered list loses its numbers, also after an edit', () => {
+  const read = createOptionReader();
+  const text = numbered(500)
+    .map((option, index) => `${index + 1}. ${option}\r\n`)
+    .join('');
+  expect(read(text).options()).toEqual(numbered(500));
+  expect(read(`${text}501. Option 500`).options()).toEqual(numbered(501));
+  expect(read(text + 'a'.repeat(501))).toMatchObject({ count: 501, firstTooLong: 501 });
+});
+
 test('a list has 2 to 10,000 options of up to 500 characters', () => {
-  expect(listPool(['tea'], numbers).error).toBe('Enter at least 2 options, one a line');
-  expect(listPool(numbered(10_000), numbers).ok).toBe(true);
-  expect(listPool(numbered(10_001), numbers).error).toBe(
-    'Use at most 10,000 options. There are 10,001.',
-  );
-  expect(listPool(['🇬🇧'.repeat(500), 'a'.repeat(501)], numbers).error).toBe(
+  expect(poolOf(['tea']).error).toBe('Enter at least 2 options, one a line');
+  expect(poolOf(numbered(10_000)).ok).toBe(true);
+  expect(poolOf(numbered(10_001)).error).toBe('Use at most 10,000 options. There are 10,001.');
+  expect(poolOf(['🇬🇧'.repeat(500), 'a'.repeat(501)]).error).toBe(
     'Option 2 is longer than 500 characters',
   );
 });
@@ -42,7 +53,7 @@ test('a range needs its minimum below its maximum', () => {
 test('every option is equally likely', () => {
   fc.assert(
     fc.property(fc.integer(), fc.integer({ min: 2, max: 20 }), (seed, count) => {
-      const picks = drawMany(100 * count, listPool(numbered(count), numbers), seed);
+      const picks = drawMany(100 * count, poolOf(numbered(count)), seed);
       expect(isEven(picks, count)).toBe(true);
     }),
     { numRuns: 10 },

@@ -4,6 +4,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { addPick } from '@/lib/history';
 import {
   announcements,
+  field,
   openApp,
   press,
   restartApp,
@@ -16,12 +17,15 @@ import { feedback } from '@/test/support/native/feedback';
 import { disk } from '@/test/support/native/sqlite';
 
 const nextDraw = (draw) => getRandomValues.mockReturnValueOnce(Uint32Array.of(0, draw));
-const stored = () => disk.rows('SELECT result, options FROM pickerEntries ORDER BY rowid');
+const stored = () =>
+  disk.rows(
+    'SELECT result, options FROM pickerEntries pick JOIN pickerLists list ON list.id = listId ORDER BY pick.rowid',
+  );
 const reelHeight = () => getAnimatedStyle(screen.getByTestId('reel')).transform[0].scaleY;
 
 test('a pick is shown and stored at once, and the spin lands on it', async () => {
   await openApp('random');
-  await type('Options', 'Tea\n\nCoffee\nJuice\n');
+  await type('Options', '- Tea\n\n[x] Coffee\r\n☐ Juice\n');
   expect(screen.getByText('3 options')).toBeOnTheScreen();
   nextDraw(1);
   await press('Pick');
@@ -41,7 +45,7 @@ test('a pick is shown and stored at once, and the spin lands on it', async () =>
   expect(announcements()).toEqual(['Picked: Coffee', 'Picked: Coffee']);
 
   await type('Options', 'Tea\nJuice');
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
 });
 
 test('picks from a negative range', async () => {
@@ -53,6 +57,11 @@ test('picks from a negative range', async () => {
   await press('Pick');
   expect(result()).toHaveTextContent('−1');
   expect(stored()).toEqual([{ result: '−1', options: '["-5 to -1"]' }]);
+
+  await restartApp('random');
+  expect(field('Minimum')).toHaveDisplayValue('-5');
+  await press('History');
+  expect(screen.getByTestId('past-pick')).toHaveTextContent(/From -5 to -1/);
 });
 
 test('bad input gets a message and no pick', async () => {
@@ -72,7 +81,7 @@ test('bad input gets a message and no pick', async () => {
     await press('Pick');
     expect(screen.getByText(message)).toBeOnTheScreen();
   }
-  expect(result()).toHaveTextContent('–');
+  expect(result()).toHaveTextContent('');
   expect(stored()).toEqual([]);
 });
 
@@ -82,7 +91,7 @@ test('history keeps the latest 200 across a restart, until Clear history', async
     for (let index = 0; index < 200; index += 1) addPick(['a', 'b'], `Old ${index}`);
   });
   await settle();
-  await type('Options', 'Tea\nCoffee');
+  await type('Options', 'Tea\nCoffee\nJuice\nMilk');
   nextDraw(0);
   await press('Pick');
   expect(stored()).toHaveLength(200);
@@ -90,7 +99,9 @@ test('history keeps the latest 200 across a restart, until Clear history', async
 
   await restartApp('random');
   await press('History');
-  expect(screen.getAllByTestId('past-pick')[0]).toHaveTextContent(/^Tea/);
+  expect(screen.getAllByTestId('past-pick')[0]).toHaveTextContent(
+    /^TeaFrom Tea, Coffee, Juice and 1 more/,
+  );
 
   await restartApp('settings');
   await press('Clear history');

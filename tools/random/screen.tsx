@@ -7,14 +7,24 @@ import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Tabs, type Option } from '@/components/ui/segments';
 import { TextField } from '@/components/ui/text-field';
-import { useNumberInput, type NumberInput } from '@/hooks/use-number-input';
+import { useKept } from '@/hooks/use-kept';
+import { useKeptNumber, type NumberInput } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
 import { announce } from '@/lib/device/announce';
 import { getRandomValues } from '@/lib/device/random';
 import { addPick } from '@/lib/history';
 import { plural } from '@/lib/text/plural';
 import { HistorySheet } from './history-sheet';
-import { drawFrom, endRule, listPool, minOptions, rangePool, readOptions, type Pool } from './pool';
+import {
+  createOptionReader,
+  drawFrom,
+  endRule,
+  listPool,
+  maxListCharacters,
+  minOptions,
+  rangePool,
+  type Pool,
+} from './pool';
 import { useSpin } from './use-spin';
 
 const modes: Option<Pool['kind']>[] = [
@@ -27,10 +37,13 @@ type Attempt = { input: string; result?: string; picks: number };
 
 export function RandomScreen(): ReactNode {
   const numbers = useNumbers();
-  const [mode, setMode] = useState<Pool['kind']>('list');
-  const [text, setText] = useState('');
-  const min = useNumberInput('1', endRule);
-  const max = useNumberInput('100', endRule);
+  const [mode, setMode] = useKept<Pool['kind']>('random', 'mode', 'list', {
+    among: ['list', 'range'],
+  });
+  const [text, setText] = useKept('random', 'options', '');
+  const min = useKeptNumber('random', 'minimum', '1', endRule);
+  const max = useKeptNumber('random', 'maximum', '100', endRule);
+  const [readOptions] = useState(createOptionReader);
   const [lastAttempt, setLastAttempt] = useState<Attempt>();
   const [showingHistory, setShowingHistory] = useState(false);
   const { style: spinStyle, spin } = useSpin();
@@ -42,7 +55,7 @@ export function RandomScreen(): ReactNode {
       : min.value && max.value && rangePool(min.value.toNumber(), max.value.toNumber());
   const error = pool && !pool.ok ? pool.error : undefined;
   // A pick is shown only beside the input that it was drawn from.
-  const input = mode === 'list' ? `list ${text}` : `range ${min.text}\n${max.text}`;
+  const input = mode === 'list' ? text : `${min.text} to ${max.text}`;
   const attempt = lastAttempt?.input === input ? lastAttempt : undefined;
 
   function pick(): void {
@@ -69,20 +82,34 @@ export function RandomScreen(): ReactNode {
       />
     </Animated.View>
   );
+  const footer = (
+    <Row wrap gap="md" align="flex-start">
+      <Button
+        grow
+        variant="plain"
+        label="History"
+        icon="history"
+        onPress={() => setShowingHistory(true)}
+      />
+      <Button grow label="Pick" icon="casino" haptic={pool?.ok ? 'pick' : 'press'} onPress={pick} />
+    </Row>
+  );
   return (
-    <Screen answer={answer}>
+    <Screen answer={answer} footer={footer} clears="random">
       <Tabs label="Pick from" options={modes} value={mode} onChange={setMode} />
       {mode === 'list' ? (
         <TextField
           label="Options"
           placeholder="One option a line"
           lines={6}
+          limit={maxListCharacters}
+          limitMessage={`Use at most ${numbers.exact(maxListCharacters)} characters in all`}
           autoCorrect={false}
           value={text}
           onChangeText={setText}
           // Too few options is no mistake while the first is being typed.
-          error={attempt || options.length >= minOptions ? error : undefined}
-          note={pool?.ok ? `${numbers.exact(options.length)} options` : 'Blank lines are ignored'}
+          error={attempt || options.count >= minOptions ? error : undefined}
+          note={pool?.ok ? `${numbers.exact(options.count)} options` : 'Blank lines are ignored'}
         />
       ) : (
         <Row wrap gap="md" align="flex-start">
@@ -94,13 +121,6 @@ export function RandomScreen(): ReactNode {
           </Column>
         </Row>
       )}
-      <Button label="Pick" icon="casino" haptic={pool?.ok ? 'pick' : 'press'} onPress={pick} />
-      <Button
-        variant="plain"
-        label="History"
-        icon="history"
-        onPress={() => setShowingHistory(true)}
-      />
       {showingHistory && <HistorySheet onClose={() => setShowingHistory(false)} />}
     </Screen>
   );

@@ -1,11 +1,13 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { splitLines } from '@/lib/text/lines';
+import { splitLines } from './lines';
 
-const previewCharacters = 200;
-const previewLines = 5;
+const maxLines = 5;
 
-/** The start of the text, in whole characters. Only this much is converted for the screen. */
-export function previewOf(text: string): { start: string; shortened: boolean } {
+/** The start of the text, in whole characters and at most five lines. */
+export function previewOf(
+  text: string,
+  maxCharacters: number,
+): { start: string; shortened: boolean } {
   const trimmed = text.trim();
   let start = '';
   let characters = 0;
@@ -13,7 +15,7 @@ export function previewOf(text: string): { start: string; shortened: boolean } {
   for (const character of splitGraphemes(trimmed)) {
     characters += 1;
     lines += splitLines(character).length - 1;
-    if (characters > previewCharacters || lines > previewLines) break;
+    if (characters > maxCharacters || lines > maxLines) break;
     start += character;
   }
   return { start, shortened: start.length < trimmed.length };
