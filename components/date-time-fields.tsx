@@ -1,83 +1,50 @@
-import { useState, type ReactNode } from 'react';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import type { ReactNode } from 'react';
+import type { CalendarDate } from '@/lib/dates/calendar';
 import { timeText, type DateStyle } from '@/lib/dates/format';
-import { readDate } from '@/lib/dates/read-date';
-import { readTime } from '@/lib/dates/read-time';
-import type { Reading } from '@/lib/dates/reading';
 import { readLocalClock } from '@/lib/device/local-clock';
+import type { TypedInput } from '@/lib/reading';
 import { PickerButton } from './date-time-picker';
-import { TextField, type TextFieldProps } from './ui/text-field';
+import { ReadField } from './read-field';
 
-type TextProps = Omit<TextFieldProps, 'label' | 'value' | 'onChangeText'> & {
-  value: string;
-  onChangeText: (text: string) => void;
-};
+type DateProps = { input: TypedInput<CalendarDate>; error?: string; note?: string };
 
-/** The caller keeps the text and reads it with the same style. `error` adds its own faults. */
-type Props = TextProps & { dateStyle: DateStyle };
-
-export function DateField({ dateStyle, ...field }: Props): ReactNode {
-  const reading = readDate(field.value, dateStyle);
+export function DateField({ input, ...words }: DateProps): ReactNode {
   return (
     <ReadField
       label="Date"
       placeholder="YYYY-MM-DD"
-      reading={reading}
+      input={input}
       trailing={
         <PickerButton
           mode="date"
-          start={() => ({
-            date: reading.ok ? reading.value : readLocalClock().date,
-            minutes: 12 * 60,
-          })}
-          onPick={({ date }) => field.onChangeText(date)}
+          start={() => ({ date: input.reading.value ?? readLocalClock().date, minutes: 12 * 60 })}
+          onPick={({ date }) => input.setText(date)}
         />
       }
-      {...field}
+      {...words}
     />
   );
 }
 
-export function TimeField({ dateStyle, ...field }: Props): ReactNode {
-  const reading = readTime(field.value, dateStyle);
+type TimeProps = { input: TypedInput<number>; dateStyle: DateStyle };
+
+export function TimeField({ input, dateStyle }: TimeProps): ReactNode {
   return (
     <ReadField
       label="Time"
       placeholder={timeText(14 * 60 + 30, dateStyle)}
-      reading={reading}
+      input={input}
       trailing={
         <PickerButton
           mode="time"
           hour12={dateStyle.hour12}
-          start={() => ({ ...readLocalClock(), ...(reading.ok && { minutes: reading.value }) })}
-          onPick={({ minutes }) => field.onChangeText(timeText(minutes, dateStyle))}
+          start={() => {
+            const { date, minutes } = readLocalClock();
+            return { date, minutes: input.reading.value ?? minutes };
+          }}
+          onPick={({ minutes }) => input.setText(timeText(minutes, dateStyle))}
         />
       }
-      {...field}
-    />
-  );
-}
-
-type ReadFieldProps = TextProps & { label: string; reading: Reading<unknown> };
-
-/** Says how its text was read or why it cannot be, but does not scold half-typed text. */
-function ReadField({ reading, error, ...field }: ReadFieldProps): ReactNode {
-  const [typing, setTyping] = useState(false);
-  const note = reading.ok ? reading.note : undefined;
-  useAnnouncement(note);
-  const fault =
-    reading.ok || (reading.unfinished && (typing || field.value === ''))
-      ? undefined
-      : reading.error;
-  return (
-    <TextField
-      autoCorrect={false}
-      autoCapitalize="none"
-      onFocus={() => setTyping(true)}
-      onBlur={() => setTyping(false)}
-      error={fault ?? error}
-      note={note}
-      {...field}
     />
   );
 }

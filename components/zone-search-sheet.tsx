@@ -1,14 +1,19 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { searchPlaces, type FoundPlace, type Place } from '@/lib/zones/places';
+import { useState, type ReactNode } from 'react';
+import { useLocalClock } from '@/hooks/use-local-clock';
+import type { Place } from '@/lib/zones/places';
+import { searchPlaces } from '@/lib/zones/search';
+import { offsetText, timeInZone } from '@/lib/zones/zoned-time';
+import { SearchField } from './search-field';
 import { EmptyState } from './ui/empty-state';
 import { List } from './ui/list';
 import { ListRow } from './ui/list-row';
 import { Sheet } from './ui/sheet';
-import { TextField } from './ui/text-field';
+
+export type OfferedPlace = Place & { detail: string };
 
 type SearchProps = {
   /** Offered first, until something is typed. */
-  suggestion?: FoundPlace;
+  suggestion?: OfferedPlace;
   onPick: (place: Place) => void;
 };
 
@@ -30,45 +35,43 @@ export function ZoneSearchSheet({ title, suggestion, onPick, onClose }: Props): 
 
 function ZoneSearch({ suggestion, onPick }: SearchProps): ReactNode {
   const [search, setSearch] = useState('');
-  // The sheet and each key are painted before the matches are.
-  const settled = useDeferredValue<string | null>(search, null);
+  const { instant } = useLocalClock();
+  const places: OfferedPlace[] = searchPlaces(search, instant);
   return (
     <>
-      <TextField
+      <SearchField
         label="Search zones"
-        hideLabel
-        placeholder="City, country or zone"
-        icon="search"
+        placeholder="City, country, zone or UTC+2"
         autoFocus
-        autoCorrect={false}
-        returnKeyType="search"
         value={search}
         onChangeText={setSearch}
       />
-      {settled !== null && <Matches search={settled} suggestion={suggestion} onPick={onPick} />}
+      <List
+        // A new search starts at the top.
+        key={search}
+        data={suggestion && search === '' ? [suggestion, ...places] : places}
+        renderItem={({ item }) => <Match place={item} instant={instant} onPick={onPick} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            title="No zone found"
+            message="Try a larger city nearby, or the country."
+          />
+        }
+      />
     </>
   );
 }
 
-function Matches({ search, suggestion, onPick }: SearchProps & { search: string }): ReactNode {
-  const places = searchPlaces(search);
+type MatchProps = Pick<SearchProps, 'onPick'> & { place: OfferedPlace; instant: number };
+
+function Match({ place, instant, onPick }: MatchProps): ReactNode {
+  const time = timeInZone(instant, place.ianaZone);
   return (
-    <List
-      // A new search starts at the top.
-      key={search}
-      data={suggestion && search === '' ? [suggestion, ...places] : places}
-      renderItem={({ item }) => <Match place={item} onPick={onPick} />}
-      ListEmptyComponent={
-        <EmptyState
-          icon="search-off"
-          title="No zone found"
-          message="Try a larger city nearby, or the country."
-        />
-      }
+    <ListRow
+      title={place.label}
+      detail={time ? `${place.detail} · ${offsetText(time.offset)}` : place.detail}
+      onPress={() => onPick(place)}
     />
   );
-}
-
-function Match({ place, onPick }: Pick<SearchProps, 'onPick'> & { place: FoundPlace }): ReactNode {
-  return <ListRow title={place.label} detail={place.detail} onPress={() => onPick(place)} />;
 }

@@ -7,31 +7,6 @@ export type WallTime = { date: CalendarDate; minutes: number };
 export const minuteMs = 60_000;
 export const dayMs = 24 * 60 * minuteMs;
 
-export const monthNames = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-
-export const weekdayNames = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
-
 // Wall times are worked on as if they were UTC, whose clocks never change.
 
 export function wallTimeAsUtc({ date, minutes }: WallTime): number {

@@ -1,4 +1,5 @@
-import { monthNames, weekdayNames, type CalendarDate } from './calendar';
+import type { CalendarDate } from './calendar';
+import { english } from './names';
 
 /** How the user's region writes dates and times. */
 export type DateStyle = { monthFirst: boolean; hour12: boolean };
@@ -10,8 +11,8 @@ export function twoDigits(value: number): string {
 /** "Wed 6 Jan 2027", or "Wed, Jan 6, 2027" where the month comes first. */
 export function dateText(date: CalendarDate, { monthFirst }: DateStyle): string {
   const moment = new Date(date);
-  const weekday = weekdayNames[moment.getUTCDay()]?.slice(0, 3);
-  const month = monthNames[moment.getUTCMonth()]?.slice(0, 3);
+  const weekday = english.weekdays[moment.getUTCDay()]?.slice(0, 3);
+  const month = english.months[moment.getUTCMonth()]?.slice(0, 3);
   const day = moment.getUTCDate();
   const year = moment.getUTCFullYear();
   return monthFirst ? `${weekday}, ${month} ${day}, ${year}` : `${weekday} ${day} ${month} ${year}`;

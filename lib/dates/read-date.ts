@@ -1,75 +1,69 @@
-import { accept, refuse } from '@/lib/outcome';
-import { monthNames, utcWallTime, weekdayNames, type CalendarDate } from './calendar';
-import { dateText, type DateStyle } from './format';
-import { tidyTyped, unfinished, type Reading } from './reading';
+import { empty, readAs, refused, unfinished, type Reading } from '@/lib/reading';
+import { tidyTyped } from '@/lib/text/tidy-typed';
+import type { CalendarDate } from './calendar';
+import { findDateParts, howToWriteDate, type DateParts } from './date-parts';
+import { dateText, twoDigits, type DateStyle } from './format';
+import { english } from './names';
 
-type Parts = { year: string; month: string; day: string; ambiguous?: boolean };
+/** `yearly` is for a date that repeats, whose year need not be one to come. */
+export type DateContext = { style: DateStyle; today: CalendarDate; yearly?: boolean };
 
-const howToWrite = 'Enter a date such as 2027-12-25 or 25 Dec 2027';
-const shortestName = 3;
-const fillers = /^(st|nd|rd|th|of|the|[年月日])$/;
+const leapYear = 2000;
 
-function indexOfName(names: readonly string[], start: string): number {
-  return names.findIndex((name) => name.toLowerCase().startsWith(start));
+function lastDayOf(year: number, month: number): number {
+  return new Date(Date.UTC(year, month, 0)).getUTCDate();
 }
 
-function findParts(text: string, monthFirst: boolean): Reading<Parts> {
-  const spaced = text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
-  const numbers: string[] = spaced.match(/\d+/g) ?? [];
-  const words = (text.match(/\p{L}+/gu) ?? []).filter(
-    (word) => !fillers.test(word) && (word.length < 2 || indexOfName(weekdayNames, word) < 0),
-  );
-  const [monthWord] = words;
-  const namedMonth = monthWord ? indexOfName(monthNames, monthWord) + 1 : undefined;
-  const partCount = numbers.length + words.length;
-  if (namedMonth === 0 || words.length > 1 || partCount > 3) return refuse(howToWrite);
-  if (monthWord && monthWord.length < shortestName) return unfinished(howToWrite);
-
-  const [first = '', second = '', third = ''] = numbers;
-  const yearFirst = first.length > 2;
-  if (partCount < 3) {
-    const lacksYear = partCount === 2 && numbers.every((number) => number.length <= 2);
-    return unfinished(lacksYear ? 'Add the year' : howToWrite);
-  }
-  if (namedMonth) {
-    const [year, day] = yearFirst ? [first, second] : [second, first];
-    return accept({ year, month: String(namedMonth), day });
-  }
-  if (yearFirst) return accept({ year: first, month: second, day: third });
-
-  const [firstFits, secondFits] = [first, second].map((number) => Number(number) <= 12);
-  const [month, day] = (firstFits === secondFits ? monthFirst : firstFits)
-    ? [first, second]
-    : [second, first];
-  const ambiguous = firstFits && secondFits && Number(first) !== Number(second);
-  return accept({ year: third, month, day, ambiguous });
+function dateOf(year: number, month: number, day: number): CalendarDate {
+  return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
-function toDate(parts: Parts): Reading<CalendarDate> {
-  const year = Number(parts.year);
+/** The next such day. A yearly 29 February takes the last, so that the years between count too. */
+function impliedYear(month: number, day: number, { today, yearly }: DateContext): number {
+  let year = Number(today.slice(0, 4));
+  if (dateOf(year, month, day) < today) year += 1;
+  while (day > lastDayOf(year, month)) year += yearly ? -1 : 1;
+  return year;
+}
+
+function toDate(parts: DateParts, context: DateContext): Reading<CalendarDate> {
   const month = Number(parts.month);
   const day = Number(parts.day);
-  const monthName = monthNames[month - 1];
-  if (year > 9999) return refuse('Write the year in four digits');
-  if (year < 1000) return unfinished('Write the year in four digits');
-  if (!monthName) return refuse(`There is no month ${parts.month}`);
-  if (day === 0) return { ...refuse('There is no day 0'), unfinished: parts.day === '0' };
-  const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
-  if (day > lastDay) return refuse(`${monthName} ${year} has only ${lastDay} days`);
-  return accept(utcWallTime(Date.UTC(year, month - 1, day)).date);
+  const year = parts.year === undefined ? undefined : Number(parts.year);
+  const monthName = english.months[month - 1];
+  if (year !== undefined && (year < 1000 || year > 9999))
+    return (year < 1000 ? unfinished : refused)('Write the year in four digits');
+  if (parts.day.length > 2) return refused(howToWriteDate);
+  if (!monthName) return (parts.month === '0' ? unfinished : refused)(`There is no month ${month}`);
+  if (day === 0) return (parts.day === '0' ? unfinished : refused)('There is no day 0');
+  const lastDay = lastDayOf(year ?? leapYear, month);
+  if (day > lastDay)
+    return refused(`${monthName}${year ? ` ${year}` : ''} has only ${lastDay} days`);
+  return readAs(dateOf(year ?? impliedYear(month, day, context), month, day));
 }
 
-/** Reads 2027-12-25, 25 Dec 2027, December 25th, 2027 and 25/12/2027. */
-export function readDate(typed: string, style: DateStyle): Reading<CalendarDate> {
+/** Reads 2027-12-25, 25/12/2027, 25 Dec, December 25th, 2027 and 25. Dezember 2027. */
+export function readDate(typed: string, context: DateContext): Reading<CalendarDate> {
+  const { style } = context;
   const text = tidyTyped(typed);
-  if (text === undefined) return refuse('That is too long to be a date');
-  if (/\d:\d/.test(text)) return refuse('Enter the date without a time');
-  const parts = findParts(text, style.monthFirst);
-  if (!parts.ok) return parts;
-  const date = toDate(parts.value);
-  if (!date.ok) return date;
+  if (text === undefined) return refused('That is too long to be a date');
+  if (text === '') return empty;
+  if (/\d:\d/.test(text)) return refused('Enter the date without a time');
+  const parts = findDateParts(text, style.monthFirst);
+  if (parts.kind !== 'value') return parts;
+  const date = toDate(parts.value, context);
+  if (date.kind !== 'value') return date;
 
-  const inWords = dateText(date.value, style);
-  const order = style.monthFirst ? 'month first' : 'day first';
-  return { ...date, note: parts.value.ambiguous ? `Read as ${inWords}, ${order}` : inWords };
+  const { year, weekdays, ambiguous } = parts.value;
+  const weekday = new Date(date.value).getUTCDay();
+  if (weekdays.length > 0 && !weekdays.includes(weekday)) {
+    const reason = `In ${date.value.slice(0, 4)} that date is a ${english.weekdays[weekday]}`;
+    return year ? refused(reason) : unfinished(reason);
+  }
+  const inWords =
+    context.yearly && !year
+      ? `${Number(parts.value.day)} ${english.months[Number(parts.value.month) - 1]} each year`
+      : dateText(date.value, style);
+  const order = ambiguous ? `, ${style.monthFirst ? 'month' : 'day'} first` : '';
+  return readAs(date.value, ambiguous || !year ? `Read as ${inWords}${order}` : inWords);
 }

@@ -1,5 +1,5 @@
 import type { DateStyle } from '@/lib/dates/format';
-import { toPlainDigits } from '@/lib/numbers/parse';
+import { toPlainDigits } from '@/lib/numbers/typed-text';
 import { readRegion, uses24HourClock } from './region';
 
 /** 22 November at 15:00, in which no figure can be taken for another. */

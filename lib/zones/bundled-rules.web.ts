@@ -1,4 +1,4 @@
 import type * as Phone from './bundled-rules';
 
-// Every browser that runs the app has sound zone rules, so none are bundled for it.
-export const withBundledRules: typeof Phone.withBundledRules = (task) => task();
+// Browsers have sound zone rules, at most a few changes behind, so none are downloaded for them.
+export const withBundledRules: typeof Phone.withBundledRules = undefined;

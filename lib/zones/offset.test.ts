@@ -1,3 +1,5 @@
+import zoneGroups from '@vvo/tzdb/raw-time-zones.json';
+import { zoneChanges } from '@/data/zone-changes';
 import reference from '@/test/reference/zones.json';
 
 const SoundFormat = Intl.DateTimeFormat;
@@ -28,15 +30,25 @@ afterEach(() => {
   Object.assign(Intl.NumberFormat.prototype, { formatToParts });
 });
 
+const fixedAt = (offset) => `Etc/GMT${offset > 0 ? '-' : '+'}${Math.abs(offset) / 60}`;
+
+/** Node's own rules may be older than the newest changes. */
+function upToDate(options) {
+  const change = zoneChanges.find(({ zones }) => zones.includes(options.timeZone));
+  return change ? { ...options, timeZone: fixedAt(change.offset) } : options;
+}
+
+const almatyOf2022 = (options) =>
+  options.timeZone === 'Asia/Almaty' ? { ...options, timeZone: fixedAt(360) } : options;
 const rejecting =
   (...zones) =>
   (options) =>
-    zones.includes(options.timeZone) ? { timeZone: 'No/Such' } : options;
+    zones.includes(options.timeZone) ? { timeZone: 'No/Such' } : upToDate(options);
 const minutesOf = (offset) =>
   (Date.parse('2000-01-01T00:00Z') - Date.parse(`2000-01-01T00:00${offset}`)) / 60_000;
 
-test('a sound engine keeps its own rules, and the polyfill is never evaluated', () => {
-  const zoneOffset = startOn((options) => options);
+test('a current engine keeps its own rules, and the polyfill is never evaluated', () => {
+  const zoneOffset = startOn(upToDate);
   expect(zoneOffset('Asia/Kathmandu', january)).toBe(345);
   expect(zoneOffset('Mars/Olympus', january)).toBeUndefined();
   expect(polyfillLoads).toBe(0);
@@ -80,5 +92,27 @@ test('when the bundled rules fail the check too, no zone gets a time', () => {
   jest.doMock('./bundled-rules', () => ({ withBundledRules: (task) => task() }));
   const zoneOffset = startOn((options) => ({ ...options, timeZone: 'UTC' }));
   expect(zoneOffset('Asia/Tokyo', january)).toBeUndefined();
+  jest.dontMock('./bundled-rules');
+});
+
+test('a phone that lacks a change gets the bundled rules, which have them all', () => {
+  const zoneOffset = startOn((options) => upToDate(almatyOf2022(options)));
+  expect(zoneOffset('Asia/Almaty', january)).toBe(300);
+  expect(polyfillLoads).toBe(1);
+  for (const { zones, from, offset } of zoneChanges)
+    expect(zones.filter((zone) => zoneOffset(zone, Date.parse(from)) !== offset)).toEqual([]);
+});
+
+test('without bundled rules, the listed changes bring old rules up to date in every zone', () => {
+  const zones = zoneGroups
+    .flatMap(({ group }) => group)
+    .filter((name) => /^(Africa|America|Asia|Europe|Pacific)\//.test(name));
+  const offsetsBy = (zoneOffset) =>
+    zones.map((zone) =>
+      [zone, ...[0, 6, 12].map((month) => zoneOffset(zone, Date.UTC(2027, month, 15)))].join(),
+    );
+  const bundled = offsetsBy(startOn(almatyOf2022));
+  jest.doMock('./bundled-rules', () => jest.requireActual('./bundled-rules.web'));
+  expect(offsetsBy(startOn(almatyOf2022))).toEqual(bundled);
   jest.dontMock('./bundled-rules');
 });

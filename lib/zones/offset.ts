@@ -1,5 +1,7 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import zoneGroups from '@vvo/tzdb/raw-time-zones.json';
+import { zoneChanges, type ZoneChange } from '@/data/zone-changes';
+import { dayMs } from '@/lib/dates/calendar';
 import { withBundledRules } from './bundled-rules';
 
 /** Minutes ahead of UTC, or NaN for a name that it does not know. */
@@ -7,10 +9,6 @@ type Rules = (zone: string, instant: number) => number;
 type OffsetReader = (zone: string, instant: number) => number | undefined;
 
 const engineRules: Rules = (zone, instant) => tzOffset(zone, new Date(instant));
-
-// tzOffset keeps a formatter for each spelling, so capitals pass by those that failed the check.
-const bundledRules: Rules = (zone, instant) =>
-  withBundledRules(() => engineRules(zone.toUpperCase(), instant));
 
 const knownOffsets = [
   { zone: 'Asia/Kolkata', instant: Date.UTC(2024, 0, 15), offset: 330 },
@@ -37,14 +35,39 @@ function otherNames(zone: string): string[] {
   return zoneGroups.find(({ group }) => group.includes(zone))?.group ?? [];
 }
 
-/** The phone's own rules come first, since its updates keep them current. */
-function chooseReader(): OffsetReader {
-  const sound = [engineRules, bundledRules]
-    .map(createReader)
-    .find((read) =>
-      knownOffsets.every(({ zone, instant, offset }) => read(zone, instant) === offset),
+function isSound(read: OffsetReader): boolean {
+  return knownOffsets.every(({ zone, instant, offset }) => read(zone, instant) === offset);
+}
+
+function knows(read: OffsetReader, { zones: [zone], from, offset }: ZoneChange): boolean {
+  return read(zone, Date.parse(from) + dayMs) === offset;
+}
+
+/** For a browser, which has no bundled rules to turn to. */
+function withMissedChanges(read: OffsetReader): OffsetReader {
+  return (zone, instant) => {
+    const change = zoneChanges.find(
+      ({ zones, from, until }) =>
+        zones.includes(zone) &&
+        instant >= Date.parse(from) &&
+        (!until || instant < Date.parse(until)),
     );
-  return sound ?? (() => undefined);
+    return change && !knows(read, change) ? change.offset : read(zone, instant);
+  };
+}
+
+/** The phone's own rules come first while they are current, since its updates outlast the app's. */
+function chooseReader(): OffsetReader {
+  const engine = createReader(engineRules);
+  if (!withBundledRules) return isSound(engine) ? withMissedChanges(engine) : () => undefined;
+  if (zoneChanges.every((change) => knows(engine, change)) && isSound(engine)) return engine;
+
+  const run = withBundledRules;
+  // tzOffset keeps a formatter for each spelling, so capitals pass by those of the engine.
+  const bundled = createReader((zone, instant) =>
+    run(() => engineRules(zone.toUpperCase(), instant)),
+  );
+  return isSound(bundled) ? bundled : () => undefined;
 }
 
 let reader: OffsetReader | undefined;

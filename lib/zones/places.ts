@@ -1,21 +1,51 @@
 import zoneGroups from '@vvo/tzdb/raw-time-zones.json';
-import { moreCities, moreCountryNames, prominentPlaces } from '@/data/cities';
+import {
+  countriesOfLinks,
+  leadingZones,
+  moreCities,
+  moreCountryNames,
+  moreTimeNames,
+  prominentPlaces,
+  regionCities,
+} from '@/data/cities';
 import { searchWords } from '@/lib/text/search';
 
 export type Place = { label: string; ianaZone: string };
-export type FoundPlace = Place & { detail: string };
 
-/** `name` and `words` are folded, with a space around each word. */
-type Entry = FoundPlace & { name: string; words: string };
+/** The names are written by `searchName`. `group` is the main zone of those whose clocks agree with it. */
+export type ListedPlace = Place & {
+  detail: string;
+  name: string;
+  region: string | undefined;
+  countries: readonly string[];
+  times: readonly string[];
+  /** Every name that finds it. */
+  words: string;
+  group: string;
+};
+
 type ZoneGroup = (typeof zoneGroups)[number];
 
-const maxSearchLength = 100;
 const namedAfterPlace =
-  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Europe|Indian|Pacific)\/|^Australia\/(?!(West|South|North|ACT|NSW|LHI|Victoria|Queensland|Tasmania)$)/;
 
-function spaced(text: string): string {
-  // "St. John's" is typed as "st johns".
-  return ` ${searchWords(text.replace(/['‘’.]/g, '')).join(' ')} `;
+/** "Pacific Time", "Pacific Standard Time" and "the Pacific time zone" are one. */
+export const idleWords = [
+  'the',
+  'standard',
+  'daylight',
+  'saving',
+  'savings',
+  'summer',
+  'time',
+  'zone',
+  'timezone',
+];
+
+/** Folded, with a space around each word. "St. John's" is " st johns ". */
+export function searchName(text: string): string {
+  const words = searchWords(text.replace(/['‘’.]/g, '').replace(/\bsaint\b/i, 'st'));
+  return ` ${words.filter((word) => !idleWords.includes(word)).join(' ')} `;
 }
 
 /** "America/New_York" is "New York". */
@@ -28,81 +58,87 @@ function placeKey(name: string): string {
   return name.replace(/ city $/, ' ');
 }
 
-function entriesOf(zone: ZoneGroup): Entry[] {
+function placesOf(zone: ZoneGroup): ListedPlace[] {
   const placeZones = zone.group.filter((name) => namedAfterPlace.test(name));
   const zoneByPlace = new Map(
-    placeZones.toReversed().map((name) => [placeKey(spaced(zoneLabel(name))), name]),
+    placeZones.toReversed().map((name) => [placeKey(searchName(zoneLabel(name))), name]),
   );
-  const zoneWords = spaced(
-    [
-      zone.name,
-      zone.alternativeName,
-      zone.abbreviation,
-      zone.dstAbbreviation,
-      zone.countryName,
-      moreCountryNames[zone.countryCode],
-      ...zone.group.filter((name) => !namedAfterPlace.test(name)),
-    ].join(' '),
+  const regionByCity = new Map(
+    Object.entries(regionCities[zone.name] ?? {}).map(([region, city]) => [
+      city,
+      searchName(region),
+    ]),
   );
-  const cities = [...zone.mainCities, ...(moreCities[zone.name] ?? [])];
-  const detail = `${zone.countryName} · ${zone.alternativeName}`;
-  const entries = new Map<string, Entry>();
-  for (const label of [...cities, zoneLabel(zone.name)]) {
-    const name = spaced(label);
+  const ownCountries = [zone.countryName, ...(moreCountryNames[zone.countryCode] ?? [])].map(
+    searchName,
+  );
+  const times = [
+    zone.alternativeName,
+    zone.abbreviation,
+    zone.dstAbbreviation ?? '',
+    ...(moreTimeNames[zone.name] ?? []),
+  ]
+    // Some zones have an offset for an abbreviation.
+    .filter((time) => /^\D+$/.test(time))
+    .map(searchName);
+  const aliases = zone.group.filter((name) => !namedAfterPlace.test(name));
+  const zoneWords = times.join('') + searchName([zone.name, ...aliases].join(' '));
+
+  const places = new Map<string, ListedPlace>();
+  const cities = [...zone.mainCities, ...(moreCities[zone.name] ?? []), ...regionByCity.keys()];
+  const namesake = cities.filter((city) => city === zoneLabel(zone.name));
+  for (const label of [...namesake, ...cities, ...[zone.name, ...placeZones].map(zoneLabel)]) {
+    const name = searchName(label);
     const key = placeKey(name);
-    if (entries.has(key)) continue;
+    if (places.has(key)) continue;
     // Zones of a group agree today, but Melbourne's past is not Sydney's.
     const ianaZone = zoneByPlace.get(key) ?? zone.name;
-    const words = name + zoneWords + (ianaZone === zone.name ? '' : spaced(ianaZone));
-    entries.set(key, { label, ianaZone, detail, name, words });
+    const abroad = countriesOfLinks[ianaZone];
+    const countries = abroad ? [] : ownCountries;
+    const region = regionByCity.get(label);
+    const ownWords = ianaZone === zone.name ? '' : searchName(ianaZone);
+    places.set(key, {
+      label,
+      ianaZone,
+      detail: `${abroad ?? zone.countryName.trim()} · ${zone.alternativeName}`,
+      name,
+      region,
+      countries,
+      times,
+      words: name + (region ?? '') + countries.join('') + zoneWords + ownWords,
+      group: zone.name,
+    });
   }
-  for (const [name, ianaZone] of zoneByPlace) {
-    if (entries.has(name)) continue;
-    // A group can reach into another country, so these show their zone's name instead.
-    const label = zoneLabel(ianaZone);
-    entries.set(name, { label, ianaZone, detail: ianaZone, name, words: spaced(ianaZone) });
-  }
-  return [...entries.values()];
+  return [...places.values()];
 }
 
-let index: Entry[] | undefined;
+function universalTime(): ListedPlace {
+  const detail = 'Coordinated Universal Time';
+  const times = ['Etc/UTC', detail, 'GMT', 'Greenwich Mean Time', 'Zulu'].map(searchName);
+  const names = { name: searchName('UTC'), region: undefined, countries: [], times };
+  return { label: 'UTC', ianaZone: 'UTC', detail, ...names, words: times.join(''), group: 'UTC' };
+}
 
-function allEntries(): Entry[] {
-  if (index) return index;
-  const utc = { label: 'UTC', ianaZone: 'UTC', detail: 'Coordinated Universal Time' };
-  const entries = [
-    {
-      ...utc,
-      name: spaced(utc.label),
-      words: spaced(`Etc/UTC ${utc.detail} GMT Greenwich Mean Zulu`),
-    },
-    ...zoneGroups.flatMap(entriesOf),
-  ];
+let listed: ListedPlace[] | undefined;
+
+/** Every place, with those that most people mean first. */
+export function allPlaces(): readonly ListedPlace[] {
+  if (listed) return listed;
+  const places = [universalTime(), ...zoneGroups.flatMap(placesOf)];
+  const prominentLabels = new Set(prominentPlaces);
+  const candidates = places.filter(({ label }) => prominentLabels.has(label));
   // Of two cities with one name, the prominent one is the one that a zone is named after.
   const prominent = prominentPlaces.flatMap((label) => {
-    const namesakes = entries.filter((each) => each.label === label);
+    const namesakes = candidates.filter((each) => each.label === label);
     return namesakes.find((each) => zoneLabel(each.ianaZone) === label) ?? namesakes;
   });
-  index = [...new Set([...prominent, ...entries])];
-  return index;
+  const leading = leadingZones.flatMap((zone) => places.find((each) => each.group === zone) ?? []);
+  listed = [...new Set([...prominent, ...leading, ...places])];
+  return listed;
 }
 
-/** Finds places by city, country or zone name, best match first. With no words, the prominent ones. */
-export function searchPlaces(search: string): FoundPlace[] {
-  if (search.length > maxSearchLength) return [];
-  const whole = spaced(search);
-  const typed = whole.split(' ').filter(Boolean);
-  if (typed.length === 0) return allEntries().slice(0, prominentPlaces.length);
-
-  const matches = allEntries().filter(({ words }) =>
-    typed.every((word) => words.includes(` ${word}`)),
+export function isListedZone(zone: string): boolean {
+  return (
+    zone === 'UTC' || zoneGroups.some(({ name, group }) => name === zone || group.includes(zone))
   );
-  const rankings: ((match: Entry) => boolean)[] = [
-    ({ name }) => name === whole,
-    ({ name }) => whole.endsWith(name),
-    ({ name }) => name.startsWith(whole),
-    ({ words }) => words.includes(whole),
-    ({ name }) => name.startsWith(whole.trimEnd()),
-  ];
-  return [...new Set([...rankings.flatMap((ranks) => matches.filter(ranks)), ...matches])];
 }

@@ -1,33 +1,42 @@
-import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/date-time-fields';
 import { FormSheet, FormTextField } from '@/components/form-sheet';
 import { Button } from '@/components/ui/button';
 import { Segments } from '@/components/ui/segments';
 import { showToast } from '@/components/ui/toast';
 import { Switch } from '@/components/ui/toggle';
+import type { CalendarDate } from '@/lib/dates/calendar';
+import { howToWriteDate } from '@/lib/dates/date-parts';
 import type { DateStyle } from '@/lib/dates/format';
 import { readDate } from '@/lib/dates/read-date';
+import type { Reading } from '@/lib/reading';
 import { checkTitle } from '@/lib/text/short-name';
 import { categories } from './categories';
 import type { Countdown } from './countdown';
 import { deleteCountdown, saveCountdown } from './store';
 
-type Props = { countdown: Countdown; dateStyle: DateStyle; onClose: () => void };
+type Props = {
+  countdown: Countdown;
+  today: CalendarDate;
+  dateStyle: DateStyle;
+  onClose: () => void;
+};
 
-export function CountdownSheet({ countdown, dateStyle, onClose }: Props): ReactNode {
+export function CountdownSheet({ countdown, today, dateStyle, onClose }: Props): ReactNode {
   const isNew = countdown.title === '';
-  const { control, handleSubmit } = useForm({ defaultValues: countdown });
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: countdown });
+  const yearly = useWatch({ control, name: 'repeatsYearly' });
+  // What the switch goes back to when Birthday, which turns it on, was chosen by mistake.
+  const [switchedOn, setSwitchedOn] = useState(countdown.repeatsYearly);
 
-  const checkDate = (text: string): string | undefined => {
-    const date = readDate(text, dateStyle);
-    return date.ok ? undefined : date.error;
-  };
+  const read = (text: string): Reading<CalendarDate> =>
+    readDate(text, { style: dateStyle, today, yearly });
   const save = handleSubmit((values) => {
-    const date = readDate(values.date, dateStyle);
-    if (!date.ok) return;
+    const date = read(values.date).value;
+    if (!date) return;
     onClose();
-    saveCountdown({ ...values, date: date.value });
+    saveCountdown({ ...values, date });
   });
   const remove = (): void => {
     onClose();
@@ -52,12 +61,12 @@ export function CountdownSheet({ countdown, dateStyle, onClose }: Props): ReactN
       <Controller
         control={control}
         name="date"
-        rules={{ validate: checkDate }}
+        rules={{
+          validate: (text) => read(text).kind === 'value' || (read(text).reason ?? howToWriteDate),
+        }}
         render={({ field, fieldState }) => (
           <DateField
-            value={field.value}
-            onChangeText={field.onChange}
-            dateStyle={dateStyle}
+            input={{ text: field.value, setText: field.onChange, reading: read(field.value) }}
             error={fieldState.error?.message}
           />
         )}
@@ -70,7 +79,12 @@ export function CountdownSheet({ countdown, dateStyle, onClose }: Props): ReactN
             label="Category"
             options={Object.values(categories)}
             value={field.value}
-            onChange={field.onChange}
+            onChange={(category) => {
+              field.onChange(category);
+              setValue('repeatsYearly', category === 'birthday' || switchedOn, {
+                shouldDirty: true,
+              });
+            }}
           />
         )}
       />
@@ -78,7 +92,14 @@ export function CountdownSheet({ countdown, dateStyle, onClose }: Props): ReactN
         control={control}
         name="repeatsYearly"
         render={({ field }) => (
-          <Switch label="Repeats yearly" value={field.value} onChange={field.onChange} />
+          <Switch
+            label="Repeats yearly"
+            value={field.value}
+            onChange={(on) => {
+              field.onChange(on);
+              setSwitchedOn(on);
+            }}
+          />
         )}
       />
     </FormSheet>

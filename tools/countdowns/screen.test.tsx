@@ -12,6 +12,7 @@ import {
   type,
   wait,
 } from '@/test/support/app';
+import { setLocale } from '@/test/support/native/locale';
 import { disk } from '@/test/support/native/sqlite';
 import { deviceZones, setDeviceZone } from '@/test/support/native/zone';
 import { rows } from '@/test/support/zones';
@@ -36,7 +37,6 @@ test('countdowns are listed soonest first and outlive a restart', async () => {
   await add('New Year', '2027-01-01');
   await fillNew('  Mum ', '29 February 1960');
   await choose('Birthday');
-  await press('Repeats yearly', 'switch');
   await press('Save');
   await add('Dentist', '6/1/2027');
   await restartApp('countdowns');
@@ -45,6 +45,32 @@ test('countdowns are listed soonest first and outlive a restart', async () => {
     ['Mum', 'Sun 28 Feb 2027 · Birthday · Yearly', '53 days'],
     ['New Year', 'Fri 1 Jan 2027', '5 days ago'],
   ]);
+});
+
+test('Birthday turns on Repeats yearly, and another category turns it back', async () => {
+  await openApp('countdowns');
+  await fillNew('Dad', '1958-05-04');
+  await choose('Birthday');
+  await choose('Trip');
+  expect(control('Repeats yearly', 'switch')).not.toBeChecked();
+  await choose('Birthday');
+  await press('Save');
+  expect(daysLeft()).toEqual(['118 days']);
+});
+
+test.each([
+  ['en-US', '16 Jan', '2/29'],
+  ['de-DE', '16. Januar', '29.2.'],
+  ['fr-FR', '16 janv.', '29 février'],
+])('in %s a date needs no year', async (locale, date, leapDay) => {
+  setLocale(locale);
+  await openApp('countdowns');
+  for (const text of [date, leapDay]) {
+    await fillNew('Party', text);
+    await press('Repeats yearly', 'switch');
+    await press('Save');
+  }
+  expect(daysLeft()).toEqual(['10 days', '53 days']);
 });
 
 test('a refused form says why under each field, keeps the text and stores nothing', async () => {

@@ -30,6 +30,7 @@ export function CountdownsScreen(): ReactNode {
         <CountdownSheet
           key={editing.id}
           countdown={editing}
+          today={today}
           dateStyle={dateStyle}
           onClose={() => setEditing(undefined)}
         />

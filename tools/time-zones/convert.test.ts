@@ -3,7 +3,7 @@ import { utcWallTime, wallTimeAsUtc } from '@/lib/dates/calendar';
 import { offsetText, timeInZone } from '@/lib/zones/zoned-time';
 import reference from '@/test/reference/zones.json';
 import { deviceZones, setDeviceZone } from '@/test/support/native/zone';
-import { checkYear, clockChangeNote, resolveTime } from './convert';
+import { clockChangeNote, readZoneDate, resolveTime } from './convert';
 
 const wall = (local) => utcWallTime(Date.parse(`${local}Z`));
 const iso = (epochMs) => new Date(epochMs).toISOString().slice(0, 16);
@@ -17,7 +17,7 @@ function convert({ fromZone, local, toZone }) {
     fromZone,
     local,
     toZone,
-    status: from.status,
+    status: ['nonexistent', 'normal', 'repeated'][from.offsets.length],
     resolvedLocal: iso(wallTimeAsUtc(from)),
     utc: `${iso(from.instant)}Z`,
     result: iso(wallTimeAsUtc(to)),
@@ -69,16 +69,15 @@ describe.each(deviceZones)('with the device in %s', (deviceZone) => {
   });
 });
 
-test('the time that a zone shows resolves to the same instant, or to its first occurrence', () => {
+test('the time that a zone shows resolves to the same instant, given its offset', () => {
   const zones = fc.constantFrom(...new Set(reference.cases.map(({ fromZone }) => fromZone)));
   fc.assert(
     fc.property(zones, fc.integer({ min: 0, max: 130 * 365 * 24 * 60 }), (zone, minute) => {
       const shown = timeInZone(minute * 60_000, zone);
-      const { status, instant, date, minutes } = resolveTime(shown, zone).value;
-      expect([date, minutes]).toEqual([shown.date, shown.minutes]);
-      expect(status === 'repeated' ? instant <= minute * 60_000 : instant === minute * 60_000).toBe(
-        true,
-      );
+      expect(resolveTime(shown, zone, shown.offset).value).toMatchObject({
+        ...shown,
+        instant: minute * 60_000,
+      });
     }),
   );
 });
@@ -93,7 +92,12 @@ test('the note names the new day when a whole day was skipped', () => {
 
 test('years run from 1970 to 2099', () => {
   const dates = ['1969-12-31', '1970-01-01', '2099-12-31', '2100-01-01'];
-  expect(dates.map((date) => checkYear(date) === undefined)).toEqual([false, true, true, false]);
+  expect(dates.map((date) => readZoneDate(date, { style: {} }).kind === 'value')).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
 });
 
 test('offsets keep their sign and minutes', () => {

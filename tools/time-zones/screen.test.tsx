@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   announcements,
+  choose,
   field,
   openApp,
   press,
@@ -58,11 +59,35 @@ test('starts at the present time, shares its zones with the world clock and foll
 
   await pickZone('Zone', 'Dubai');
   await press('Zone');
-  await press('Your zone, Europe/Berlin');
+  await press(/^Your zone, Europe\/Berlin/);
   await setActivity('background');
   setDeviceZone('Europe/London');
   await setActivity('active');
   expect(result()).toHaveTextContent('22:00');
+});
+
+test('in the second of a repeated hour it starts there, and either can be chosen', async () => {
+  setDeviceZone('America/New_York');
+  jest.setSystemTime(Date.parse('2027-11-07T06:24Z'));
+  await openApp('time-zones');
+  await pickZone('Add zone', 'London');
+  expect(field('Time')).toHaveDisplayValue('01:24');
+  expect(result()).toHaveTextContent('06:24');
+  await choose('First');
+  expect(result()).toHaveTextContent('05:24');
+});
+
+test('it reopens in the zone that was chosen, at the present time there', async () => {
+  await openApp('time-zones');
+  await pickZone('Zone', 'Tokyo');
+  await enter('1 May', '9am');
+  await restartApp('time-zones');
+  expect(field('Date')).toHaveDisplayValue('2027-01-06');
+  expect(field('Time')).toHaveDisplayValue('21:00');
+  await press('Clear inputs');
+  expect(field('Time')).toHaveDisplayValue('12:00');
+  await press('Undo');
+  expect(result()).toHaveTextContent('12:00');
 });
 
 test('with no zones saved, another zone converts into the phone’s own', async () => {
@@ -83,7 +108,7 @@ test('bad input keeps the text, gets words and takes every answer away', async (
     await enter(date, time);
     expect(screen.getByText(error)).toBeOnTheScreen();
     expect(field('Date')).toHaveDisplayValue(date);
-    expect(result()).toHaveTextContent('–');
+    expect(result()).toHaveTextContent('');
     expect(rows('zone')).toEqual([['Tokyo', '–']]);
   }
 });
@@ -91,10 +116,10 @@ test('bad input keeps the text, gets words and takes every answer away', async (
 test('a half-typed date is not an error until the field is left', async () => {
   await openApp('time-zones');
   fireEvent(field('Date'), 'focus');
-  await type('Date', '25 Dec');
-  expect(screen.queryByText('Add the year')).toBeNull();
+  await type('Date', '25 Dec 20');
+  expect(screen.queryByText('Write the year in four digits')).toBeNull();
   fireEvent(field('Date'), 'blur');
-  expect(screen.getByText('Add the year')).toBeOnTheScreen();
+  expect(screen.getByText('Write the year in four digits')).toBeOnTheScreen();
 });
 
 test.each([

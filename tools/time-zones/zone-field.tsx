@@ -4,13 +4,13 @@ import { Field, FieldFrame } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { ZoneSearchSheet } from '@/components/zone-search-sheet';
+import { ZoneSearchSheet, type OfferedPlace } from '@/components/zone-search-sheet';
 import { size, space } from '@/constants/tokens';
-import type { FoundPlace, Place } from '@/lib/zones/places';
+import type { Place } from '@/lib/zones/places';
 
 type Props = {
   place: Place;
-  ownZone: FoundPlace;
+  ownZone: OfferedPlace;
   note: string | undefined;
   error: string | undefined;
   onChange: (place: Place) => void;

@@ -88,3 +88,23 @@ test('a search with no match and a 51st zone are both answered in words', async 
   expect(screen.getByText(/You can keep 50 zones/)).toBeOnTheScreen();
   expect(labels()).toHaveLength(50);
 });
+
+test('a search puts the meant zone first, with its country and offset', async () => {
+  await openApp('world-clock');
+  await press('Add zone');
+  for (const [search, first] of [
+    ['Spain', /^Madrid, Spain.*UTC\+1$/],
+    ['Portugal', /^Lisbon, Portugal.*UTC$/],
+    ['Hawaii', /^Honolulu, United States.*UTC−10$/],
+    ['GMT+2', /^Athens, Greece.*UTC\+2$/],
+    ['UTC+5:30', /^Delhi, India.*UTC\+5:30$/],
+    ['Pacific Standard Time', /^Los Angeles/],
+    ['ET', /^New York City/],
+    ['California', /^Los Angeles/],
+    ['Almaty', /^Almaty, Kazakhstan.*UTC\+5$/],
+    ['Vancouver', /^Vancouver, Canada.*UTC−7$/],
+  ]) {
+    await type('Search zones', search);
+    expect(screen.getAllByRole('button', { name: / · / })[0]).toHaveAccessibleName(first);
+  }
+});

@@ -14,13 +14,17 @@ export function WorldClockScreen(): ReactNode {
   const dateStyle = useDateStyle();
   const zones = useQuery(zonesQuery);
   return (
-    <Screen footer={zones && <AddZoneButton />}>
-      <ResultCard
-        caption="Your time"
-        value={timeText(clock.minutes, dateStyle)}
-        note={dateAndOffset(clock, dateStyle)}
-        silent
-      />
+    <Screen
+      footer={zones && <AddZoneButton />}
+      aside={
+        <ResultCard
+          caption="Your time"
+          value={timeText(clock.minutes, dateStyle)}
+          note={dateAndOffset(clock, dateStyle)}
+          silent
+        />
+      }
+    >
       {zones?.length === 0 ? (
         <EmptyState
           icon="public"
