@@ -1,37 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/tokens';
 import { toHex, type Notation } from '@/lib/colour/format';
-import { colourPatterns, readColour } from '@/lib/colour/parse';
+import type { Rgb } from '@/lib/colour/models';
+import { colourPatterns } from '@/lib/colour/parse';
+import type { TypedInput } from '@/lib/reading';
+import { ReadField, type ReadFieldProps } from './read-field';
 import { Swatch } from './swatch';
-import { TextField, type TextFieldProps } from './ui/text-field';
 
-type Props = TextFieldProps & {
-  value: string;
-  /** What bare numbers mean here. Every notation is read in every field. */
+type Props = Omit<ReadFieldProps, 'input'> & {
+  input: TypedInput<Rgb>;
   notation?: Notation;
   /** Shows the colour before the text. */
   swatch?: boolean;
 };
 
-/** The one field for colours. A half-typed colour gets a hint, and an error once it is left. */
 export function ColourField({ notation = 'hex', swatch, ...field }: Props): ReactNode {
-  const [typing, setTyping] = useState(false);
-  const reading = readColour(field.value, notation);
-  const problem = reading.kind === 'error' ? reading : undefined;
-  const onlyHint = typing && problem?.unfinished;
+  const rgb = field.input.reading.value;
   return (
-    <TextField
-      autoCapitalize="none"
-      autoCorrect={false}
-      spellCheck={false}
+    <ReadField
       returnKeyType="done"
       placeholder={colourPatterns[notation]}
-      onFocus={() => setTyping(true)}
-      onBlur={() => setTyping(false)}
-      leading={swatch && <Swatch hex={reading.rgb && toHex(reading.rgb)} style={styles.swatch} />}
-      error={onlyHint ? undefined : problem?.error}
-      note={problem?.error}
+      leading={swatch && <Swatch hex={rgb && toHex(rgb)} style={styles.swatch} />}
       {...field}
     />
   );

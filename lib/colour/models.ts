@@ -1,3 +1,7 @@
+import { hsl, hsv, rgb, wcagContrast, type Color } from 'culori/require';
+
+// culori's one-file build is imported, since Metro would evaluate each of its source files.
+
 /** Whole channels from 0 to 255. */
 export type Rgb = readonly [red: number, green: number, blue: number];
 
@@ -5,56 +9,39 @@ export type Rgb = readonly [red: number, green: number, blue: number];
 type Hsl = readonly [hue: number, saturation: number, lightness: number];
 export type Hsb = { hue: number; saturation: number; brightness: number };
 
-/** Greys have no hue, and give 0. */
-function hueOf([red, green, blue]: Rgb): number {
-  const highest = Math.max(red, green, blue);
-  const chroma = highest - Math.min(red, green, blue);
-  if (chroma === 0) return 0;
-  if (highest === red) return (360 + (60 * (green - blue)) / chroma) % 360;
-  if (highest === green) return 120 + (60 * (blue - red)) / chroma;
-  return 240 + (60 * (red - green)) / chroma;
+function fromRgb([red, green, blue]: Rgb): Color {
+  return { mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 };
 }
 
-/** The colour of a hue whose strongest and weakest channels are given, as percentages. */
-function fromHue(hue: number, highest: number, lowest: number): Rgb {
-  // A channel is full within 60° of its own hue, and fades out over the next 60°.
-  const channel = (ownHue: number): number => {
-    const distance = Math.abs(((hue - ownHue + 540) % 360) - 180);
-    const strength = Math.min(1, Math.max(0, 2 - distance / 60));
-    return percentToChannel(lowest + (highest - lowest) * strength);
-  };
-  return [channel(0), channel(120), channel(240)];
-}
-
-export function percentToChannel(percent: number): number {
+export function toRgb(colour: Color): Rgb {
+  const { r = 0, g = 0, b = 0 } = rgb(colour);
   // An exact half rounds up, even where floating point leaves it a hair short.
-  return Math.round(percent * 2.55 + 1e-9);
+  const channel = (share: number): number =>
+    Math.round(255 * Math.min(1, Math.max(0, share)) + 1e-9);
+  return [channel(r), channel(g), channel(b)];
 }
 
-export function rgbToHsl(rgb: Rgb): Hsl {
-  const highest = Math.max(...rgb);
-  const lowest = Math.min(...rgb);
-  const widestChroma = 255 - Math.abs(highest + lowest - 255);
-  const saturation = highest === lowest ? 0 : (100 * (highest - lowest)) / widestChroma;
-  return [hueOf(rgb), saturation, (100 * (highest + lowest)) / 510];
+/** Greys have no hue, and give 0. */
+export function rgbToHsl(colour: Rgb): Hsl {
+  const { h = 0, s, l } = hsl(fromRgb(colour));
+  return [h, 100 * s, 100 * l];
 }
 
 export function hslToRgb([hue, saturation, lightness]: Hsl): Rgb {
-  const reach = (saturation * Math.min(lightness, 100 - lightness)) / 100;
-  return fromHue(hue, lightness + reach, lightness - reach);
+  return toRgb({ mode: 'hsl', h: hue, s: saturation / 100, l: lightness / 100 });
 }
 
 /** Grey says nothing of hue, nor black of saturation, so those are kept from `before`. */
-export function rgbToHsb(rgb: Rgb, before: Hsb): Hsb {
-  const highest = Math.max(...rgb);
-  const chroma = highest - Math.min(...rgb);
-  return {
-    hue: chroma === 0 ? before.hue : hueOf(rgb),
-    saturation: highest === 0 ? before.saturation : (100 * chroma) / highest,
-    brightness: (100 * highest) / 255,
-  };
+export function rgbToHsb(colour: Rgb, before: Hsb): Hsb {
+  const { h = before.hue, s, v } = hsv(fromRgb(colour));
+  return { hue: h, saturation: v === 0 ? before.saturation : 100 * s, brightness: 100 * v };
 }
 
 export function hsbToRgb({ hue, saturation, brightness }: Hsb): Rgb {
-  return fromHue(hue, brightness, brightness * (1 - saturation / 100));
+  return toRgb({ mode: 'hsv', h: hue, s: saturation / 100, v: brightness / 100 });
+}
+
+/** WCAG 2's ratio, from 1 to 21. */
+export function contrastRatio(first: Rgb, second: Rgb): number {
+  return wcagContrast(fromRgb(first), fromRgb(second));
 }

@@ -1,16 +1,8 @@
-import { toPlainDigits } from '@/lib/numbers/parse';
-import type { Notation } from './format';
-import { hslToRgb, percentToChannel, type Rgb } from './models';
-
-type ColourReading =
-  | { kind: 'empty'; rgb?: undefined }
-  /** `shorthand` marks #RGB, which is also how every #RRGGBB starts. */
-  | { kind: 'colour'; rgb: Rgb; shorthand?: boolean }
-  /** `unfinished` marks text that more typing could turn into a colour. */
-  | { kind: 'error'; rgb?: undefined; error: string; unfinished?: boolean };
-
-type Amount = { value: number; unit: string };
-type Amounts = readonly [Amount, Amount, Amount];
+import { colorsNamed, parse, rgb, type Color } from 'culori/require';
+import { empty, readAs, refused, unfinished, type Reading } from '@/lib/reading';
+import { tidyTyped } from '@/lib/text/tidy-typed';
+import { toHex, type Notation } from './format';
+import { toRgb, type Rgb } from './models';
 
 export const colourPatterns: Record<Notation, string> = {
   hex: '#RRGGBB',
@@ -18,94 +10,130 @@ export const colourPatterns: Record<Notation, string> = {
   hsl: 'hsl(hue, saturation%, lightness%)',
 };
 
-const maxTextLength = 100;
+const howToWrite = 'Enter a colour as #RRGGBB, rgb(…), hsl(…) or a name';
 const noTransparency = 'Leave out the transparency: only solid colours work here';
+const functionNames = ['rgba', 'hsla', 'hwb', 'lab', 'lch', 'oklab', 'oklch'];
+const call = /^(rgb|hsl|hwb|(?:ok)?l(?:ab|ch))a? ?\(([^()]*)(\))?$/;
 
-const failure = (error: string, unfinished = false): ColourReading => ({
-  kind: 'error',
-  error,
-  unfinished,
-});
-
-const within = ({ value }: Amount, max: number): boolean => value >= 0 && value <= max;
-
-function normalise(text: string): string {
-  return toPlainDigits(text.normalize('NFKC'))
-    .toLowerCase()
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .replace(/ ?(%|°|deg)/g, (_match, unit) => (unit === '%' ? '%' : '°'))
-    .replace(/; ?$/, '')
-    .trim();
+/** Leaves the colour of a pasted line of CSS or code, such as `color: "#F80";`. */
+function withoutWrapping(text: string): string {
+  return text
+    .replace(/^[\w$-]+ ?: ?/, '')
+    .replace(/( ?!important)? ?;?$/, '')
+    .replace(/^["'`“‘](.*)["'`”’],?$/, '$1')
+    .replace(/ ?(%|°|deg)/g, (_match, unit) => (unit === '%' ? '%' : 'deg'));
 }
 
-function readHex(digits: string): ColourReading {
-  if (/[^\da-f]/.test(digits)) return failure('HEX uses only 0 to 9 and A to F');
-  if (digits.length === 8) return failure(noTransparency);
-  const shorthand = digits.length === 3;
-  if (!shorthand && digits.length !== 6) return failure('HEX has 3 or 6 digits', digits.length < 6);
-  const packed = parseInt(shorthand ? digits.replace(/./g, '$&$&') : digits, 16);
-  return { kind: 'colour', rgb: [packed >> 16, (packed >> 8) & 255, packed & 255], shorthand };
+function parseCss(css: string): Color | undefined {
+  try {
+    return parse(css);
+  } catch {
+    // culori throws on a number with a unit that it does not know.
+    return undefined;
+  }
 }
 
-function readRgb(amounts: Amounts): ColourReading {
-  const percent = amounts[0].unit === '%';
-  if (amounts.some(({ unit }) => unit !== (percent ? '%' : '')))
-    return failure('Give red, green and blue as three plain numbers or three percentages');
-  if (!amounts.every((amount) => within(amount, percent ? 100 : 255)))
-    return failure(`Red, green and blue run from 0 to ${percent ? '100%' : 255}`);
-  // `abs` is for "-0".
-  const channel = ({ value }: Amount): number =>
-    Math.abs(percent ? percentToChannel(value) : Math.round(value));
-  return { kind: 'colour', rgb: [channel(amounts[0]), channel(amounts[1]), channel(amounts[2])] };
+function readWithNote(colour: Color, remark = ''): Reading<Rgb> {
+  const value = toRgb(colour);
+  return readAs(value, `Read as ${toHex(value)}${remark}`);
 }
 
-function readHsl([hue, saturation, lightness]: Amounts): ColourReading {
-  if (hue.unit === '%' || !within(hue, 360)) return failure('Hue runs from 0 to 360°');
-  if ([saturation, lightness].some((amount) => amount.unit === '°' || !within(amount, 100)))
-    return failure('Saturation and lightness run from 0 to 100%');
-  return { kind: 'colour', rgb: hslToRgb([hue.value, saturation.value, lightness.value]) };
+function readHex(digits: string): Reading<Rgb> {
+  if (/[^\da-f]/.test(digits)) return refused('HEX uses only 0 to 9 and A to F');
+  const colour = parseCss(`#${digits}`);
+  if (colour && colour.alpha === undefined) return readAs(toRgb(colour));
+  // Android writes the alpha first, and CSS last.
+  if (colour?.alpha === 1) return readWithNote(colour, ', with the alpha last');
+  if (digits.length === 8) return refused(noTransparency);
+  return (digits.length < 8 ? unfinished : refused)('HEX has 3 or 6 digits');
 }
 
-/** A comma is a decimal mark only where spaces alone part the three numbers. */
-function splitNumbers(list: string): string[] {
-  const spaced = list.trim().split(' ');
-  return spaced.length === 3 && !/(^| ),|,( |$)/.test(list)
-    ? spaced.map((word) => word.replace(',', '.'))
-    : list.trim().split(/ ?, ?| /);
+/** A comma is a decimal mark only where no comma parts the numbers. Undefined if it could be either. */
+function splitNumbers(list: string): string[] | undefined {
+  const groups = list.split(/ ?[;/] ?| /);
+  if (groups.length >= 3 && !/(^| ),|,( |$)/.test(list))
+    return groups.map((group) => group.replace(',', '.'));
+  const words = list.split(/ ?[,;/] ?| /);
+  return groups.length === 3 && words[3] ? undefined : words;
 }
 
-function readAmount(word = ''): Amount | undefined {
-  const parts = /^(-?(?:\d+\.?\d*|\.\d+))([%°]?)$/.exec(word);
-  return parts ? { value: Number(parts[1]), unit: parts[2] ?? '' } : undefined;
+function within(shares: readonly (number | undefined)[], slack = 0): boolean {
+  return shares.every((share = 0) => share >= -slack && share <= 1 + slack);
 }
 
-function readNumbers(list: string, notation: 'rgb' | 'hsl', closed: boolean): ColourReading {
-  if (list.includes('/')) return failure(noTransparency);
-  const words = splitNumbers(list);
-  if (words.length > 3)
-    return failure('Use three numbers, with a point for decimals and no transparency');
-  const [first, second, third] = words.map(readAmount);
-  if (!first || !second || !third)
-    return failure(`Write it as ${colourPatterns[notation]}`, !closed && !words[2]);
-  return (notation === 'rgb' ? readRgb : readHsl)([first, second, third]);
+/** CSS would clamp or wrap a number that is out of range, which hides a slip of the finger. */
+function checkRange(colour: Color, channels: readonly string[]): Reading<Rgb> {
+  if (colour.mode === 'rgb') {
+    const percentages = channels.filter((channel) => channel.endsWith('%')).length;
+    if (percentages % 3 !== 0) {
+      const lacksLastSign = percentages === 2 && !channels[2]?.endsWith('%');
+      return (lacksLastSign ? unfinished : refused)(
+        'Give red, green and blue as three plain numbers or three percentages',
+      );
+    }
+    return within([colour.r, colour.g, colour.b])
+      ? readAs(toRgb(colour))
+      : refused(`Red, green and blue run from 0 to ${percentages ? '100%' : 255}`);
+  }
+  if (colour.mode === 'hsl') {
+    if (!within([(colour.h ?? 0) / 360])) return refused('Hue runs from 0 to 360°');
+    return within([colour.s, colour.l])
+      ? readAs(toRgb(colour))
+      : refused('Saturation and lightness run from 0 to 100%');
+  }
+  const { r, g, b } = rgb(colour);
+  // Rounded figures leave a colour at the edge of sRGB just outside it.
+  return within([r, g, b], 0.02)
+    ? readWithNote(colour)
+    : unfinished('That colour is outside sRGB, so HEX cannot hold it');
+}
+
+function readCall(name: string, list: string, closed: boolean): Reading<Rgb> {
+  const incomplete = closed ? refused : unfinished;
+  const words = splitNumbers(list.trim());
+  if (!words || words.length > 4) return refused('Use three numbers, with a point for decimals');
+  const channels = words.slice(0, 3);
+  const colour = channels.every((channel) => /^([-+]?\d*\.?\d+[a-z%]*|none)$/.test(channel))
+    ? parseCss(`${name}(${channels.join(' ')})`)
+    : undefined;
+  if (!colour)
+    return incomplete(
+      name === 'rgb' || name === 'hsl' ? `Write it as ${colourPatterns[name]}` : howToWrite,
+    );
+  const [, , , alpha] = words;
+  if (alpha && !/^(1(\.0*)?|100(\.0*)?%)$/.test(alpha))
+    return ('100'.startsWith(alpha) ? incomplete : refused)(noTransparency);
+  return checkRange(colour, channels);
 }
 
 /**
  * Reads a colour in any notation, as people type or paste it. `expected` only settles what bare
  * numbers mean: "255" is #225555 in a HEX field, and the start of "255, 0, 0" in an RGB field.
  */
-export function readColour(text: string, expected: Notation = 'hex'): ColourReading {
-  if (text.length > maxTextLength) return failure('That is too long to be a colour');
-  const cleaned = normalise(text);
-  if (cleaned === '') return { kind: 'empty' };
+export function readColour(typed: string, expected: Notation = 'hex'): Reading<Rgb> {
+  const tidied = tidyTyped(typed);
+  if (tidied === undefined) return refused('That is too long to be a colour');
+  if (tidied === '') return empty;
+  const text = withoutWrapping(tidied);
 
-  const call = /^(rgb|hsl)a? ?\(([^()]*)(\))?$/.exec(cleaned);
-  if (call) return readNumbers(call[2] ?? '', call[1] === 'rgb' ? 'rgb' : 'hsl', Boolean(call[3]));
-  if (cleaned.startsWith('#')) return readHex(cleaned.slice(1).trim());
-  if (expected !== 'hex' && /^[-\d.,%° /]+$/.test(cleaned))
-    return readNumbers(cleaned, expected, false);
-  if (/^[\da-f]+$/.test(cleaned)) return readHex(cleaned);
-  const startsCall = ['rgba', 'hsla'].some((name) => name.startsWith(cleaned));
-  return failure('Enter a colour as #RRGGBB, rgb(…) or hsl(…)', startsCall);
+  const [, name, list = '', closing] = call.exec(text) ?? [];
+  if (name) return readCall(name, list, closing !== undefined);
+  // In code, 0xFF before six digits is a solid alpha.
+  const [prefix] = /^(# ?|0x(ff(?=.{6}$))?)/.exec(text) ?? [];
+  if (prefix) return readHex(text.slice(prefix.length));
+  const bareNumbers = /^([-\d.,;% /]|deg)+$/.test(text);
+  if (bareNumbers && expected !== 'hex') return readCall(expected, text, false);
+  if (/^[\da-f]+$/.test(text)) return readHex(text);
+  if (bareNumbers) {
+    const reading = readCall('rgb', text, false);
+    return reading.value ? readAs(reading.value, 'Read as red, green and blue') : reading;
+  }
+
+  const word = text.replace(/[ -]/g, '');
+  if (word === 'transparent') return refused(noTransparency);
+  const names = Object.keys(colorsNamed);
+  const named = names.includes(word) ? parseCss(word) : undefined;
+  if (named) return readWithNote(named);
+  const begun = [...functionNames, ...names].some((known) => known.startsWith(word));
+  return (begun ? unfinished : refused)(howToWrite);
 }

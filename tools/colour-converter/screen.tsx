@@ -1,36 +1,36 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ColourField } from '@/components/colour-field';
 import { ColourResult } from '@/components/colour-result';
 import { copyWithNotice } from '@/components/share';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { startingColours } from '@/constants/starting-colours';
+import { useKept } from '@/hooks/use-kept';
 import { writeColour, type Notation } from '@/lib/colour/format';
+import type { Rgb } from '@/lib/colour/models';
 import { readColour } from '@/lib/colour/parse';
+import { empty, type Reading } from '@/lib/reading';
+import { shapedLike } from '@/lib/shape';
 
 type Typed = { notation: Notation; text: string };
 
 const notations: readonly Notation[] = ['hex', 'rgb', 'hsl'];
+const start: Typed = { notation: 'hex', text: startingColours.converter };
+const valid = (kept: unknown): boolean =>
+  shapedLike(start, kept) && notations.includes(kept.notation);
 
 export function ColourConverterScreen(): ReactNode {
   // Only the text last typed is kept, so a rounded form never feeds back into the colour.
-  const [typed, setTyped] = useState<Typed>({
-    notation: 'hex',
-    text: startingColours.converter,
-  });
-  const { rgb } = readColour(typed.text, typed.notation);
-  // A key is painted before the colour and its other forms are.
-  const settled = useDeferredValue(rgb);
+  const [typed, setTyped] = useKept('colour-converter', 'typed', start, { valid });
+  const reading = readColour(typed.text, typed.notation);
   return (
-    <Screen answer={<ColourResult rgb={settled} />}>
+    <Screen answer={<ColourResult rgb={reading.value} />} clears="colour-converter">
       {notations.map((notation) => (
         <Form
           key={notation}
           notation={notation}
-          text={
-            notation === typed.notation ? typed.text : settled ? writeColour(settled, notation) : ''
-          }
-          copyable={settled !== undefined}
+          typed={typed}
+          reading={reading}
           onType={setTyped}
         />
       ))}
@@ -38,22 +38,29 @@ export function ColourConverterScreen(): ReactNode {
   );
 }
 
-type FormProps = Typed & { copyable: boolean; onType: (typed: Typed) => void };
+type FormProps = {
+  notation: Notation;
+  typed: Typed;
+  reading: Reading<Rgb>;
+  onType: (typed: Typed) => void;
+};
 
-function Form({ notation, text, copyable, onType }: FormProps): ReactNode {
+function Form({ notation, typed, reading, onType }: FormProps): ReactNode {
   const label = notation.toUpperCase();
+  const written = reading.value ? writeColour(reading.value, notation) : '';
+  const shown =
+    notation === typed.notation ? { text: typed.text, reading } : { text: written, reading: empty };
   return (
     <ColourField
       label={label}
       notation={notation}
-      value={text}
-      onChangeText={(next) => onType({ notation, text: next })}
+      input={{ ...shown, setText: (text) => onType({ notation, text }) }}
       trailing={
         <IconButton
           icon="content-copy"
           label={`Copy ${label}`}
-          disabled={!copyable}
-          onPress={() => void copyWithNotice(text.trim())}
+          disabled={!written}
+          onPress={() => void copyWithNotice(written)}
         />
       }
     />

@@ -1,8 +1,10 @@
+import { startingColours } from '@/constants/starting-colours';
 import { toHex } from '@/lib/colour/format';
 import { hsbToRgb, rgbToHsb, type Hsb, type Rgb } from '@/lib/colour/models';
 import { readColour } from '@/lib/colour/parse';
 import type { NumberLocale } from '@/lib/device/region';
 import { readNumber, type NumberReading } from '@/lib/numbers/parse';
+import { shapedLike } from '@/lib/shape';
 
 export type Channel = keyof Hsb;
 
@@ -11,8 +13,8 @@ export type Picking = {
   hsb: Hsb;
   /** The field last typed in shows the user's own text. The others are written from `hsb`. */
   typed?: { field: Channel | 'hex'; text: string; valid: boolean };
-  /** Where they stood before a #RGB, which may be only the first half of a grey's #RRGGBB. */
-  beforeShorthand?: Hsb;
+  /** Where they stood before HEX was typed in: #808, on the way to a grey, must not move the hue. */
+  beforeHex?: Hsb;
 };
 
 export const channels = {
@@ -21,20 +23,45 @@ export const channels = {
   brightness: { label: 'Brightness', max: 100, unit: '%' },
 } as const;
 
+export const channelNames: readonly Channel[] = ['hue', 'saturation', 'brightness'];
+export const startingPicking: Picking = { hsb: startingColours.picker };
+
+export function isPicking(kept: unknown): boolean {
+  if (!shapedLike(startingPicking, kept)) return false;
+  const { hsb, typed, beforeHex = hsb } = kept;
+  const inRange = (each: unknown): boolean =>
+    shapedLike(hsb, each) &&
+    channelNames.every((name) => each[name] >= 0 && each[name] <= channels[name].max);
+  const typedFits =
+    typed === undefined ||
+    (shapedLike({ field: '', text: '', valid: true }, typed) &&
+      [...channelNames, 'hex'].includes(typed.field));
+  return inRange(hsb) && inRange(beforeHex) && typedFits;
+}
+
 const rainbow = [0, 60, 120, 180, 240, 300, 360].map((hue) =>
   toHex(hsbToRgb({ hue, saturation: 100, brightness: 100 })),
 );
 
 /** The colours that a slider passes through. Hue stays vivid, so it can be read at grey too. */
-export function gradientOf(channel: Channel, hsb: Hsb): readonly string[] {
+function gradientOf(channel: Channel, hsb: Hsb): readonly string[] {
   if (channel === 'hue') return rainbow;
   return [0, 100].map((end) => toHex(hsbToRgb({ ...hsb, [channel]: end })));
 }
 
+/** What a channel's slider and field show. */
+export type ChannelView = { position: number; text: string; gradient: readonly string[] };
+
+export function channelView({ hsb, typed }: Picking, channel: Channel): ChannelView {
+  const position = Math.round(hsb[channel]);
+  const text = typed?.field === channel ? typed.text : String(position);
+  return { position, text, gradient: gradientOf(channel, hsb) };
+}
+
 export function readChannel(channel: Channel, text: string, locale: NumberLocale): NumberReading {
-  const { max } = channels[channel];
-  const rule = { min: 0, max, message: `Enter a number from 0 to ${max}` };
-  return readNumber(text.replace('°', ''), locale, rule);
+  const { max, unit } = channels[channel];
+  const rule = { min: 0, max, unit, message: `Enter a number from 0 to ${max}` };
+  return readNumber(text, locale, rule);
 }
 
 export function slide({ hsb }: Picking, channel: Channel, value: number): Picking {
@@ -54,14 +81,12 @@ export function typeChannel(
 }
 
 export function typeHex(picking: Picking, text: string): Picking {
-  const reading = readColour(text);
-  const typed = { field: 'hex', text, valid: reading.kind === 'colour' } as const;
-  if (reading.kind !== 'colour') return { ...picking, typed };
-  const before = picking.beforeShorthand ?? picking.hsb;
+  const rgb = readColour(text).value;
+  const beforeHex = picking.beforeHex ?? picking.hsb;
   return {
-    hsb: rgbToHsb(reading.rgb, before),
-    typed,
-    beforeShorthand: reading.shorthand ? before : undefined,
+    hsb: rgb ? rgbToHsb(rgb, beforeHex) : picking.hsb,
+    typed: { field: 'hex', text, valid: rgb !== undefined },
+    beforeHex,
   };
 }
 

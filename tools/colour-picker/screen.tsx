@@ -1,15 +1,25 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ColourField } from '@/components/colour-field';
 import { ColourResult } from '@/components/colour-result';
 import { Button } from '@/components/ui/button';
+import { usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
-import { startingColours } from '@/constants/starting-colours';
+import { useKept } from '@/hooks/use-kept';
 import { toHex } from '@/lib/colour/format';
 import type { Rgb } from '@/lib/colour/models';
 import { addToPalette } from '@/lib/colour/palette-store';
+import { readColour } from '@/lib/colour/parse';
+import { empty } from '@/lib/reading';
 import { ChannelField } from './channel-field';
-import { pickedColour, typeHex, type Picking } from './picking';
+import {
+  channelNames,
+  channelView,
+  isPicking,
+  pickedColour,
+  startingPicking,
+  typeHex,
+} from './picking';
 
 async function addWithNotice(rgb: Rgb): Promise<void> {
   showToast(
@@ -18,25 +28,40 @@ async function addWithNotice(rgb: Rgb): Promise<void> {
 }
 
 export function ColourPickerScreen(): ReactNode {
-  const [picking, setPicking] = useState<Picking>({ hsb: startingColours.picker });
-  // A key or the thumb is painted before the colour is.
-  const rgb = pickedColour(useDeferredValue(picking));
-  const hex = rgb ? toHex(rgb) : '';
+  const [picking, setPicking] = useKept('colour-picker', 'picking', startingPicking, {
+    valid: isPicking,
+  });
+  const rgb = pickedColour(picking);
+  const hex =
+    picking.typed?.field === 'hex'
+      ? { text: picking.typed.text, reading: readColour(picking.typed.text) }
+      : { text: rgb ? toHex(rgb) : '', reading: empty };
+  const { twoPanes } = usePanes();
+  const add = (
+    <Button
+      label="Add to palette"
+      icon="add"
+      disabled={!rgb}
+      onPress={() => rgb && void addWithNotice(rgb)}
+    />
+  );
   return (
-    <Screen answer={<ColourResult rgb={rgb} />}>
-      <ChannelField channel="hue" picking={picking} onChange={setPicking} />
-      <ChannelField channel="saturation" picking={picking} onChange={setPicking} />
-      <ChannelField channel="brightness" picking={picking} onChange={setPicking} />
+    <Screen
+      answer={<ColourResult rgb={rgb} />}
+      clears="colour-picker"
+      {...(twoPanes ? { aside: add } : { footer: add })}
+    >
+      {channelNames.map((channel) => (
+        <ChannelField
+          key={channel}
+          channel={channel}
+          {...channelView(picking, channel)}
+          onChange={setPicking}
+        />
+      ))}
       <ColourField
         label="HEX"
-        value={picking.typed?.field === 'hex' ? picking.typed.text : hex}
-        onChangeText={(text) => setPicking((current) => typeHex(current, text))}
-      />
-      <Button
-        label="Add to palette"
-        icon="add"
-        disabled={!rgb}
-        onPress={() => rgb && void addWithNotice(rgb)}
+        input={{ ...hex, setText: (text) => setPicking((current) => typeHex(current, text)) }}
       />
     </Screen>
   );

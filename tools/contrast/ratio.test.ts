@@ -1,15 +1,16 @@
 import fc from 'fast-check';
+import { contrastRatio } from '@/lib/colour/models';
 import { readColour } from '@/lib/colour/parse';
 import { createNumberFormatter } from '@/lib/numbers/format';
 import reference from '@/test/reference/contrast.json';
-import { contrastRatio, levels, passes, writeRatio } from './ratio';
+import { levels, passes, writeRatio } from './ratio';
 
 const numbers = createNumberFormatter({ decimal: '.', group: ',' });
 
 test.each(reference.cases.filter((each) => each.kind === 'contrast'))(
   '$foreground on $background is $ratio',
   ({ foreground, background, ratio, aaNormal, aaLarge, aaaNormal, aaaLarge }) => {
-    const found = contrastRatio(readColour(foreground).rgb, readColour(background).rgb);
+    const found = contrastRatio(readColour(foreground).value, readColour(background).value);
     expect(found).toBeCloseTo(Number(ratio), 9);
     expect(levels.map((level) => passes(found, level))).toEqual([
       aaNormal,

@@ -1,5 +1,4 @@
 import { BigNumber } from 'bignumber.js';
-import type { Rgb } from '@/lib/colour/models';
 import type { NumberFormatter } from '@/lib/numbers/format';
 
 export type Level = { name: string; minimum: number };
@@ -11,20 +10,6 @@ export const levels: readonly Level[] = [
   { name: 'AAA normal text', minimum: 7 },
   { name: 'AAA large text', minimum: 4.5 },
 ];
-
-function toLinearLight(channel: number): number {
-  const encoded = channel / 255;
-  return encoded <= 0.04045 ? encoded / 12.92 : ((encoded + 0.055) / 1.055) ** 2.4;
-}
-
-function relativeLuminance([red, green, blue]: Rgb): number {
-  return 0.2126 * toLinearLight(red) + 0.7152 * toLinearLight(green) + 0.0722 * toLinearLight(blue);
-}
-
-export function contrastRatio(first: Rgb, second: Rgb): number {
-  const luminances = [first, second].map(relativeLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 export function passes(ratio: number, { minimum }: Level): boolean {
   return ratio >= minimum;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ColourField } from '@/components/colour-field';
 import { ResultCard } from '@/components/result-card';
 import { Badge } from '@/components/ui/badge';
@@ -7,9 +7,12 @@ import { Row, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { startingColours } from '@/constants/starting-colours';
+import { useKept } from '@/hooks/use-kept';
 import { useNumbers } from '@/hooks/use-numbers';
+import { contrastRatio, type Rgb } from '@/lib/colour/models';
 import { readColour } from '@/lib/colour/parse';
-import { contrastRatio, levels, passes, verdict, writeRatio, type Level } from './ratio';
+import type { TypedInput } from '@/lib/reading';
+import { levels, passes, verdict, writeRatio, type Level } from './ratio';
 import { Sample } from './sample';
 
 const badges = {
@@ -17,22 +20,28 @@ const badges = {
   fail: { label: 'Fail', icon: 'close', tone: 'bad' },
 } as const;
 
+function useKeptColour(name: 'foreground' | 'background'): TypedInput<Rgb> {
+  const [text, setText] = useKept<string>('contrast', name, startingColours[name]);
+  return { text, setText, reading: readColour(text) };
+}
+
 export function ContrastScreen(): ReactNode {
   const numbers = useNumbers();
-  const [foregroundText, setForegroundText] = useState<string>(startingColours.foreground);
-  const [backgroundText, setBackgroundText] = useState<string>(startingColours.background);
-  // A key is painted before the ratio, the sample and the levels are.
-  const foreground = readColour(useDeferredValue(foregroundText)).rgb;
-  const background = readColour(useDeferredValue(backgroundText)).rgb;
+  const foregroundInput = useKeptColour('foreground');
+  const backgroundInput = useKeptColour('background');
+  const foreground = foregroundInput.reading.value;
+  const background = backgroundInput.reading.value;
   const ratio = foreground && background && contrastRatio(foreground, background);
 
   function swap(): void {
-    setForegroundText(backgroundText);
-    setBackgroundText(foregroundText);
+    foregroundInput.setText(backgroundInput.text);
+    backgroundInput.setText(foregroundInput.text);
   }
 
   return (
     <Screen
+      clears="contrast"
+      aside={<Sample foreground={foreground} background={background} />}
       answer={
         <ResultCard
           caption="Contrast ratio"
@@ -42,21 +51,10 @@ export function ContrastScreen(): ReactNode {
         />
       }
     >
-      <Sample foreground={foreground} background={background} />
       <Row gap="md">
         <Stack grow>
-          <ColourField
-            label="Foreground"
-            swatch
-            value={foregroundText}
-            onChangeText={setForegroundText}
-          />
-          <ColourField
-            label="Background"
-            swatch
-            value={backgroundText}
-            onChangeText={setBackgroundText}
-          />
+          <ColourField label="Foreground" swatch input={foregroundInput} />
+          <ColourField label="Background" swatch input={backgroundInput} />
         </Stack>
         <IconButton icon="swap-vert" label="Swap" outlined onPress={swap} />
       </Row>

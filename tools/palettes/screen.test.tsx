@@ -1,6 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { eraseAllData } from '@/lib/db/lifecycle';
-import { control, hasControl, openApp, press, restartApp, settle, type } from '@/test/support/app';
+import {
+  control,
+  doubleTap,
+  hasControl,
+  openApp,
+  press,
+  restartApp,
+  settle,
+  type,
+} from '@/test/support/app';
 import { feedback } from '@/test/support/native/feedback';
 import { disk } from '@/test/support/native/sqlite';
 
@@ -27,7 +36,7 @@ test('colours from the picker are listed newest first, and can be copied', async
   expect(feedback.clipboard).toEqual(['#FF0000']);
 });
 
-test('two quick taps before the palette has loaded take two places', async () => {
+test('two presses of a key before the palette has loaded take two places', async () => {
   await openApp('colour-picker');
   fireEvent.press(control('Add to palette'));
   fireEvent.press(control('Add to palette'));
@@ -36,6 +45,12 @@ test('two quick taps before the palette has loaded take two places', async () =>
     { sortOrder: 1 },
     { sortOrder: 2 },
   ]);
+});
+
+test('a double tap on Add to palette saves one copy', async () => {
+  await openApp('colour-picker');
+  await doubleTap('Add to palette');
+  expect(disk.rows('SELECT hex FROM paletteColors')).toEqual([{ hex: '#3399FF' }]);
 });
 
 test('a name is checked, survives a restart and can be taken away', async () => {
