@@ -1,47 +1,60 @@
-import { create } from 'qrcode';
-import { accept, refuse, type Outcome } from '@/lib/outcome';
-import { isLongerThan } from '@/lib/text/length';
+import { correction, generate, mode, type Bitmap2D } from 'lean-qr';
+import { M } from 'qrcode/lib/core/error-correction-level';
+import masks from 'qrcode/lib/core/mask-pattern';
+import { fromArray } from 'qrcode/lib/core/segments';
+import { getBestVersionForData } from 'qrcode/lib/core/version';
+import { empty, readAs, refused, type Reading } from '@/lib/reading';
 
-/** Text that is known to fit, with its error correction and its width in modules. */
-export type Code = { text: string; level: 'M' | 'L'; modules: number };
+/**
+ * `modules` is the code's width. ASCII is left as `segments` for react-native-qrcode-svg to encode.
+ * Other text needs a header that names UTF-8, which that library cannot write, so it has its `path`.
+ */
+export type Code = { modules: number } & ({ segments: readonly string[] } | { path: string });
 
 export const quietModules = 4;
-const maxCharacters = 1000;
-const maxBytes = 2953;
+export const maxCharacters = 1000;
+/** What the largest code holds after the header, at each level of error correction. */
+const maxBytes = { M: 2330, L: 2952 };
 
-const tooBig =
-  'This is more than a QR code can hold, as emoji and many scripts take extra room. Shorten it.';
-const halfAnEmoji = /[\uD800-\uDFFF]/u;
-
-export function byteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
+// Scanners read all eight masks, and scoring them takes most of an encoder's time. The drawing
+// library passes no mask on, so its encoder is told here.
+const mask = 2;
+masks.getBestMask = () => mask;
 
 /** The width of the code with its quiet zone, in modules. */
 export function span({ modules }: Code): number {
   return modules + 2 * quietModules;
 }
 
-/** Quick enough for every key. */
-export function checkText(text: string): string | undefined {
-  if (isLongerThan(text, maxCharacters)) return 'Use at most 1,000 characters';
-  if (halfAnEmoji.test(text)) return 'The text has half of an emoji in it. Delete that character.';
-  return byteLength(text) > maxBytes ? tooBig : undefined;
-}
-
-function fit(text: string, level: Code['level']): Code | undefined {
-  try {
-    // The size is the same under every mask, and searching for the best is the slow part.
-    const { modules } = create(text, { errorCorrectionLevel: level, maskPattern: 0 });
-    return { text, level, modules: modules.size };
-  } catch {
-    return undefined;
+/** A line one module thick through each run of dark modules. */
+function pathOf({ size, get }: Bitmap2D): string {
+  const lines: string[] = [];
+  for (let y = 0; y < size; y += 1) {
+    for (let x = 0; x < size; x += 1) {
+      const start = x;
+      while (get(x, y)) x += 1;
+      if (x > start) lines.push(`M${start} ${y}.5H${x}`);
+    }
   }
+  return lines.join('');
 }
 
-/** The drawing library throws on text that does not fit, so it is given only what passes here. */
-export function planCode(text: string): Outcome<Code> {
-  const error = checkText(text);
-  const code = error ? undefined : (fit(text, 'M') ?? fit(text, 'L'));
-  return code ? accept(code) : refuse(error ?? tooBig);
+/** The code for text that is within `maxCharacters`. */
+export function readCode(text: string): Reading<Code> {
+  if (text.trim() === '') return empty;
+  if (/[\uD800-\uDFFF]/u.test(text))
+    return refused('The text has half of an emoji in it. Delete that character.');
+  const bytes = new TextEncoder().encode(text).length;
+  if (bytes > maxBytes.L) {
+    return refused(
+      'This is more than a QR code can hold, as emoji and many scripts take extra room. Shorten it.',
+    );
+  }
+  const level = bytes > maxBytes.M ? 'L' : 'M';
+  if (bytes === text.length && level === 'M') {
+    const segments = [text];
+    return readAs({ segments, modules: 17 + 4 * getBestVersionForData(fromArray(segments), M) });
+  }
+  const bitmap = generate(mode.utf8(text), { minCorrectionLevel: correction[level], mask });
+  return readAs({ path: pathOf(bitmap), modules: bitmap.size });
 }

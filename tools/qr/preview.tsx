@@ -1,5 +1,5 @@
 import { use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HeroCard, heroInset } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/layout';
@@ -11,6 +11,8 @@ import { span, type Code } from './code';
 import { Drawing } from './drawing';
 
 const largest = 380;
+/** The header, the insets and the card's own frame, on a phone's side. */
+const heightAround = 140;
 const pinnedSide = 104;
 const smallestRoundedModule = 4;
 
@@ -24,7 +26,10 @@ function drawnSize(code: Code, side: number): number {
 export function Preview({ code, hint }: { code: Code | undefined; hint: string }): ReactNode {
   const pinned = use(AnswerPinned);
   const { width } = useContentWidth();
-  const side = pinned ? pinnedSide : Math.floor(Math.min(width - heroInset, largest));
+  const height = useWindowDimensions().height - heightAround;
+  const side = pinned
+    ? pinnedSide
+    : Math.floor(Math.min(width - heroInset, Math.max(height, pinnedSide), largest));
   return (
     <HeroCard compact={pinned}>
       <View style={[styles.square, { width: side, minHeight: side }]}>

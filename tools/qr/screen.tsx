@@ -1,49 +1,27 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
-import { byteLength, checkText, planCode, type Code } from './code';
+import { useKept } from '@/hooks/use-kept';
+import { maxCharacters, readCode, type Code } from './code';
 import { saveImage, shareImage } from './export';
 import { ExportCopy } from './export-copy';
 import { Preview } from './preview';
 
-// A longer text takes more than a frame to encode, so its code waits for a pause in the typing.
-const instantBytes = 100;
-const typingPauseMs = 400;
-
 type Export = { code: Code; send: (view: View) => Promise<void> };
 
 export function QrScreen(): ReactNode {
-  const [text, setText] = useState('');
-  const [textAtPause, setTextAtPause] = useState('');
+  const [text, setText] = useKept('qr', 'text', '', { memoryOnly: true });
   const [exporting, setExporting] = useState<Export>();
-  useEffect(() => {
-    const timeout = setTimeout(() => setTextAtPause(text), typingPauseMs);
-    return () => clearTimeout(timeout);
-  }, [text]);
+  const { value: code, reason } = readCode(text);
+  const startExport = useLatestCallback((send: Export['send']): void => {
+    if (code && !exporting) setExporting({ code, send });
+  });
 
-  const fault = checkText(text);
-  const usable = !fault && text.trim() !== '';
-  // A key is painted before its code is.
-  const drawn = useDeferredValue(
-    usable && (text === textAtPause || byteLength(text) <= instantBytes) ? text : undefined,
-  );
-  const plan = drawn === undefined ? undefined : planCode(drawn);
-  const error = plan?.ok === false ? plan.error : fault;
-  const ready = usable && !error;
-
-  function startExport(send: Export['send']): void {
-    const latest = planCode(text);
-    if (latest.ok && !exporting) setExporting({ code: latest.value, send });
-  }
-
-  const hint = ready
-    ? 'Drawing your code…'
-    : error
-      ? 'No code for this text'
-      : 'Type or paste text or a link to see its code';
+  const hint = reason ? 'No code for this text' : 'Type or paste text or a link to see its code';
   return (
     <>
       {exporting && (
@@ -52,23 +30,26 @@ export function QrScreen(): ReactNode {
           onDrawn={(view) => void exporting.send(view).then(() => setExporting(undefined))}
         />
       )}
-      <Screen answer={<Preview code={plan?.ok ? plan.value : undefined} hint={hint} />}>
+      <Screen answer={<Preview code={code} hint={hint} />} clears="qr">
         <TextField
           label="Text"
           lines={3}
+          limit={maxCharacters}
+          limitMessage="Use at most 1,000 characters. The text is unchanged."
           placeholder="Text or a link"
           autoCapitalize="none"
           autoCorrect={false}
+          spellCheck={false}
           value={text}
           onChangeText={setText}
-          error={error}
+          error={reason}
         />
         <Row wrap gap="md" align="flex-start">
           <Button
             grow
             icon="save-alt"
             label="Save to Photos"
-            disabled={!ready}
+            disabled={!code}
             onPress={() => startExport(saveImage)}
           />
           <Button
@@ -76,7 +57,7 @@ export function QrScreen(): ReactNode {
             variant="plain"
             icon="share"
             label="Share"
-            disabled={!ready}
+            disabled={!code}
             onPress={() => startExport(shareImage)}
           />
         </Row>
