@@ -1,4 +1,4 @@
-import { expect, field, press, result, test } from './support/app';
+import { control, expect, field, press, result, test } from './support/app';
 import { expectSoundLookWhenFull } from './support/look-when-full';
 
 /** Every file that the origin has stored, one character a byte. */
@@ -45,4 +45,19 @@ test('the longest password has a sound look', async ({ page }) => {
     await field(page, 'Length').fill('64');
     await expect(result(page)).toHaveText(/^\S{64}$/);
   });
+});
+
+test('a password wraps in even rows, and moves nothing below it', async ({ page }) => {
+  await page.goto('/password');
+  const place = await control(page, 'Increase length').boundingBox();
+  await field(page, 'Length').fill('60');
+  await expect(result(page)).toHaveCSS('font-family', 'JetBrainsMono_700Bold');
+  const widths = await result(page).evaluate((element) => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return [...range.getClientRects()].map(({ width }) => Math.round(width));
+  });
+  expect(widths.length).toBeGreaterThan(1);
+  expect(new Set(widths).size).toBe(1);
+  expect(await control(page, 'Increase length').boundingBox()).toEqual(place);
 });

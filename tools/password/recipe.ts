@@ -1,5 +1,5 @@
 import { randomItem, type RandomSource } from '@/lib/chance';
-import type { NumberRule } from '@/lib/numbers/parse';
+import type { NumberRule } from '@/lib/numbers/rule';
 
 export const lengthRange = { min: 8, max: 64 };
 export const lengthRule: NumberRule = {
