@@ -121,7 +121,11 @@ function LengthField({ of, label, note, plan, onChange }: LengthProps): ReactNod
     store: (next) => onChange({ [metresKey]: next }),
     write: () => (amount === null ? '' : numbers.editable(amount)),
     read(text) {
-      const reading = (readNumber(text, numbers.locale, rules[unit]) as import('@/lib/reading').Reading<import('bignumber.js').BigNumber>);
+      const reading = readNumber(
+        text,
+        numbers.locale,
+        rules[unit],
+      ) as import('@/lib/reading').Reading<import('bignumber.js').BigNumber>;
       const raced = { ...plan, raceMetres: inMetres(reading.value) };
       const fault = of === 'race' && checkLapCount(planInForce(raced));
       return fault ? refused(fault) : reading;

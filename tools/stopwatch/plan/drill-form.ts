@@ -44,7 +44,9 @@ export function readDrill(
   const names = readListLines(form.names).map((line) => line.text);
   const startGap = readDuration(form.startGap);
   const restTime = readDuration(form.restTime);
-  const reps = (readNumber(form.reps, locale, repsRule) as import('@/lib/reading').Reading<import('bignumber.js').BigNumber>);
+  const reps = readNumber(form.reps, locale, repsRule) as import('@/lib/reading').Reading<
+    import('bignumber.js').BigNumber
+  >;
   const plan: Plan = {
     ...session.choices,
     kind: form.kind,

@@ -66,7 +66,10 @@ function Part({ label, rule, unitMs, ms, onChange }: PartProps): ReactNode {
     stored: ms,
     store: onChange,
     write: (stored) => (stored ? numbers.editable(stored / unitMs) : ''),
-    read: (text) => (readNumber(text, numbers.locale, rule) as import('@/lib/reading').Reading<import('bignumber.js').BigNumber>),
+    read: (text) =>
+      readNumber(text, numbers.locale, rule) as import('@/lib/reading').Reading<
+        import('bignumber.js').BigNumber
+      >,
     toStored: (typed) => cutToHundredths(typed?.times(unitMs).toNumber() ?? 0),
   });
   return (

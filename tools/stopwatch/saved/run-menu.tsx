@@ -9,7 +9,6 @@ import { useTakeOver } from './use-take-over';
 import { ComparePicker } from '../picker/run-picker';
 import { isSolo } from '../rules/plan';
 import { unfinishedMs, type Run } from '../rules/run';
-import { isRunning } from '../rules/watch';
 import { ShareMenu } from '../sharing/share-menu';
 import { continueRun, raceAgainst, runAgain } from '../store/plan';
 import { sessionQuery } from '../store/queries';
@@ -26,10 +25,9 @@ export function RunMenu({ run }: { run: Run }): ReactNode {
     raceAgainst(run.id);
   });
 
-  /** One person's run that is under way joins the race as it is. */
+  /** A stopwatch set for another kind takes this run's plan. */
   function race(): void {
-    const session = sessionQuery.peek();
-    if (!session || !isRunning(session) || !isSolo(session.plan)) return newRace.takeOver();
+    if (sessionQuery.peek()?.plan.kind !== run.plan.kind) return newRace.takeOver();
     raceAgainst(run.id);
     navigation.popTo('stopwatch');
   }

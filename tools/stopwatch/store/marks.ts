@@ -3,6 +3,7 @@ import { changeSession } from './change-session';
 import { savedRunQuery, sessionQuery } from './queries';
 import { deleteMarks, insertMarks } from './rows';
 import { saveChangedRun } from './runs';
+import { isSolo } from '../rules/plan';
 import type { Run } from '../rules/run';
 import { lastMarkMs, maxMarks, timingOf, withItsGo, type Mark, type Timing } from '../rules/timing';
 import { withMarks } from '../rules/watch';
@@ -24,17 +25,29 @@ function findRun(runId: string): Timing | undefined {
   return session?.runId === runId ? session : (savedRunQuery(runId).peek() ?? undefined);
 }
 
+/** An Undo that comes late may find its marks gone, their time taken, or the run full. */
+function canSwap({ plan, marks }: Timing, out: readonly Mark[], into: readonly Mark[]): boolean {
+  const ids = new Set(marks.map((mark) => mark.id));
+  const added = into.filter((mark) => !ids.has(mark.id));
+  const isTaken = ({ atMs }: Mark): boolean => marks.some((mark) => mark.atMs === atMs);
+  return (
+    out.every((mark) => ids.has(mark.id)) &&
+    marks.length + added.length <= maxMarks &&
+    !(isSolo(plan) && added.some(isTaken))
+  );
+}
+
 function swapMarks(runId: string, out: readonly Mark[], into: readonly Mark[]): void {
   const before = findRun(runId);
   const touched = [...out, ...into];
-  const ids = new Set(touched.map((mark) => mark.id));
-  const marks = before?.marks.filter((mark) => !ids.has(mark.id)).concat(into);
-  if (!before || !marks || marks.length > maxMarks) return;
+  if (!before || touched.length === 0 || !canSwap(before, out, into)) return;
 
-  const timing = timingOf(
-    before.plan,
-    marks.sort((first, second) => first.id - second.id),
-  );
+  const ids = new Set(touched.map((mark) => mark.id));
+  const marks = before.marks
+    .filter((mark) => !ids.has(mark.id))
+    .concat(into)
+    .sort((first, second) => first.id - second.id);
+  const timing = timingOf(before.plan, marks);
   const statements = [deleteMarks(runId, touched), ...insertMarks(runId, into)];
   const live = changeSession(
     (session) => (session.runId === runId ? withMarks(session, timing) : undefined),

@@ -48,18 +48,26 @@ export function undoStop(): Undo | undefined {
   return () => void changeSession((session) => rules.redoStop(session, stopped));
 }
 
-function addMark(runId: string, atMs: number, details: Partial<Mark>): TapResult {
+function addMark(runId: string, mark: Mark): TapResult {
   const session = changeSession(
-    (before) => {
-      if (before.runId !== runId || before.marks.length >= maxMarks) return undefined;
-      const timing = withNewMark(before, newMark(before, atMs, details));
-      return { ...rules.withMarks(before, timing), clock: reanchor(before.clock, now()) };
-    },
-    (_, { marks }) => insertMarks(runId, marks.slice(-1)),
+    (before) => ({
+      ...rules.withMarks(before, withNewMark(before, mark)),
+      clock: reanchor(before.clock, now()),
+    }),
+    () => insertMarks(runId, [mark]),
   );
   if (!session) return { kind: 'ignored' };
   const lap = latestLap(session);
   return lap ? { kind: 'lap', lap, session } : { kind: 'go', session };
+}
+
+/** By now the run may have been reset or filled, or have this tap already. */
+function recordRefused(runId: string, atMs: number, person: number): TapResult {
+  const session = sessionQuery.peek();
+  const known = session?.marks.some((mark) => mark.atMs === atMs && mark.person === person);
+  if (session?.runId !== runId || known) return { kind: 'ignored' };
+  if (session.marks.length >= maxMarks) return { kind: 'full' };
+  return addMark(runId, newMark(session, atMs, { person }));
 }
 
 /** Lap, Finish, Go, Finisher, or a person's button. */
@@ -68,11 +76,16 @@ export function recordMark({ timestamp, person = 0, approximate = false }: Tap =
   if (!session) return { kind: 'ignored' };
   const atMs = rules.readAtPress(session, pressAt(timestamp));
   const meaning = meaningOfTap(session, person, atMs);
-  const record = (): TapResult =>
-    addMark(session.runId, atMs, { person, approximate, go: meaning === 'go' });
-  if (meaning === 'mark' || meaning === 'go') return record();
+  const { runId } = session;
+  if (meaning === 'mark' || meaning === 'go')
+    return addMark(runId, newMark(session, atMs, { person, approximate, go: meaning === 'go' }));
   if (meaning === 'ignored' || meaning === 'full') return { kind: meaning };
-  return { kind: 'refused', why: meaning, atMs, recordAnyway: record };
+  return {
+    kind: 'refused',
+    why: meaning,
+    atMs,
+    recordAnyway: () => recordRefused(runId, atMs, person),
+  };
 }
 
 export function resetWatch(timestamp?: number): Session | undefined {

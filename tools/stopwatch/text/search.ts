@@ -37,17 +37,31 @@ function describe(
 
 const spacedWords = new WeakMap<RunSummary, string>();
 
+function withWords(
+  runs: readonly RunSummary[],
+  wanted: readonly string[],
+  numbers: NumberFormatter,
+): RunSummary[] {
+  return runs.filter((run) => {
+    const words = spacedWords.get(run) ?? ` ${wordsOf(describe(run, numbers)).join(' ')} `;
+    spacedWords.set(run, words);
+    return wanted.every((word) => words.includes(` ${word}`));
+  });
+}
+
 /** Every word typed must begin a word of the run's name, kind, people or distances. */
 export function searchRuns(
   runs: readonly RunSummary[],
   search: string,
   numbers: NumberFormatter,
 ): readonly RunSummary[] {
-  const wanted = wordsOf(search).map((word) => ` ${word}`);
+  const wanted = wordsOf(search);
   if (wanted.length === 0) return runs.filter((run) => run.name.includes(search.trim()));
-  return runs.filter((run) => {
-    const words = spacedWords.get(run) ?? ` ${wordsOf(describe(run, numbers)).join(' ')}`;
-    spacedWords.set(run, words);
-    return wanted.every((word) => words.includes(word));
-  });
+  // 100 finds 1000 only where no run has 100 itself.
+  const exact = withWords(
+    runs,
+    wanted.map((word) => word.replace(/\d$/, '$& ')),
+    numbers,
+  );
+  return exact.length > 0 ? exact : withWords(runs, wanted, numbers);
 }
