@@ -5,7 +5,8 @@ import { Segments, type Option } from '@/components/ui/segments';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useSettings } from '@/hooks/use-settings';
 import { useStoredInput } from '@/hooks/use-stored-input';
-import { readNumber, type NumberRule } from '@/lib/numbers/parse';
+import { readNumber } from '@/lib/numbers/parse';
+import type { NumberRule } from '@/lib/numbers/rule';
 import { refused } from '@/lib/reading';
 import { planInForce, type Plan } from '../rules/plan';
 import { checkLapCount } from '../rules/plan-checks';
@@ -121,11 +122,7 @@ function LengthField({ of, label, note, plan, onChange }: LengthProps): ReactNod
     store: (next) => onChange({ [metresKey]: next }),
     write: () => (amount === null ? '' : numbers.editable(amount)),
     read(text) {
-      const reading = readNumber(
-        text,
-        numbers.locale,
-        rules[unit],
-      ) as import('@/lib/reading').Reading<import('bignumber.js').BigNumber>;
+      const reading = readNumber(text, numbers.locale, rules[unit]);
       const raced = { ...plan, raceMetres: inMetres(reading.value) };
       const fault = of === 'race' && checkLapCount(planInForce(raced));
       return fault ? refused(fault) : reading;

@@ -1,5 +1,6 @@
 import type { NumberLocale } from '@/lib/device/region';
-import { readNumber, type NumberRule } from '@/lib/numbers/parse';
+import { readNumber } from '@/lib/numbers/parse';
+import type { NumberRule } from '@/lib/numbers/rule';
 import { readAs, refused, unfinished, type Reading } from '@/lib/reading';
 import { readListLines } from '@/lib/text/list-lines';
 import { hasTimedRest, planInForce, type Plan, type RestRule } from '../rules/plan';
@@ -44,9 +45,7 @@ export function readDrill(
   const names = readListLines(form.names).map((line) => line.text);
   const startGap = readDuration(form.startGap);
   const restTime = readDuration(form.restTime);
-  const reps = readNumber(form.reps, locale, repsRule) as import('@/lib/reading').Reading<
-    import('bignumber.js').BigNumber
-  >;
+  const reps = readNumber(form.reps, locale, repsRule);
   const plan: Plan = {
     ...session.choices,
     kind: form.kind,

@@ -19,6 +19,10 @@ import { savedRunQuery, sessionQuery } from '../store/queries';
 import { joinFacts, planText } from '../text/plan';
 import { useRunTitle } from '../text/use-run-title';
 
+function keepUnitsWithNumbers(text: string): string {
+  return text.replace(/(\d) (?=(s|k?m|yd|mi)\b)/g, '$1\u00a0');
+}
+
 function clearWithUndo(): void {
   showToast('Plan cleared', clearPlan());
 }
@@ -65,7 +69,7 @@ export function PlanLine(): ReactNode {
               numberOfLines={2}
               grow
             >
-              {shown || setupTitle}
+              {shown ? keepUnitsWithNumbers(shown) : setupTitle}
             </Text>
             {!clears && <Icon name="chevron-right" />}
           </Touchable>

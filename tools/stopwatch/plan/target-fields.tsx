@@ -4,7 +4,8 @@ import { ReadField } from '@/components/read-field';
 import { Column, Row } from '@/components/ui/layout';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useStoredInput } from '@/hooks/use-stored-input';
-import { readNumber, type NumberRule } from '@/lib/numbers/parse';
+import { readNumber } from '@/lib/numbers/parse';
+import type { NumberRule } from '@/lib/numbers/rule';
 import type { PlanFieldProps } from './distance-fields';
 import { cutToHundredths } from '../rules/timing';
 
@@ -66,10 +67,7 @@ function Part({ label, rule, unitMs, ms, onChange }: PartProps): ReactNode {
     stored: ms,
     store: onChange,
     write: (stored) => (stored ? numbers.editable(stored / unitMs) : ''),
-    read: (text) =>
-      readNumber(text, numbers.locale, rule) as import('@/lib/reading').Reading<
-        import('bignumber.js').BigNumber
-      >,
+    read: (text) => readNumber(text, numbers.locale, rule),
     toStored: (typed) => cutToHundredths(typed?.times(unitMs).toNumber() ?? 0),
   });
   return (

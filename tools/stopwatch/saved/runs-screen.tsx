@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { SearchField } from '@/components/search-field';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { TextField } from '@/components/ui/text-field';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNumbers } from '@/hooks/use-numbers';
 import { useQuery } from '@/hooks/use-query';
@@ -62,20 +62,11 @@ function SearchedRuns({ runs }: { runs: readonly RunSummary[] }): ReactNode {
         />
       }
     >
-      <TextField
+      <SearchField
         label="Search runs"
-        hideLabel
-        icon="search"
         placeholder="Name, person or distance"
-        autoCorrect={false}
-        returnKeyType="search"
         value={search}
         onChangeText={setSearch}
-        trailing={
-          search !== '' && (
-            <IconButton icon="close" label="Clear search" onPress={() => setSearch('')} />
-          )
-        }
       />
       <SummaryAndList
         summary={trend && <TrendCard trend={trend} />}

@@ -1,4 +1,4 @@
-import { delaySince, now, reanchor } from '@/lib/clock';
+import { delaySince, now, reanchor, type Clock } from '@/lib/clock';
 import { newId } from '@/lib/device/random';
 import { changeSession } from './change-session';
 import { newMark, type Undo } from './marks';
@@ -105,14 +105,19 @@ export function undoReset(): Session | undefined {
   );
 }
 
-/** Banks the clock's reading. A stopped watch has no time to lose, so nothing is written for it. */
+const clockWasSetMs = 250;
+
+/**
+ * Banks the clock's reading. Nothing is written for a stopped watch, unless a wall clock that was
+ * set would mislead Undo stop after a restart.
+ */
 export function renewAnchor(): void {
-  const renew = (session: Session): Session => ({
-    ...session,
-    clock: reanchor(session.clock, now()),
-  });
   const session = sessionQuery.peek();
   if (!session) return;
-  if (rules.isRunning(session)) changeSession(renew);
-  else sessionQuery.update(renew);
+  const clock = reanchor(session.clock, now());
+  const zeroOf = ({ anchor, bankedMs }: Clock): number => anchor.wall - bankedMs;
+  const wasSet = Math.abs(zeroOf(clock) - zeroOf(session.clock)) > clockWasSetMs;
+  if (rules.isRunning(session) || (wasSet && rules.canUndoStop(session)))
+    changeSession(() => ({ clock }));
+  else sessionQuery.update((latest) => ({ ...latest, clock }));
 }

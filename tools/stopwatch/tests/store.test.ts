@@ -181,7 +181,7 @@ test.each(['laps', 'repeats', 'group', 'finish'])(
           expect(listed).toContainEqual(summaryOf(saved));
         }
       }),
-      { numRuns: 40, seed: 15 },
+      { numRuns: 40, seed: 15, endOnFailure: true },
     );
     expect(mostMarks).toBeGreaterThan(8);
   },
@@ -284,12 +284,12 @@ describe('once open', () => {
 
   test('a running stopwatch outlives no Erase, at whatever moment the app leaves', async () => {
     runLaps(1000);
-    let erased = false;
-    void eraseAllData().then(() => (erased = true));
-    while (!erased) {
+    const erasing = eraseAllData();
+    for (let turn = 0; turn < 200; turn += 1) {
       renewAnchor();
-      await Promise.resolve();
+      await new Promise(process.nextTick);
     }
+    expect(await erasing).toBe('erased');
     await kill();
     expect([session().startedAt, disk.rows('SELECT * FROM stopwatchSession')]).toEqual([null, []]);
   });

@@ -26,10 +26,12 @@ export function differenceText(
   const lengths = (key: 'lap' | 'race', words: string): string | false => {
     const write = (plan: Plan): string => {
       const metres = plan[`${key}Metres`];
-      return metres === null ? 'no distance' : lengthText(metres, plan[`${key}Unit`], numbers);
+      return metres === null
+        ? 'no distance'
+        : `${lengthText(metres, plan[`${key}Unit`], numbers)} ${words}`;
     };
     const differ = first.plan[`${key}Metres`] !== second.plan[`${key}Metres`];
-    return differ && `${write(first.plan)} against ${write(second.plan)} ${words}`;
+    return differ && `${write(first.plan)} against ${write(second.plan)}`;
   };
   const bothRaces = first.plan.raceMetres !== null && second.plan.raceMetres !== null;
   const differences = [

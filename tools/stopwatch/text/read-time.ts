@@ -1,3 +1,4 @@
+import { toPlainDigits } from '@/lib/numbers/typed-text';
 import { empty, readAs, refused, unfinished, type Reading } from '@/lib/reading';
 import { clockText } from './time';
 
@@ -10,7 +11,7 @@ const withUnits =
 
 /** Reads seconds, m:ss or h:mm:ss, or "1 min 30 s", as milliseconds cut to hundredths. */
 export function readDuration(typed: string): Reading<number> {
-  const spaced = typed.normalize('NFKC').trim().toLowerCase();
+  const spaced = toPlainDigits(typed).normalize('NFKC').trim().toLowerCase();
   if (spaced === '') return empty;
   if (/^[-−–]/.test(spaced)) return refused('A time cannot be negative');
   // "1 30" is no more 130 than it is 1:30.
