@@ -34,5 +34,3 @@ export function dropNotice(notice: Notice): boolean {
   notices.set(before.filter((each) => each !== notice));
   return before.includes(notice);
 }
-
-export { ToastHost } from './toast-host';
