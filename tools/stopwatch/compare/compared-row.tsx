@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
-import { Row } from '@/components/ui/layout';
+import { Row, useContentWidth } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { size, space } from '@/constants/tokens';
-import { useTheme } from '@/contexts/theme';
+import { TextScaleLimit, useTheme } from '@/contexts/theme';
 import type { ComparedLap } from '../rules/comparison';
 import { legText } from '../text/comparison';
 import { fasterOrSlower } from '../text/time';
@@ -27,12 +27,21 @@ export function ComparedHead({ names: [first, second] }: { names: readonly strin
   );
 }
 
+const oneLineWidth = 320;
+
 export function ComparedRow({
   lap: { number, first, second, gaps },
 }: {
   lap: ComparedLap;
 }): ReactNode {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
+  const oneLine = useContentWidth().width / textScale >= oneLineWidth;
+  const badge = gaps && (
+    <Badge
+      label={fasterOrSlower(gaps.lapMs)}
+      tone={gaps.lapMs < 0 ? 'good' : gaps.lapMs > 0 ? 'bad' : 'plain'}
+    />
+  );
   return (
     <Row
       wrap
@@ -40,19 +49,15 @@ export function ComparedRow({
       testID={`compared-${number}`}
       style={[styles.line, styles.row, { borderColor: colours.hairline }]}
     >
-      <Text variant="strong" style={styles.number}>
-        {number}
-      </Text>
-      <Text variant="figure">{legText(first)}</Text>
-      <View style={styles.gap}>
-        {gaps && (
-          <Badge
-            label={fasterOrSlower(gaps.lapMs)}
-            tone={gaps.lapMs < 0 ? 'good' : gaps.lapMs > 0 ? 'bad' : 'plain'}
-          />
-        )}
-      </View>
-      <Text variant="strong">{legText(second)}</Text>
+      <TextScaleLimit max={1.6}>
+        <Text variant="strong" style={styles.number}>
+          {number}
+        </Text>
+        <Text variant="figure">{legText(first)}</Text>
+        <View style={styles.gap}>{oneLine && badge}</View>
+        <Text variant="strong">{legText(second)}</Text>
+      </TextScaleLimit>
+      {!oneLine && badge}
     </Row>
   );
 }

@@ -14,7 +14,7 @@ import { plural } from '@/lib/text/plural';
 import type { RunSummary } from '../rules/trend';
 import { kinds } from '../text/kinds';
 import { joinFacts, planText } from '../text/plan';
-import { timeText } from '../text/time';
+import { shortTime, timeText } from '../text/time';
 
 type Props = { run: RunSummary; date: string; best: boolean; onPress: (id: string) => void };
 
@@ -29,8 +29,8 @@ export function RunRow({ run, date, best, onPress }: Props): ReactNode {
   const facts = joinFacts([count, label, name && date]);
   const typical =
     typicalMs !== null &&
-    `${plan.kind === 'finish' ? 'won in' : 'average'}\u00a0${timeText(typicalMs)}`;
-  const work = joinFacts([planText(plan, numbers), typical]);
+    `${plan.kind === 'finish' ? 'won in' : 'average'}\u00a0${shortTime(typicalMs)}`;
+  const work = joinFacts([planText({ ...plan, targetMs: null, startGapMs: 0 }, numbers), typical]);
   const total = timeText(totalMs);
   return (
     <Touchable

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { ReadField, type ReadFieldProps } from '@/components/read-field';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
@@ -56,6 +57,7 @@ function DrillFields({ session, kind, onType, onDone, onSetup }: Props): ReactNo
   const [form, setForm] = useState(() => drillFormOf(session.choices, kind));
   const [tried, setTried] = useState(false);
   const { readings, plan } = readDrill(form, session, useNumbers().locale);
+  const namesField = useRef<TextInput>(null);
   const fixed = session.marks.length > 0;
   const timed = hasTimedRest(form);
 
@@ -74,6 +76,8 @@ function DrillFields({ session, kind, onType, onDone, onSetup }: Props): ReactNo
   function keepPlan(then: () => void): void {
     setTried(true);
     if (plan && changePlan(plan)) then();
+    // On a short screen, its message would be out of sight from Done.
+    else if (readings.names.reason) namesField.current?.focus();
   }
   return (
     <>
@@ -81,6 +85,7 @@ function DrillFields({ session, kind, onType, onDone, onSetup }: Props): ReactNo
         <Row wrap gap="md" align="flex-start">
           <Column minWidth={170}>
             <ReadField
+              ref={namesField}
               label="Names"
               note="One a line, in starting order"
               lines={5}

@@ -25,7 +25,7 @@ async function switchSpeech(speak: boolean): Promise<void> {
 
 export function SetupSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
-    <Sheet title={setupTitle} onClose={onClose}>
+    <Sheet title={setupTitle} tall onClose={onClose}>
       <SetupFields />
     </Sheet>
   );

@@ -14,9 +14,7 @@ export function checkNames(names: readonly string[]): string | undefined {
 }
 
 export function checkRest(plan: Pick<Plan, 'rest' | 'restMs'>): string | undefined {
-  return hasTimedRest(plan) && plan.restMs < 1000
-    ? 'Enter at least 1 second, such as 90 or 1:30'
-    : undefined;
+  return hasTimedRest(plan) && plan.restMs < 1000 ? 'Enter 1 s or more' : undefined;
 }
 
 export function checkLapCount(plan: Plan): string | undefined {

@@ -9,7 +9,7 @@ import { mendPlan } from '../store/runs';
 
 export function MendSheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
   return (
-    <Sheet title="Distance and target" onClose={onClose}>
+    <Sheet title="Distance and target" tall onClose={onClose}>
       <MendFields id={id} />
     </Sheet>
   );

@@ -38,9 +38,13 @@ export function LineChart({ values, write, fillOf, zeroLine, width }: Props): Re
   const every = Math.ceil(labelWidth / step);
   const marked = values.flatMap((ms, index) => {
     if ((values.length - 1 - index) % every !== 0) return [];
-    // The label goes on the side that the line leaves free.
+    // The label goes on the side that the lines leave free.
+    const y = yOf(ms);
+    const [above, below] = [y - margin, y + marker];
     const dip = 2 * ms > (values[index - 1] ?? ms) + (values[index + 1] ?? ms);
-    return [{ ms, x: xOf(index), y: yOf(ms), dip }];
+    const [free, other] = dip ? [below, above] : [above, below];
+    const struckOut = zeroLine && yOf(0) >= free && yOf(0) <= free + labelHeight;
+    return [{ ms, x: xOf(index), y, top: struckOut ? other : free }];
   });
 
   return (
@@ -79,16 +83,13 @@ export function LineChart({ values, write, fillOf, zeroLine, width }: Props): Re
           />
         ))}
       </Svg>
-      {marked.map(({ ms, x, y, dip }) => (
+      {marked.map(({ ms, x, top }) => (
         <Text
           key={x}
           variant="name"
           size={labelSize}
           align="center"
-          style={[
-            styles.label,
-            { left: x - labelWidth / 2, width: labelWidth, top: dip ? y + marker : y - margin },
-          ]}
+          style={[styles.label, { left: x - labelWidth / 2, width: labelWidth, top }]}
         >
           {write(ms)}
         </Text>

@@ -51,6 +51,7 @@ type RepProps = {
 
 function remarkOn(plan: Plan, lap: Lap): string {
   const target = gapsToTarget(plan, lap);
+  if (lap.mark.name) return lap.mark.name;
   if (lap.early) return 'Early';
   if (target) return aheadOrBehind(target.lapMs);
   return lap.changeMs === null ? '' : signedTime(lap.changeMs);

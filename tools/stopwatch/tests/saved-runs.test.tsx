@@ -83,7 +83,8 @@ test('a saved run’s distance, target and laps can be mended', async () => {
   await press(/^Lap 1,/);
   await press('Merge into next lap');
   await restartApp('stopwatch');
-  await openRun('Track, 2 laps .*400 m laps · target 1:12');
+  await openRun('Track, 2 laps .*400 m laps · average 1:47.00');
+  onScreen('Laps · 400 m laps · target 1:12');
   expect(rowCount()).toBe(2);
 });
 
@@ -199,7 +200,7 @@ describe('the plan', () => {
       Reps: '2.5',
       'Start gap': '-1',
     });
-    for (const fault of [/one name/, /at least 1 second/, /1 to 10,000 reps/, /cannot be negative/])
+    for (const fault of [/one name/, /1 s or more/, /1 to 10,000 reps/, /cannot be negative/])
       onScreen(fault);
     expect(field('Rest time').props.value).toBe('0');
     await type('Names', 'Ana\n'.repeat(31));

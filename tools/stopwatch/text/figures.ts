@@ -56,7 +56,7 @@ function placeFigures({ lanes: [{ laps }] }: Timing, numbers: NumberFormatter): 
     ['Last', timeText(last)],
     ['Average', workedOut(mean(times))],
     ['Median', workedOut(median(times))],
-    ['First to last', shortTime(last - first)],
+    ['Range', shortTime(last - first)],
   ];
 }
 
