@@ -157,7 +157,7 @@ export function timingOf(plan: Plan, marks: readonly Mark[]): Timing {
   return { plan, marks, lanes: eachLane(plan, (person) => deriveLane(plan, marks, person)) };
 }
 
-export function laneOf({ lanes }: Timing, person: number): Lane {
+function laneOf({ lanes }: Timing, person: number): Lane {
   return lanes[person] ?? lanes[0];
 }
 

@@ -49,7 +49,9 @@ function scoreOf(run: RunSummary): number | null {
 /** A target, pace unit or start gap does not change the work, so it makes no other plan. */
 function planKey(run: RunSummary): string {
   const { kind, rest, restMs, reps, names, lapMetres, raceMetres } = run.plan;
-  const extent = measureOf(run) === 'total' && (run.lapCount || run.name.toLowerCase());
+  // A finish line or a bare time has only its name to say what the course was.
+  const byName = kind === 'finish' || run.lapCount === 0;
+  const extent = byName ? run.name.toLowerCase() : measureOf(run) === 'total' && run.lapCount;
   return JSON.stringify([
     kind,
     rest,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import reference from '@/test/reference/laps.json';
-import { sampleRun, swimSet } from './sample-runs';
+import { sampleRun, swimSet } from '@/test/support/sample-runs';
 import { compareRuns, gapsLapByLap } from '../rules/comparison';
 import { comingStarts } from '../rules/phase';
 import { plainPlan, plannedLaps } from '../rules/plan';

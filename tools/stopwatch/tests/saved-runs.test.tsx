@@ -16,6 +16,7 @@ import {
 import { feedback } from '@/test/support/native/feedback';
 import { files } from '@/test/support/native/files';
 import { disk } from '@/test/support/native/sqlite';
+import { sampleRun, swimSet } from '@/test/support/sample-runs';
 import {
   fromMenu,
   markAt,
@@ -29,7 +30,6 @@ import {
   stopAndReset,
   touch,
 } from '@/test/support/stopwatch';
-import { sampleRun, swimSet } from './sample-runs';
 import { insertMarks } from '../store/rows';
 import { saveChangedRun } from '../store/runs';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 import { createNumberFormatter } from '@/lib/numbers/format';
-import { sampleRun, swimSet } from './sample-runs';
+import { sampleRun, swimSet } from '@/test/support/sample-runs';
 import { summaryOf } from '../rules/trend';
 import { runsAsCsv } from '../sharing/run-csv';
 import { runAsText } from '../sharing/run-text';

@@ -1,5 +1,5 @@
-import { plainPlan, planInForce } from '../rules/plan';
-import { lastMarkMs, timingOf } from '../rules/timing';
+import { plainPlan, planInForce } from '@/tools/stopwatch/rules/plan';
+import { lastMarkMs, timingOf } from '@/tools/stopwatch/rules/timing';
 
 const blankMark = { person: 0, go: false, name: '', approximate: false };
 
