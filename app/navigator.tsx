@@ -53,7 +53,8 @@ const linking: LinkingOptions<StackParams> = {
 
 const fromSettings = { switcher: <SwitchTool /> };
 
-export function Navigator(): ReactNode {
+/** Until the data is `ready` it shows nothing, and only works out which screen is to open. */
+export function Navigator({ ready }: { ready: boolean }): ReactNode {
   useEffect(() => onErase(forgetPlaces), []);
   useEffect(() => forgetPlaces, []);
   return (
@@ -67,18 +68,20 @@ export function Navigator(): ReactNode {
         formatter: (options) => (options?.title ? `${options.title} · Everyday` : 'Everyday'),
       }}
     >
-      <FirstPaint>
-        <OverlayHost>
-          <SaveFailureGuard>
-            <StackNavigator />
-          </SaveFailureGuard>
-          <Watchers />
-          <AfterFirstPaint>
-            <ReadAhead />
-            <IconShortcuts />
-          </AfterFirstPaint>
-        </OverlayHost>
-      </FirstPaint>
+      {ready && (
+        <FirstPaint>
+          <OverlayHost>
+            <SaveFailureGuard>
+              <StackNavigator />
+            </SaveFailureGuard>
+            <Watchers />
+            <AfterFirstPaint>
+              <ReadAhead />
+              <IconShortcuts />
+            </AfterFirstPaint>
+          </OverlayHost>
+        </FirstPaint>
+      )}
       <ToastHost />
     </NavigationContainer>
   );

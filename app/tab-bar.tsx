@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/layout';
 import { usePanes } from '@/components/ui/panes';
+import { StripStack } from '@/components/ui/strip';
 import { fittedSize, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { hues, ink, type HueName } from '@/constants/palette';
@@ -30,7 +31,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
   return (
     <View>
-      <RunningStrips />
+      <StripStack>
+        <RunningStrips />
+      </StripStack>
       <View
         role="tablist"
         style={[

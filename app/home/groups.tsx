@@ -8,6 +8,7 @@ import { useSettings } from '@/hooks/use-settings';
 import { favouritesQuery } from '@/lib/tool-prefs';
 import { groups, tools, type Group } from '@/tools/registry';
 import { openTool } from '../open-tool';
+import { OnlyCopyNote } from '../settings/only-copy-note';
 import { dismissFavouriteHint, toggleWithFeedback } from '../tiles/favourite';
 import { Section, SectionColumns } from '../tiles/section';
 import { TileGrid } from '../tiles/tile-grid';
@@ -23,6 +24,7 @@ export function Groups(): ReactNode {
     <SectionColumns
       first={
         <>
+          <OnlyCopyNote />
           <Favourites />
           {leftGroups.map(drawn)}
         </>

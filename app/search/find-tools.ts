@@ -73,15 +73,16 @@ export function findTools(search: string): Tool[] {
   const all = searchWords(search);
   const telling = all.filter((word) => !fillers.has(word));
   const scores = [...new Set(telling.length > 0 ? telling : all)].map(toWord).map(scoreWord);
-  // A letter or two begin some other word of most tools, so that alone is not enough.
-  const least = all.join('').length > 2 ? 1 : 2;
+  // A letter or two begin some word of most tools, so they get one row of the best.
+  const most = all.join('').length > 2 ? Infinity : 3;
   return names
     .map(({ tool, title }, index) => {
       const own = scores.map((ofWord) => ofWord[index] ?? 0);
       const total = own.includes(0) ? 0 : own.reduce((sum, score) => sum + score, 0);
       return { tool, total, titleWords: title.length };
     })
-    .filter(({ total }) => total >= least)
+    .filter(({ total }) => total > 0)
     .sort((a, b) => b.total - a.total || a.titleWords - b.titleWords)
+    .slice(0, most)
     .map(({ tool }) => tool);
 }

@@ -83,7 +83,8 @@ export function createSearch(): Search {
       terms,
       answer,
       tools: answer ? [...new Set([answer.tool, ...matching])] : matching,
-      hits: findHits(searchables, terms),
+      // One letter is in nearly everything, where one ideograph is a word.
+      hits: /^[a-z]$/.test(terms.join('')) ? [] : findHits(searchables, terms),
       stored,
     });
   }

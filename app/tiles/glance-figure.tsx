@@ -23,7 +23,12 @@ export function GlanceFigure({ id, glance, width, scale }: Props): ReactNode {
             {glance.figure}
           </Text>
           {glance.caption && width >= narrowestForCaption * scale ? (
-            <Text variant="strong" size={captionSize * scale} align="right" numberOfLines={1}>
+            <Text
+              variant="strong"
+              size={Math.max(captionSize, sizeToFit(glance.caption, width, captionSize * scale))}
+              align="right"
+              numberOfLines={1}
+            >
               {glance.caption}
             </Text>
           ) : null}

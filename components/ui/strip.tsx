@@ -6,6 +6,7 @@ import { TextScaleLimit, useTheme } from '@/contexts/theme';
 import { Fill } from './fill';
 import { Icon, type IconName } from './icon';
 import { useContentWidth } from './layout';
+import { usePanes } from './panes';
 import { Touchable } from './touchable';
 
 type Props = {
@@ -31,14 +32,32 @@ export function StripRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Holds the strips above the tabs: one over the other, or side by side in a wide window. */
+export function StripStack({ children }: { children: ReactNode }): ReactNode {
+  return <View style={usePanes().twoPanes && styles.stripRow}>{children}</View>;
+}
+
 /** A band for something that is running. A tap opens its tool. */
 export function Strip({ icon, label, onPress, actions, children }: Props): ReactNode {
   const slim = use(InStripRow);
   const { colours } = useTheme();
-  const { margin } = useContentWidth(size.gridWidth);
+  const { margin } = useContentWidth(Infinity);
+  const shared = usePanes().twoPanes || slim;
   return (
-    <View style={[slim ? styles.slim : styles.full, { borderColor: colours.outline }]}>
-      <Fill style={[styles.row, !slim && { paddingVertical: space.xs, paddingHorizontal: margin }]}>
+    <View
+      style={[
+        slim ? styles.slim : styles.full,
+        shared && styles.shared,
+        { borderColor: colours.outline },
+      ]}
+    >
+      <Fill
+        style={[
+          styles.row,
+          styles.fill,
+          !slim && { paddingVertical: space.xs, paddingHorizontal: margin },
+        ]}
+      >
         <Touchable
           label={label}
           onPress={onPress}
@@ -57,12 +76,13 @@ export function Strip({ icon, label, onPress, actions, children }: Props): React
 const styles = StyleSheet.create({
   stripRow: { flexDirection: 'row', overflow: 'hidden' },
   full: { borderTopWidth: stroke.thick },
+  slim: { borderBottomWidth: stroke.thin },
+  fill: { flexGrow: 1 },
   // The left rule parts two strips. The first one's falls outside the row.
-  slim: {
+  shared: {
     flex: 1,
     marginLeft: -stroke.thin,
     borderLeftWidth: stroke.thin,
-    borderBottomWidth: stroke.thin,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   opener: { flex: 1, minHeight: size.target, borderRadius: radius.control },
