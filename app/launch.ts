@@ -1,3 +1,4 @@
+import { somethingToLoseQuery } from '@/lib/backup/holdings';
 import type { OpenResult } from '@/lib/db/connection';
 import { openStorage } from '@/lib/db/lifecycle';
 import { holdSplash, loadFonts } from '@/lib/device/start-up';
@@ -11,7 +12,14 @@ export const launchState = createSignal<OpenResult | 'launching'>('launching');
 async function loadData(): Promise<OpenResult> {
   const result = await openStorage();
   if (result !== 'ready') return result;
-  return Promise.all([settingsQuery.load(), favouritesQuery.load(), loadKept()]).then(
+  // Its note stands above Home's tiles, which it would move if it came late.
+  const somethingToLose = somethingToLoseQuery.load().catch(() => undefined);
+  return Promise.all([
+    settingsQuery.load(),
+    favouritesQuery.load(),
+    loadKept(),
+    somethingToLose,
+  ]).then(
     () => 'ready',
     () => 'unreadable',
   );

@@ -53,8 +53,7 @@ const linking: LinkingOptions<StackParams> = {
 
 const fromSettings = { switcher: <SwitchTool /> };
 
-/** Until the data is `ready` it shows nothing, and only works out which screen is to open. */
-export function Navigator({ ready }: { ready: boolean }): ReactNode {
+export function Navigator(): ReactNode {
   useEffect(() => onErase(forgetPlaces), []);
   useEffect(() => forgetPlaces, []);
   return (
@@ -68,20 +67,18 @@ export function Navigator({ ready }: { ready: boolean }): ReactNode {
         formatter: (options) => (options?.title ? `${options.title} · Everyday` : 'Everyday'),
       }}
     >
-      {ready && (
-        <FirstPaint>
-          <OverlayHost>
-            <SaveFailureGuard>
-              <StackNavigator />
-            </SaveFailureGuard>
-            <Watchers />
-            <AfterFirstPaint>
-              <ReadAhead />
-              <IconShortcuts />
-            </AfterFirstPaint>
-          </OverlayHost>
-        </FirstPaint>
-      )}
+      <FirstPaint>
+        <OverlayHost>
+          <SaveFailureGuard>
+            <StackNavigator />
+          </SaveFailureGuard>
+          <Watchers />
+          <AfterFirstPaint>
+            <ReadAhead />
+            <IconShortcuts />
+          </AfterFirstPaint>
+        </OverlayHost>
+      </FirstPaint>
       <ToastHost />
     </NavigationContainer>
   );
