@@ -43,6 +43,7 @@ test('Reduce Motion gives the pick with no spin', async ({ page }) => {
 test('the picker has a sound look with a pick, a range and its history', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await expectSoundLookWhenFull(page, '/random', async () => {
+    await press(page, 'List', 'tab');
     await field(page, 'Options').fill('Walk to the old mill and back by the river\n'.repeat(2));
     await press(page, 'Pick');
     await expectSoundLook(page);
