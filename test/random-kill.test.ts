@@ -54,7 +54,7 @@ const contents = () =>
   disk
     .rows("SELECT name FROM sqlite_master WHERE type = 'table'")
     .flatMap(({ name }) => disk.rows(`SELECT '${name}', * FROM ${name}`))
-    .map((row) => JSON.stringify(row).replace(/[\da-f]{8}-[\da-f-]{27}/g, ''))
+    .map((row) => JSON.stringify(row).replace(/[\da-f]{8}-[\da-f-]{27}|"id":\d+/g, ''))
     .sort();
 
 async function launchOn(file) {

@@ -15,7 +15,7 @@ export type OpenResult = 'ready' | 'newer' | 'other-tab' | 'unreadable';
 export const databaseName = 'everyday.db';
 
 const connectionSettings =
-  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL;';
+  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA journal_mode = WAL;';
 
 let database: SQLiteDatabase | undefined;
 let lastJob: Promise<unknown> = Promise.resolve();

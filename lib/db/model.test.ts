@@ -142,11 +142,28 @@ describe('with the database open', () => {
     expect(storedIds()).toEqual(query.peek());
   });
 
-  test('131 waiting saves share one transaction', async () => {
+  test('values stay values, and reach the places that their statements give them', async () => {
+    const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom("?'); --", '[1]', '07'));
+    await fc.assert(
+      fc.asyncProperty(text, fc.maxSafeInteger(), async (body, updatedAt) => {
+        await save(
+          ['DELETE FROM notes WHERE ?', true],
+          ["INSERT INTO notes VALUES ('it''s?', ?2, ?1), (?, ?2, ?1)", body, updatedAt, 'b'],
+        );
+        expect(disk.tables().notes).toEqual(["it's?", 'b'].map((id) => ({ id, updatedAt, body })));
+      }),
+    );
+  });
+
+  test('131 waiting saves share one transaction, and take no more calls than one save', async () => {
+    disk.calls = 0;
+    await save(['DELETE FROM notes']);
+    const callsForOne = disk.calls;
     const before = disk.commits;
     const [first] = Array.from({ length: 131 }, (_, id) => save(insert(String(id))));
     await first;
     disk.kill();
     expect([storedIds().length, disk.commits - before]).toEqual([131, 1]);
+    expect(disk.calls).toBe(2 * callsForOne);
   });
 });

@@ -34,7 +34,8 @@ function refuseWhenFull() {
 }
 
 const writesToDisk = (owner, sql) =>
-  !owner.memory && /\b(INSERT|UPDATE|DELETE|DROP|CREATE|ALTER|VACUUM)\b/i.test(sql);
+  !owner.memory &&
+  /\b(INSERT|UPDATE|DELETE|DROP|CREATE|ALTER|VACUUM)\b(?![^;(]*\btemp\b)/i.test(sql);
 
 function setFile(bytes?) {
   lastGiven = bytes;
@@ -101,6 +102,8 @@ class NativeDatabase {
     holder = this;
     // One sql.js connection stands for many, and each new one starts with these off.
     database.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF;');
+    // Changing where temporary tables are stored drops them, as closing does.
+    database.exec('PRAGMA temp_store = FILE;');
   }
   async closeAsync() {
     this.memory?.close();
