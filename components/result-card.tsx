@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { size, space } from '@/constants/tokens';
+import { font, size, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { widthInEms } from '@/lib/text/fit';
@@ -10,7 +10,7 @@ import { IconButton } from './ui/icon-button';
 import { KeptRoom } from './ui/kept-room';
 import { Row, Rule, useContentWidth } from './ui/layout';
 import { AnswerPinned } from './ui/screen';
-import { fittedSize, lineHeightAt, lineHeightOf, scaledSize, Text } from './ui/text';
+import { FitText, fittedSize, lineHeightAt, lineHeightOf, scaledSize, Text } from './ui/text';
 
 /** A detail keeps its place while it has no value, so the fields below do not jump. */
 export type Detail = { label: string; value: string | undefined };
@@ -54,6 +54,7 @@ export function ResultCard(props: Props): ReactNode {
   const noteLines = pinned
     ? Number(props.pinNote ?? 0)
     : (props.noteLines ?? Number('note' in props));
+  const wrapsWhenLarge = pinned ? 1 : Math.round(textScale);
   const captionSize = Math.min(
     ...caption.split(' ').map((word) => fittedSize(word, width - roomForCopy, 'label', textScale)),
   );
@@ -83,7 +84,7 @@ export function ResultCard(props: Props): ReactNode {
         )}
       </KeptRoom>
       {noteLines > 0 && (
-        <KeptRoom height={noteLines * lineHeightOf('caption', textScale)}>
+        <KeptRoom height={noteLines * wrapsWhenLarge * lineHeightOf('caption', textScale)}>
           {value !== undefined && note ? <Text variant="caption">{note}</Text> : null}
         </KeptRoom>
       )}
@@ -154,10 +155,10 @@ function Details({ details, width }: { details: readonly Detail[]; width: number
 function DetailColumn({ label, value, widest }: Detail & { widest: number }): ReactNode {
   const { textScale } = useTheme();
   const shown = value ?? '–';
-  const valueSize = fittedSize(shown, widest, 'figure', textScale);
   const labelWidth =
     widthInEms(label.toUpperCase()) * scaledSize('label', textScale) + label.length;
-  const needed = Math.max(widthInEms(shown) * valueSize, labelWidth) + 1;
+  // A value shrinks as far as its label's size before it takes a new line and moves the form.
+  const needed = Math.max(widthInEms(shown) * scaledSize('label', textScale), labelWidth) + 1;
   return (
     <View
       accessible
@@ -165,9 +166,9 @@ function DetailColumn({ label, value, widest }: Detail & { widest: number }): Re
       style={[styles.detail, { minWidth: Math.min(needed, widest) }]}
     >
       <Text variant="label">{label}</Text>
-      <Text variant={value === undefined ? 'body' : 'figure'} size={valueSize}>
+      <FitText variant="figure" style={value === undefined && styles.noValue}>
         {shown}
-      </Text>
+      </FitText>
     </View>
   );
 }
@@ -178,6 +179,7 @@ const styles = StyleSheet.create({
   // Cheaper than mounting the button at the key that completes an answer.
   hidden: { display: 'none' },
   answer: { justifyContent: 'center' },
+  noValue: { fontFamily: font.medium },
   details: { paddingTop: space.xs },
   detail: { flexGrow: 1, flexBasis: 0, gap: space.xs },
 });

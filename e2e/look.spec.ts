@@ -5,10 +5,11 @@ import { expectSoundLook, setTextScale } from './support/look';
 const screens = [{ id: '', title: 'Everyday' }, { id: 'settings', title: 'Settings' }, ...tools];
 const setups = [
   { colorScheme: 'light', width: 320, height: 568, textScale: 1 },
-  { colorScheme: 'dark', width: 320, height: 568, textScale: 1 },
   { colorScheme: 'light', width: 390, height: 844, textScale: 1 },
   { colorScheme: 'dark', width: 390, height: 844, textScale: 1 },
   { colorScheme: 'light', width: 320, height: 568, textScale: 2 },
+  { colorScheme: 'dark', width: 320, height: 568, textScale: 1 },
+  { colorScheme: 'light', width: 640, height: 360, textScale: 1 },
   { colorScheme: 'dark', width: 1024, height: 768, textScale: 1 },
 ];
 

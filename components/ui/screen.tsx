@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToolId } from '@/constants/routes';
 import { size, space } from '@/constants/tokens';
-import { useTheme } from '@/contexts/theme';
+import { TextScaleLimit, useTheme } from '@/contexts/theme';
 import { ClearButton, ClearKeptButton } from './clear-button';
 import { Header } from './header';
 import { AboveKeyboard, FormScroll, useKeyboardOpen } from './keyboard';
@@ -105,7 +105,19 @@ export function Screen({
             ) : (
               <View style={[styles.fill, styles.content, sides, !footer && end]}>{content}</View>
             )}
-            {footer && <View style={[styles.footer, sides, end]}>{footer}</View>}
+            {footer && (
+              <View
+                style={[
+                  styles.footer,
+                  !split && styles.ruled,
+                  { borderColor: colours.hairline },
+                  sides,
+                  end,
+                ]}
+              >
+                <TextScaleLimit max={1.5}>{footer}</TextScaleLimit>
+              </View>
+            )}
           </View>
         </ContentWidth>
       </View>
@@ -124,6 +136,7 @@ const styles = StyleSheet.create({
   firstPane: { flexGrow: 0, flexShrink: 0 },
   content: { paddingTop: space.lg, gap: space.lg },
   aboveFooter: { paddingBottom: space.lg },
+  ruled: { borderTopWidth: 1 },
   pinned: { paddingTop: space.sm },
   footer: { paddingTop: space.sm, gap: space.sm },
 });

@@ -8,7 +8,12 @@ import { withSteadyPress } from './steady-press';
 import { scaledSize, Text } from './text';
 import { Touchable, type ControlProps } from './touchable';
 
-export type Option<Value> = { value: Value; label: string };
+export type Option<Value> = {
+  value: Value;
+  label: string;
+  /** Shorter words to show in a segment. */
+  title?: string;
+};
 
 export type ChoiceProps<Value> = FieldProps & {
   options: readonly Option<Value>[];
@@ -52,6 +57,7 @@ function SegmentBar<Value>({
           key={option.label}
           role={role}
           label={option.label}
+          title={option.title ?? option.label}
           chosen={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}
@@ -63,12 +69,16 @@ function SegmentBar<Value>({
 
 const Segment = withSteadyPress(SegmentFace);
 
-function SegmentFace({ chosen, ...control }: ControlProps & { chosen: boolean }): ReactNode {
+function SegmentFace({
+  chosen,
+  title,
+  ...control
+}: ControlProps & { chosen: boolean; title: string }): ReactNode {
   const { colours, hue, textScale } = useTheme();
-  const { label, role, disabled } = control;
+  const { role, disabled } = control;
   // Segments share a line equally, and wrap before a label would be cut.
   const labelWidth =
-    widthInEms(label.toUpperCase()) * scaledSize('heading', textScale) + label.length;
+    widthInEms(title.toUpperCase()) * scaledSize('heading', textScale) + title.length;
   const minWidth = Math.max(size.target, labelWidth + 2 * space.sm);
   return (
     <Touchable
@@ -78,7 +88,7 @@ function SegmentFace({ chosen, ...control }: ControlProps & { chosen: boolean })
       style={[styles.segment, { backgroundColor: colours.surface, minWidth }]}
     >
       <Text variant="heading" tone={disabled ? 'quiet' : 'text'}>
-        {label}
+        {title}
       </Text>
     </Touchable>
   );

@@ -59,7 +59,7 @@ function DropDownSelect<Value extends string>(props: ChoiceProps<Value>): ReactN
         style={styles.unseen}
       >
         {options.map((option) => (
-          <Picker.Item key={option.value} {...option} />
+          <Picker.Item key={option.value} value={option.value} label={option.label} />
         ))}
       </Picker>
     </FieldFrame>
@@ -96,7 +96,7 @@ function WheelSelect<Value extends string>(props: ChoiceProps<Value>): ReactNode
             }}
           >
             {options.map((option) => (
-              <Picker.Item key={option.value} {...option} />
+              <Picker.Item key={option.value} value={option.value} label={option.label} />
             ))}
           </Picker>
           <Button label="Done" onPress={() => setOpen(false)} />

@@ -37,7 +37,6 @@ export function Switch({ label, value, onChange, disabled }: Props): ReactNode {
 
 type CheckboxProps = Props &
   Omit<ControlProps, 'onPress'> & {
-    hideLabel?: boolean;
     /** Shown in place of the label. */
     children?: ReactNode;
   };
@@ -47,7 +46,6 @@ export function Checkbox({
   value,
   onChange,
   disabled,
-  hideLabel,
   style,
   children,
   ...control
@@ -61,19 +59,18 @@ export function Checkbox({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, hideLabel && styles.boxOnly, style]}
+      style={[styles.row, style]}
     >
       <Box on={value} disabled={disabled} shape="box">
         <View style={!value && styles.unticked}>
           <Icon name="check" size={22} />
         </View>
       </Box>
-      {children ??
-        (!hideLabel && (
-          <Text variant="strong" tone={disabled ? 'quiet' : 'text'} grow>
-            {label}
-          </Text>
-        ))}
+      {children ?? (
+        <Text variant="strong" tone={disabled ? 'quiet' : 'text'} grow>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -112,7 +109,6 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     borderRadius: radius.control,
   },
-  boxOnly: { width: size.target, justifyContent: 'center' },
   outlined: { borderWidth: stroke.thin, borderRadius: radius.control, justifyContent: 'center' },
   box: { width: 28, height: 28, alignItems: 'center' },
   // Unseen rather than absent, so that a tick in a long list needs no layout.
