@@ -6,11 +6,12 @@ import { useTheme } from '@/contexts/theme';
 import { addFractionBar, flipSign } from '@/lib/numbers/parse';
 import type { TypedInput } from '@/lib/reading';
 import { ReadField, type ReadFieldProps } from './read-field';
+import { selectOnFocus } from './select-on-focus';
 import { withSteadyPress } from './ui/steady-press';
 import { Text } from './ui/text';
 import { Touchable, type ControlProps } from './ui/touchable';
 
-export type NumberFieldProps = Omit<ReadFieldProps, 'input' | 'ref'> & {
+export type NumberFieldProps = Omit<ReadFieldProps, 'input' | 'ref' | 'onFocus'> & {
   input: TypedInput<BigNumber> & { value?: BigNumber };
   /** Adds a ± key, since phone keypads have no minus. */
   signed?: boolean;
@@ -27,6 +28,7 @@ export function NumberField({
   signed,
   fractions,
   trailing,
+  selectTextOnFocus,
   ...field
 }: NumberFieldProps): ReactNode {
   const box = useRef<TextInput>(null);
@@ -41,6 +43,8 @@ export function NumberField({
     setEdited(true);
     input.setText(text);
   }
+  // Typing replaces the number that the field opened with.
+  const replacing = selectTextOnFocus ?? (!edited && input.text !== '');
   const key = signed ? signKey : fractions ? fractionKey : undefined;
   const keyButton = key && (
     <FieldKey
@@ -60,8 +64,7 @@ export function NumberField({
       ref={box}
       inputMode="decimal"
       input={{ ...input, setText }}
-      // Typing replaces the number that the field opened with.
-      selectTextOnFocus={!edited && input.text !== ''}
+      {...(replacing && selectOnFocus)}
       trailing={keyButton ?? trailing}
       {...field}
     />

@@ -27,6 +27,7 @@ test.describe('by touch', () => {
       await page.goto('/tip');
       // A phone does not scroll by itself to hide a shift, as a browser does.
       await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+      await field(page, 'People').fill('1');
       await field(page, 'Bill').fill('857.40');
       const more = control(page, 'Increase people');
       for (const rounding of ['None', 'Each']) {

@@ -27,8 +27,12 @@ function readThreeDigits(
   const smallText = whole + locale.decimal + rest;
   const asLarge = readAs(whole + rest, `Read as ${whole}${rest}, with no decimals`);
   const asSmall = readAs(`${whole}.${rest}`, `Read as ${smallText}, with three decimals`);
-  if (mark === locale.decimal) return asSmall;
-  const meaning = rule.threeDigits ?? (mark === locale.group ? 'thousands' : 'decimals');
+  if (mark === locale.decimal) {
+    const expected = rule.threeDigits === 'decimals' || rule.threeDigits === 'ask';
+    return expected ? readAs(`${whole}.${rest}`) : asSmall;
+  }
+  const groups = mark === locale.group || rest === '000' || rule.whole;
+  const meaning = rule.threeDigits ?? (groups ? 'thousands' : 'decimals');
   if (meaning === 'ask')
     return refused(`That could be ${whole}${rest} or ${smallText}. Type the one you mean.`);
   const onlySmallFits = breaksRule(large, rule) && !breaksRule(small, rule) && !small.isInteger();

@@ -15,7 +15,7 @@ export type NumberRule = {
   unit?: string;
   /**
    * What "3.125" means where its mark is not the locale's decimal mark. Left out, the locale's
-   * group mark makes thousands, and the other mark decimals.
+   * group mark makes thousands, and the other mark decimals where those make sense.
    */
   threeDigits?: 'thousands' | 'decimals' | 'ask';
 };

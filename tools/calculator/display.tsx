@@ -1,5 +1,5 @@
 import { useRef, useSyncExternalStore, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { copyWithNotice } from '@/components/share';
 import { HeroCard, heroInset } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -27,14 +27,15 @@ export function Display({ width, compact, onPaste }: Props): ReactNode {
   return (
     <HeroCard compact={compact}>
       <Row gap="none" align="flex-start">
-        <IconButton
-          icon="content-copy"
-          label="Copy"
-          disabled={answer === undefined}
-          onPress={() => void (answer && copyWithNotice(numbers.plain(answer)))}
-          style={styles.copy}
-        />
-        <IconButton icon="content-paste" label="Paste" onPress={onPaste} />
+        <View style={[styles.clipboard, compact && styles.inRow]}>
+          <IconButton
+            icon="content-copy"
+            label="Copy"
+            disabled={answer === undefined}
+            onPress={() => void (answer && copyWithNotice(numbers.plain(answer)))}
+          />
+          <IconButton icon="content-paste" label="Paste" onPress={onPaste} />
+        </View>
         <ExpressionLines compact={compact}>
           {entry.finished ? `${expression}\u00a0=` : expression}
         </ExpressionLines>
@@ -70,7 +71,8 @@ function ExpressionLines({ compact, children }: { compact: boolean; children: st
 }
 
 const styles = StyleSheet.create({
-  copy: { marginLeft: -space.md },
+  clipboard: { marginLeft: -space.md },
+  inRow: { flexDirection: 'row' },
   scroller: { flex: 1 },
   lines: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -208,6 +208,12 @@ describe.each(numberLocales)('written text in %s', (tag) => {
       expect(showEntry(entry, bare).message).toEqual(expect.any(String));
   });
 
+  test('three digits after a foreign mark are never a number that no one means', () => {
+    const mark = locale.decimal === '.' ? ',' : '.';
+    expect(resultOf(typed(`3${mark}000*4`))).toBe('12000');
+    expect(resultOf(typed(`200*3${mark}125%`))).toMatch(/^That could be 3125 or 3[.,]125/);
+  });
+
   test('a copied answer pastes back the same', () => {
     const numbers = createNumberFormatter(locale);
     fc.assert(

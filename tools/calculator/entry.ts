@@ -2,7 +2,7 @@ import type { NumberLocale } from '@/lib/device/region';
 import type { NumberFormatter } from '@/lib/numbers/format';
 import { completeTerms, evaluate, isBegun, type Operator, type Term } from './expression';
 import { negate, type Fraction } from './fraction';
-import { carry, isUnfinished, textOf, withText } from './term';
+import { asPercentage, carry, isUnfinished, textOf, withText } from './term';
 import { localise, writeAnswer, writeExpression } from './text';
 
 type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
@@ -108,13 +108,13 @@ function equals(entry: Entry): Entry {
 }
 
 /** The keys that carry on from an answer. */
-function operate(entry: Entry, key: Operator | '%' | '±'): Entry {
+function operate(entry: Entry, key: Operator | '%' | '±', locale: NumberLocale): Entry {
   const answer = answerOf(entry);
   const continued = answer ? { earlier: [], current: carry(answer) } : entry;
   const { current } = continued;
   if (key === '±')
     return change(continued, { negative: !current.negative && current.digits !== '0' });
-  if (key === '%') return change(continued, { percent: isBegun(current) });
+  if (key === '%') return change(continued, asPercentage(current, locale));
   return typeOperator(continued, key);
 }
 
@@ -134,7 +134,7 @@ export function pressKey(entry: Entry, key: Key, locale: NumberLocale): Entry {
     case '−':
     case '×':
     case '÷':
-      return withinLimit(entry, operate(entry, key));
+      return withinLimit(entry, operate(entry, key, locale));
     default:
       return extendNumber(entry, key, locale);
   }

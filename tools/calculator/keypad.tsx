@@ -40,15 +40,20 @@ const names: Partial<Record<Key, string>> = {
   C: 'Clear',
 };
 
-type Props = { wide: boolean; compact: boolean; onPress: (key: Key) => void };
+type Props = {
+  /** Beside the display, not under it. */
+  beside: boolean;
+  compact: boolean;
+  onPress: (key: Key) => void;
+};
 
-export function Keypad({ wide, compact, onPress }: Props): ReactNode {
+export function Keypad({ beside, compact, onPress }: Props): ReactNode {
   const { decimal } = useNumbers().locale;
   const gap = compact ? 'xs' : 'sm';
-  const rows = wide ? wideRows : tallRows;
+  const rows = beside && compact ? wideRows : tallRows;
   const handlersFor = useMemo(() => createThumbs(rows, space[gap], onPress), [rows, gap, onPress]);
   return (
-    <Stack gap={gap} grow style={styles.keypad}>
+    <Stack gap={gap} grow style={!beside && styles.underThumb}>
       {rows.map((row) => (
         <Row key={row.join()} gap={gap} align="stretch" grow style={styles.row}>
           {row.map((key) => (
@@ -100,7 +105,7 @@ function KeyButton({ value, title, glyphSize, ...handlers }: KeyProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  keypad: { justifyContent: 'flex-end' },
+  underThumb: { justifyContent: 'flex-end' },
   row: { minHeight: size.target, maxHeight: 104 },
   key: { flex: 1 },
   face: { alignItems: 'center', justifyContent: 'center', borderWidth: stroke.thin },

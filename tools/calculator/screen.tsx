@@ -19,8 +19,8 @@ export function CalculatorScreen(): ReactNode {
   return (
     <Screen wide scroll={false} actions={<HistoryButton onReuse={calculator.reuse} />}>
       <KeyListener calculator={calculator} />
-      <Panes first={<Display width={width} compact={compact} onPaste={paste} />}>
-        <Keypad wide={twoPanes && compact} compact={compact} onPress={calculator.press} />
+      <Panes first={<Display width={width} compact={compact && !twoPanes} onPaste={paste} />}>
+        <Keypad beside={twoPanes} compact={compact} onPress={calculator.press} />
       </Panes>
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { NumberLocale } from '@/lib/device/region';
 import { readDigits, readNumber } from '@/lib/numbers/parse';
 import type { NumberRule } from '@/lib/numbers/rule';
 import { toPlainMarks } from '@/lib/numbers/typed-text';
-import type { Operator, Term } from './expression';
+import { isBegun, type Operator, type Term } from './expression';
 import { negate, toDecimal, writeFraction, type Fraction } from './fraction';
 import { writeAnswer } from './text';
 
@@ -20,15 +20,27 @@ export function textOf({ digits, typed }: Term, { decimal }: NumberLocale): stri
 }
 
 /** The whole number is read again at each key, since "3,00" is three and "3,000" may not be. */
-export function withText({ operator, negative }: Term, text: string, locale: NumberLocale): Term {
+export function withText(
+  { operator, negative }: Term,
+  text: string,
+  locale: NumberLocale,
+  rule = anyPrice,
+): Term {
   const keyed = text.split(locale.decimal);
   if (keyed.length <= 2 && !/\D/.test(keyed.join('')))
     return { operator, negative, digits: keyed.join('.').replace(/^0(?=\d)/, '') };
 
   const plain = toPlainMarks(text).trim();
-  const { value = '', reason } = readDigits(plain, locale, anyPrice);
+  const { value = '', reason } = readDigits(plain, locale, rule);
   const fault = /\d/.test(plain) ? reason : `Cannot use “${[...text][0]}” here`;
   return { operator, negative, digits: value, typed: text, fault };
+}
+
+/** "3.125%" is not taken for thousands of percent without asking. */
+export function asPercentage(term: Term, locale: NumberLocale): Term {
+  const reread =
+    term.typed && !term.fault ? withText(term, term.typed, locale, { threeDigits: 'ask' }) : term;
+  return { ...reread, percent: isBegun(term) };
 }
 
 /** There is no answer yet for "1,234,5", nor for a divisor of 0, which may become 0.5. */

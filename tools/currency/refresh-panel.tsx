@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Column, Row, Stack } from '@/components/ui/layout';
+import { Field } from '@/components/ui/field';
+import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { watchOffline } from '@/lib/device/network';
@@ -11,6 +11,11 @@ import { refreshRates, type RefreshFailure } from './store';
 type Props = {
   /** The day of the stored rates as it is shown, if there are any. */
   day: string | undefined;
+};
+
+const failures: Record<RefreshFailure, string> = {
+  offline: "You're offline",
+  error: "Couldn't update rates",
 };
 
 /** How old the rates are, and the button that fetches new ones. */
@@ -39,15 +44,18 @@ export function RefreshPanel({ day }: Props): ReactNode {
     ? `Rates from ${day}${offline ? ', offline' : ''}`
     : 'No rates yet — tap Refresh while online';
   return (
-    <Stack gap="md">
+    <Field
+      label="Rates"
+      hideLabel
+      messageLines={1}
+      error={attempt && !busy ? failures[attempt] : undefined}
+    >
       <Row wrap gap="md">
         <Column>
           <Text variant="strong">{busy ? 'Updating rates…' : status}</Text>
         </Column>
         <Button label="Refresh" icon="refresh" aria-busy={busy} onPress={() => void refresh()} />
       </Row>
-      {attempt === 'offline' && <Banner tone="error" icon="cloud-off" message="You're offline" />}
-      {attempt === 'error' && <Banner tone="error" message="Couldn't update rates" />}
-    </Stack>
+    </Field>
   );
 }

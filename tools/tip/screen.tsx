@@ -5,6 +5,7 @@ import { ResultCard } from '@/components/result-card';
 import { Stepper } from '@/components/stepper';
 import { Screen } from '@/components/ui/screen';
 import { Segments, type Option } from '@/components/ui/segments';
+import { useTheme } from '@/contexts/theme';
 import { useKept } from '@/hooks/use-kept';
 import { useKeptNumber } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
@@ -95,6 +96,7 @@ type AnswerProps = { split: Split | undefined; hint: string; rounded: boolean };
 
 function Answer({ split, hint, rounded }: AnswerProps): ReactNode {
   const { money, plain } = useNumbers();
+  const { textScale } = useTheme();
   const forCopy = (amount: BigNumber): string => plain(money(amount));
   return (
     <ResultCard
@@ -103,6 +105,7 @@ function Answer({ split, hint, rounded }: AnswerProps): ReactNode {
       copy={split && writeShare(split, forCopy)}
       hint={hint}
       note={split && whoPaysWhat(split, money)}
+      noteLines={textScale > 1.2 ? 2 : 1}
       pinNote
       details={[
         { label: 'Tip', value: split && money(split.tip) },

@@ -1,0 +1,6 @@
+import type { TextInputProps } from 'react-native';
+
+/** Makes typing replace a field's text. */
+export const selectOnFocus: Pick<TextInputProps, 'selectTextOnFocus' | 'onFocus'> = {
+  selectTextOnFocus: true,
+};
