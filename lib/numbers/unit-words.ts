@@ -55,19 +55,30 @@ export function unitsCalled(word: string): Unit[] {
   return exact.length > 0 ? exact : allUnits.filter((unit) => spellingsOf(unit).includes(folded));
 }
 
+let currencyWords: { currency: Currency; words: string[] }[] | undefined;
+
 /** Every currency that a code, sign or name can mean: "usd", "US$", "$US", "Rs." or "euros". */
 export function currenciesCalled(word: string): Currency[] {
-  const lower = word.toLowerCase().replace(/\.$/, '');
-  const forms = [lower, lower.replace(/([a-z]{2})s$/, '$1')];
-  const sign = /\p{Sc}/u.exec(word)?.[0] ?? '';
-  const country = word.replace(sign, '').trim().toUpperCase();
-  return currencies.filter(
-    ({ code, name, signs = [] }) =>
-      (signs.some((each) => sign && each.endsWith(sign)) && code.startsWith(country)) ||
-      [code, name, name.slice(name.lastIndexOf(' ') + 1), ...signs].some((each) =>
-        forms.includes(each.toLowerCase()),
-      ),
-  );
+  currencyWords ??= currencies.map((currency) => {
+    const { code, name, signs = [] } = currency;
+    const withCountry = signs
+      .map((sign) => sign.slice(-1))
+      .filter((sign) => '$£¥'.includes(sign))
+      .flatMap((sign) =>
+        [1, 2, 3].flatMap((length) => [code.slice(0, length) + sign, sign + code.slice(0, length)]),
+      );
+    const words = [code, name, name.slice(name.lastIndexOf(' ') + 1), ...signs, ...withCountry];
+    return { currency, words: words.map(tidy) };
+  });
+  const form = tidy(word);
+  const singular = form.replace(/([a-z]{2})s$/, '$1');
+  return currencyWords
+    .filter(({ words }) => words.includes(form) || words.includes(singular))
+    .map(({ currency }) => currency);
+}
+
+function tidy(word: string): string {
+  return word.toLowerCase().replace(/ |\.$/g, '');
 }
 
 /** The converter's unit that a rule's `unit` stands for, if any. */

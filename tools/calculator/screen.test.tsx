@@ -196,14 +196,16 @@ test('a sum outlives a restart exactly, and a lone kept number is typed over', a
 test('fast thumbs lose no key, even when one lands before the other lifts', async () => {
   await openApp('calculator');
   await doubleTap('1');
-  const pitch = 56;
   const four = land(control('4'), { x: 50, y: 500 });
-  // Android sends a second finger to the first one's view.
-  const three = land(control(Platform.OS === 'android' ? '4' : '3'), {
-    x: 50 + 2 * pitch,
-    y: 500 + pitch,
-  });
-  three.lift();
+  // Android sends a second finger to the first one's view, here 48 square with gaps of 8.
+  const told = control(Platform.OS === 'android' ? '4' : '3');
+  const onThree = { identifier: 'second', pageX: 50 + 2 * 56, pageY: 500 + 56 };
+  const currentTarget = { measure: (report) => report(0, 0, 48, 48, 50 - 24, 500 - 24) };
+  for (const [phase, touches] of [
+    ['touchStart', [{}, onThree]],
+    ['touchEnd', [{}]],
+  ])
+    fireEvent(told, phase, { currentTarget, nativeEvent: { touches, changedTouches: [onThree] } });
   four.lift();
   land(control('Clear')).cancel();
   await press('9');
