@@ -104,8 +104,10 @@ describe('with the timer screen open', () => {
       await wait(300);
       await startTimer(11, 'Eggs');
       await setActivity(activity);
+      const stored = disk.rows('SELECT * FROM timers');
       await wait(11_200);
       await wait(2000);
+      expect(disk.rows('SELECT * FROM timers')).toEqual(stored);
       await setActivity('active');
       expect(notifications.sounded).toEqual([{ title: 'Eggs', at: startOfTest + 12_000 }]);
       expect(rings()).toEqual([]);

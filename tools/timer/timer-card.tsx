@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Fill } from '@/components/ui/fill';
 import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { Row, Stack } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { ProgressFill } from '@/components/ui/progress';
 import { FitText, Text } from '@/components/ui/text';
 import { hues, ink } from '@/constants/palette';
@@ -67,13 +67,13 @@ function Face({ timer, reading }: Props & { reading: string }): ReactNode {
   const { act, ...main } = mainActions[timer.state];
   return (
     <View style={styles.face}>
-      <Row gap="none">
-        <Stack grow gap="none">
+      <Row wrap gap="none" style={styles.top}>
+        <Column minWidth={110}>
           <Text variant="strong">{name}</Text>
           <Text variant="caption">
             <Standing timer={timer} />
           </Text>
-        </Stack>
+        </Column>
         <IconButton
           icon="replay"
           label="Reset"
@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     marginRight: depth.tile,
   },
+  top: { justifyContent: 'flex-end' },
   face: { padding: space.sm, paddingTop: space.xs, paddingLeft: space.md },
 });

@@ -48,11 +48,18 @@ function Watch({ timers }: { timers: readonly Timer[] }): ReactNode {
     const ids = finishDueTimers()
       .filter((timer) => needsRinging(timer, since))
       .map(({ id }) => id);
-    renewAnchors();
     if (ids.length > 0) setRing((earlier) => ({ ids: [...(earlier?.ids ?? []), ...ids], since }));
   });
 
-  useEffect(() => watchClock(() => check()), []);
+  useEffect(
+    () =>
+      watchClock(() => {
+        // The old anchors tell whether a timer ended while the app was away.
+        check();
+        renewAnchors();
+      }),
+    [],
+  );
   useEffect(() => next && whenDue(next, () => check()), [next]);
   useEffect(() => nowAndOnResume(() => syncAlerts(currentTimers())), [plan]);
   useEffect(() => muteAlertsInFront(), []);
