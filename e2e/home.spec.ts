@@ -1,6 +1,6 @@
 import { choose, control, expect, field, press, reload, result, test } from './support/app';
 import { expectSoundLook } from './support/look';
-import { hold } from './support/touch';
+import { hold, tap } from './support/touch';
 
 const favourites = (page) => page.getByTestId('section-Favourites').getByRole('button');
 
@@ -85,20 +85,23 @@ test('a chosen theme is the first thing drawn, and System follows the device at 
   });
 });
 
-for (const [reducedMotion, seconds] of [
-  ['no-preference', '0.15s'],
-  ['reduce', '0s'],
-]) {
-  test(`a tile sinks into its shadow in ${seconds} with motion set to ${reducedMotion}`, async ({
-    page,
-  }) => {
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`a tile sinks into its shadow with motion set to ${reducedMotion}`, async ({ page }) => {
     await page.emulateMedia({ reducedMotion });
+    await page.clock.install();
     await page.goto('/');
     const face = control(page, 'Tip & split').locator('> :last-child');
+    const sunk = () =>
+      face.evaluate((element) => new DOMMatrix(getComputedStyle(element).transform).e);
     await face.hover();
+    await page.clock.pauseAt(Date.now() + 30_000);
     await page.mouse.down();
-    await expect(face).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 4, 4)');
-    await expect(face).toHaveCSS('transition-duration', seconds);
+    await page.waitForTimeout(300);
+    await page.clock.runFor(32);
+    await expect.poll(sunk).toBeGreaterThan(0);
+    expect((await sunk()) > 3.9).toBe(reducedMotion === 'reduce');
+    await page.clock.runFor(150);
+    await expect.poll(sunk).toBeCloseTo(4, 1);
   });
 }
 
@@ -112,6 +115,8 @@ test.describe('on a small phone', () => {
     await hold(page, control(page, 'Stopwatch'), 1200);
     await expect(favourites(page)).toHaveAccessibleName('Stopwatch, favourite');
     await expect(page).toHaveURL('/');
+    await tap(page, control(page, 'Discount'));
+    await expect(page).toHaveURL('/discount');
   });
 
   test('two strips leave the calculator its answer and keys, and Switch tool keeps the sum', async ({

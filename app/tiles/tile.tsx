@@ -1,4 +1,4 @@
-import { useId, useRef, useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Fill } from '@/components/ui/fill';
 import { Icon } from '@/components/ui/icon';
@@ -10,6 +10,7 @@ import type { ToolId } from '@/constants/routes';
 import { depth, radius, space, stroke } from '@/constants/tokens';
 import { HueScope, useTheme } from '@/contexts/theme';
 import { useSignal } from '@/hooks/use-signal';
+import { createSignal } from '@/lib/signal';
 import type { Tool } from '@/tools/registry';
 import { GlanceFigure } from './glance-figure';
 import { glanceOf } from './glances';
@@ -31,6 +32,9 @@ const starSize = 18;
 const glanceHeight = 35;
 const largestScale = 1.4;
 
+/** A browser ends a long press with a click, on whichever tile has moved under the finger by then. */
+const held = createSignal(false);
+
 export function Tile({
   tool,
   width,
@@ -44,23 +48,14 @@ export function Tile({
   const glance = useSignal(glanceOf(tool.id));
   const glanceId = useId();
   const [toggledHere, setToggledHere] = useState(false);
-  // A browser still sends a click when a long press ends.
-  const held = useRef(false);
 
   function toggle(): void {
     setToggledHere(true);
     onToggleFavourite?.(tool);
   }
   function onHold(): void {
-    held.current = true;
+    held.set(true);
     toggle();
-  }
-  function release(): void {
-    held.current = false;
-  }
-  function onPress(): void {
-    if (!held.current) onOpen(tool.id);
-    release();
   }
 
   const scale = tall ? largestScale : Math.min(Math.max(1, textScale), largestScale);
@@ -73,8 +68,9 @@ export function Tile({
       aria-describedby={glance && glanceId}
       accessibilityActions={onToggleFavourite && [{ name: 'favourite', label: action }]}
       onAccessibilityAction={toggle}
-      onPressIn={release}
-      onPress={onPress}
+      onPressIn={() => held.set(false)}
+      onPress={() => held.get() || onOpen(tool.id)}
+      onActivate={() => onOpen(tool.id)}
       depth={depth.tile}
       shadow={hues[tool.hue].shadow}
       cornerRadius={radius.card}
