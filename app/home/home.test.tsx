@@ -169,3 +169,20 @@ test('the app’s icon offers the stopwatch and three favourites, and each opens
   await press('Back');
   expect(heading()).toHaveTextContent('Everyday');
 });
+
+test('a watcher that crashed is running again without a restart', async () => {
+  let broken = true;
+  const Watcher = jest.fn(() => {
+    if (broken) throw new Error('No sound during a call');
+    return null;
+  });
+  const timer = tools.find(({ id }) => id === 'timer');
+  const replaced = jest.spyOn(timer, 'watcher').mockReturnValue(Watcher);
+  console.error.mockImplementation(() => undefined);
+  await openApp();
+  expect(Watcher).not.toHaveReturned();
+  broken = false;
+  await wait(500);
+  replaced.mockRestore();
+  expect(Watcher).toHaveReturned();
+});

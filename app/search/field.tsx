@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { SearchField } from '@/components/search-field';
+import { useTheme } from '@/contexts/theme';
 import { useSignal } from '@/hooks/use-signal';
 import { openBest } from './open';
 import type { Search } from './search';
@@ -8,6 +9,7 @@ import type { Search } from './search';
 const longestSearch = 500;
 
 export function HomeSearchField({ search }: { search: Search }): ReactNode {
+  const { textScale } = useTheme();
   const { text } = useSignal(search.found);
   useFocusEffect(
     useCallback(() => {
@@ -19,7 +21,7 @@ export function HomeSearchField({ search }: { search: Search }): ReactNode {
   return (
     <SearchField
       label="Search tools"
-      placeholder="Search, or try 350 °F"
+      placeholder={textScale > 1.5 ? 'Search' : 'Search, or try 350 °F'}
       returnKeyType="go"
       limit={longestSearch}
       value={text}
