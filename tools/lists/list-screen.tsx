@@ -50,7 +50,7 @@ function OpenList({ list, items, foundId }: Props): ReactNode {
     moveAloud(sinking, itemId, places),
   );
   const { twoPanes } = usePanes();
-  const summary = <Summary id={id} />;
+  const summary = <Summary id={id} ruled={!twoPanes} />;
   const editing = items.find((item) => item.id === editingId);
   return (
     <Screen

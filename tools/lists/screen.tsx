@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { ListRenderItem } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Stack } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
+import { usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { Tabs, type Option } from '@/components/ui/segments';
 import { Select } from '@/components/ui/select';
@@ -46,22 +47,27 @@ export function ListsScreen(): ReactNode {
     if (newKind !== kind) setFilter('all');
     navigation.navigate('list', { id });
   }
+  const { twoPanes } = usePanes();
+  const newList = <Button label="New list" icon="add" onPress={() => setCreating(true)} />;
+  const choices = (
+    <Stack gap="sm">
+      <Tabs label="Shelf" options={shelves} value={archived} onChange={setArchived} />
+      <Select label="Show" hideLabel options={filters} value={filter} onChange={setFilter} />
+    </Stack>
+  );
   return (
     <Screen
       inTabs
       scroll={false}
-      footer={<Button label="New list" icon="add" onPress={() => setCreating(true)} />}
+      aside={
+        <>
+          {choices}
+          {twoPanes && newList}
+        </>
+      }
+      footer={!twoPanes && newList}
     >
-      <Shelf
-        archived={archived}
-        kind={kind}
-        header={
-          <Stack gap="sm">
-            <Tabs label="Shelf" options={shelves} value={archived} onChange={setArchived} />
-            <Select label="Show" hideLabel options={filters} value={filter} onChange={setFilter} />
-          </Stack>
-        }
-      />
+      <Shelf archived={archived} kind={kind} />
       {creating && (
         <NewListSheet kind={kind} onCreated={openNew} onClose={() => setCreating(false)} />
       )}
@@ -71,13 +77,12 @@ export function ListsScreen(): ReactNode {
 
 type ShelfProps = { archived: boolean; kind: Kind | undefined };
 
-function Shelf({ archived, kind, header }: ShelfProps & { header: ReactElement }): ReactNode {
+function Shelf({ archived, kind }: ShelfProps): ReactNode {
   const lists = useQuery(listsQuery);
   return (
     <List
       data={lists && shelve(lists, archived, kind)}
       renderItem={renderList}
-      ListHeaderComponent={header}
       ListEmptyComponent={lists && <EmptyShelf archived={archived} kind={kind} />}
     />
   );

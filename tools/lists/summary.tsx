@@ -12,7 +12,7 @@ import { listsQuery } from './store/queries';
 import { progressText } from './wording';
 
 /** It follows the list by itself, so that its counts change without the rows being drawn again. */
-export function Summary({ id }: { id: string }): ReactNode {
+export function Summary({ id, ruled }: { id: string; ruled: boolean }): ReactNode {
   const list = useQuery(listsQuery)?.find((each) => each.id === id);
   if (!list) return null;
   return (
@@ -29,7 +29,7 @@ export function Summary({ id }: { id: string }): ReactNode {
       ) : (
         list.itemCount > 0 && <CheckedActions id={id} disabled={list.checkedCount === 0} />
       )}
-      <Rule />
+      {ruled && <Rule />}
     </Stack>
   );
 }

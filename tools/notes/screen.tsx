@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
+import { usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMomentFormat, type MomentFormat } from '@/hooks/use-date-format';
@@ -28,9 +29,16 @@ export function NotesScreen(): ReactNode {
     setSearch('');
     navigation.navigate('note', { id: startNote() });
   }
+  const beside = usePanes().twoPanes && hasNotes;
+  const newNote = <Button label="New note" icon="add" onPress={write} />;
+  const aside = (
+    <>
+      <SearchField label="Search notes" value={search} onChangeText={setSearch} />
+      {beside && newNote}
+    </>
+  );
   return (
-    <Screen scroll={false} footer={<Button label="New note" icon="add" onPress={write} />}>
-      {hasNotes && <SearchField label="Search notes" value={search} onChangeText={setSearch} />}
+    <Screen scroll={false} aside={hasNotes ? aside : undefined} footer={!beside && newNote}>
       {hits ? <Hits hits={hits} terms={terms} /> : previews && <Previews previews={previews} />}
     </Screen>
   );
