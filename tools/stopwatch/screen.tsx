@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Stack } from '@/components/ui/layout';
-import { Panes, usePanes } from '@/components/ui/panes';
+import { Panes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
-import { TextScaleLimit, useTheme } from '@/contexts/theme';
-import { MainButtons, onItsSide, stageOf } from './controls/main-buttons';
+import { TextScaleLimit } from '@/contexts/theme';
+import { MainButtons, stageOf } from './controls/main-buttons';
 import { markJob } from './controls/mark-job';
 import { UndoMark, UndoStop, useFreshStop } from './controls/undo-buttons';
 import { useHandsFree } from './controls/use-hands-free';
 import { Face } from './face/face';
 import { Standing } from './face/standing';
+import { useLayout } from './face/use-layout';
 import { useRunClock } from './live/live-clock';
 import { usePhase } from './live/use-phase';
 import { useStopwatch, type Stopwatch } from './live/use-stopwatch';
@@ -43,8 +44,9 @@ function WhenLoaded(): ReactNode {
 function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
   const { session, rival } = stopwatch;
   const { plan } = session;
-  const { twoPanes, width, room } = usePanes();
-  const compact = room < Math.min(useTheme().textScale, 1.3);
+  const stage = stageOf(session);
+  const group = plan.kind === 'group';
+  const { twoPanes, width, fit, onSide } = useLayout(group && stage !== 'ready');
   const clock = useRunClock(session);
   const phase = usePhase(plan, session.lanes[0], clock);
   const freshStop = useFreshStop(session);
@@ -52,23 +54,22 @@ function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
   useHandsFree(stopwatch);
 
   const run = runOf(session);
-  const stage = stageOf(session);
-  const group = plan.kind === 'group';
+
   const planLine = (
     <TextScaleLimit max={1.2}>
       {(group && (freshStop ? <UndoStop /> : notice)) || <PlanLine />}
     </TextScaleLimit>
   );
 
-  const planOverRows = twoPanes && room < onItsSide && !group;
+  const planOverRows = onSide && !group;
 
   let face: ReactNode;
   let body: ReactNode;
   if (stage === 'ready') {
-    const digits = <ReadyFace width={width} compact={compact} />;
+    const digits = <ReadyFace width={width} fit={fit} />;
     face = twoPanes && digits;
     body = (
-      <Choices session={session} width={width} compact={compact}>
+      <Choices session={session} width={width} fit={fit}>
         {!twoPanes && digits}
         {session.beforeReset && <LockScreenOffer offered={stopwatch.options.lockScreenOffered} />}
       </Choices>
@@ -86,7 +87,7 @@ function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
             clock={clock}
             freshStop={freshStop}
             width={width}
-            compact={compact}
+            fit={fit}
           />
         )}
         {!group && <Standing run={run} rival={rival} finished={stage === 'stopped'} />}
@@ -112,7 +113,14 @@ function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
     );
   }
   const buttons = (
-    <MainButtons plan={plan} stage={stage} job={markJob(plan, phase)} width={width} room={room} />
+    <MainButtons
+      plan={plan}
+      stage={stage}
+      job={markJob(plan, phase)}
+      width={width}
+      compact={fit === 'compact'}
+      onSide={onSide}
+    />
   );
 
   return twoPanes ? (

@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Strip } from '@/components/ui/strip';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useQuery } from '@/hooks/use-query';
+
 import { markJob } from './controls/mark-job';
 import { pressMark, pressStop } from './controls/presses';
 import { statusText } from './face/readouts';
@@ -20,8 +21,14 @@ import type { Act } from './touch/gestures';
 // Long enough to read the result, and for a second tap not to fall on the tile underneath.
 const lingerMs = 3000;
 
+const followNothing = () => (): void => undefined;
+
 export function StopwatchStrip(): ReactNode {
-  const session = useQuery(sessionQuery);
+  // Every screen under the top one has a strip too, and a lap must not redraw those.
+  const session = useSyncExternalStore(
+    useIsFocused() ? sessionQuery.state.subscribe : followNothing,
+    sessionQuery.peek,
+  );
   const [presses, setPresses] = useState(0);
   useEffect(() => {
     if (presses === 0) return;

@@ -10,10 +10,15 @@ import type { Watch } from '../rules/watch';
 
 export type Stage = 'ready' | 'running' | 'stopped';
 
-type Props = { plan: Plan; stage: Stage; job: Face; width: number; room: number };
+type Props = {
+  plan: Plan;
+  stage: Stage;
+  job: Face;
+  width: number;
+  compact: boolean;
+  onSide: boolean;
+};
 
-/** The `room` below which a window is as short as a phone on its side. */
-export const onItsSide = 0.7;
 const sideHeight = 64;
 
 export function stageOf({ startedAt, stoppedAtMs }: Watch): Stage {
@@ -27,12 +32,12 @@ export const startOrStop = {
 } as const;
 
 /** Each side stays one button as its job changes, so a screen reader keeps its place. */
-export function MainButtons({ plan, stage, job, width, room }: Props): ReactNode {
+export function MainButtons({ plan, stage, job, width, compact, onSide }: Props): ReactNode {
   const finishing = plan.kind === 'finish' && stage !== 'stopped';
   const alone = plan.kind === 'group' && stage !== 'stopped';
   const rightWidth = Math.round((width - space.md) * (finishing ? 0.32 : alone ? 0.66 : 0.5));
-  const height = room < onItsSide ? sideHeight : size.mainButton;
-  const finisherHeight = room < onItsSide ? sideHeight : room < 1 ? 96 : 120;
+  const height = onSide ? sideHeight : size.mainButton;
+  const finisherHeight = onSide ? sideHeight : compact ? 96 : 120;
   const leftWidth = width - space.md - rightWidth;
   return (
     <Row gap="md" align="flex-end" style={styles.row}>

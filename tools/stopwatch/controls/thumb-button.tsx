@@ -28,6 +28,10 @@ export function ThumbButton({
   const tone = disabled ? 'quiet' : 'text';
   const room = width - depth.button - 2 * (stroke.thick + space.sm);
   const oneLine = fittedSize(label, room - iconSize - space.xs, 'title', textScale);
+  const twoLines = Math.min(
+    16,
+    fittedSize(label, room * (label.includes(' ') ? 1.7 : 1), 'title', textScale),
+  );
   const narrow = oneLine < smallestOneLine;
   return (
     <Slab
@@ -43,14 +47,7 @@ export function ThumbButton({
         variant="title"
         tone={tone}
         align="center"
-        size={
-          narrow
-            ? Math.min(
-                16,
-                ...label.split(' ').map((word) => fittedSize(word, room, 'title', textScale)),
-              )
-            : oneLine
-        }
+        size={narrow ? twoLines : oneLine}
         style={styles.words}
       >
         {label}

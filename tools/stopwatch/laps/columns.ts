@@ -15,6 +15,8 @@ export type Columns = {
   lineWidth: number;
   height: number;
   restHeight: number;
+  /** Large text leaves no room for the split and change, which get a line of their own. */
+  stacked: boolean;
 };
 
 /** Text as wide as the list's widest number and time, which changes only as they gain a digit. */
@@ -22,8 +24,6 @@ export function widestTexts(count: number, longestMs: number): [string, string] 
   const blank = (text: string): string => text.replace(/\d/g, '0');
   return [blank(String(Math.max(10, count))), blank(timeText(longestMs))];
 }
-
-const barEms = 5.6;
 
 /** It takes only simple values, so it gives the same object until a size has to change. */
 export function useColumns(
@@ -36,7 +36,10 @@ export function useColumns(
   const { textScale } = useTheme();
   const numberEms = 0.8 * widthInEms(number) + 0.5;
   const timeEms = widthInEms(time) + 0.5;
-  const endEms = timeEms * 0.8;
+  const stacked = textScale > 1.25;
+  const barEms = stacked ? 4.2 : 5.6;
+  const endEms = stacked ? 0 : timeEms * 0.8;
+  const lineCount = Math.max(1, remarkCount + Number(stacked));
   const inner = width - 2 * rowPadding;
   const fontSize = Math.floor(
     Math.min(18 * textScale, inner / (numberEms + timeEms + barEms + endEms)),
@@ -51,7 +54,8 @@ export function useColumns(
     timeWidth: Math.ceil(timeEms * fontSize),
     barWidth: Math.floor(inner - numberWidth - (timeEms + endEms) * fontSize),
     lineWidth: inner - numberWidth,
-    height: Math.max(size.target, line(fontSize) + Math.max(1, remarkCount) * line(smallSize) + 6),
+    height: Math.max(size.target, line(fontSize) + lineCount * line(smallSize) + 6),
     restHeight: rests ? line(smallSize) + 6 : 0,
+    stacked,
   };
 }

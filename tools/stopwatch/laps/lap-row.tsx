@@ -11,6 +11,7 @@ import type { Plan } from '../rules/plan';
 import type { Run } from '../rules/run';
 import type { Lap } from '../rules/timing';
 import { lapTitle } from '../text/kinds';
+import { joinFacts } from '../text/plan';
 import { clockText, signedTime, spokenTime, timeText } from '../text/time';
 
 type Props = {
@@ -39,10 +40,12 @@ export const LapRow = memo(function LapRow({
   const { name, approximate } = lap.mark;
   const change = lap.changeMs === null ? '' : signedTime(lap.changeMs);
   const remarks = briefRemarks(plan, lap, rival);
-  const firstLine = [approximate && 'Approximate', name, remarks[0]].filter(Boolean).join(' · ');
-  const lines = firstLine ? [firstLine, ...remarks.slice(1)] : [];
-  const remarkWidth = lineWidth - (0.6 * change.length + 0.5) * smallSize;
-  const remarkSize = sizeToFit(remarks[0] ?? '', remarkWidth * heavyOverCaption, smallSize);
+  const notes = columns.stacked
+    ? [joinFacts([timeText(lap.splitMs), change]), ...remarks]
+    : remarks;
+  const firstLine = joinFacts([approximate && 'Approximate', name, notes[0]]);
+  const lines = firstLine ? [firstLine, ...notes.slice(1)] : [];
+  const remarkWidth = lineWidth - (columns.stacked ? 0 : (0.6 * change.length + 0.5) * smallSize);
   return (
     <>
       <RowFrame
@@ -71,12 +74,12 @@ export const LapRow = memo(function LapRow({
             </Text>
             <Bar ms={lap.ms / lap.share} rank={rank} fullWidth={barWidth} />
           </View>
-          {lines.map((line) => (
+          {lines.map((line, index) => (
             <Text
               key={line}
               aria-hidden
               variant="caption"
-              size={remarkSize}
+              size={sizeToFit(notes[index] ?? '', remarkWidth * heavyOverCaption, smallSize)}
               numberOfLines={1}
               style={{ width: remarkWidth, maxWidth: remarkWidth }}
             >
@@ -84,21 +87,23 @@ export const LapRow = memo(function LapRow({
             </Text>
           ))}
         </View>
-        <View style={styles.end}>
-          <Text variant="strong" size={smallSize + 2}>
-            {timeText(lap.splitMs)}
-          </Text>
-          {(change !== '' || lines.length > 0) && (
-            <Text
-              variant="strong"
-              tone="quiet"
-              size={smallSize}
-              style={{ height: Math.max(1, lines.length) * Math.ceil(smallSize * 1.25) }}
-            >
-              {change}
+        {!columns.stacked && (
+          <View style={styles.end}>
+            <Text variant="strong" size={smallSize + 2}>
+              {timeText(lap.splitMs)}
             </Text>
-          )}
-        </View>
+            {(change !== '' || lines.length > 0) && (
+              <Text
+                variant="strong"
+                tone="quiet"
+                size={smallSize}
+                style={{ height: Math.max(1, lines.length) * Math.ceil(smallSize * 1.25) }}
+              >
+                {change}
+              </Text>
+            )}
+          </View>
+        )}
       </RowFrame>
       {columns.restHeight > 0 && lap.restMs !== null && <Rest ms={lap.restMs} columns={columns} />}
     </>

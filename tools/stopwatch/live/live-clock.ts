@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import type { Watch } from '../rules/watch';
 
 /** It reads `offsetMs`, plus the monotonic clock while it is moving. */
@@ -12,7 +12,7 @@ export function readLive({ offsetMs, moving }: LiveClock): number {
 export function useRunClock({ stoppedAtMs, clock }: Watch): LiveClock {
   const offsetMs = stoppedAtMs ?? Math.round(clock.bankedMs - clock.anchor.mono);
   const moving = stoppedAtMs === null;
-  return { offsetMs, moving };
+  return useMemo(() => ({ offsetMs, moving }), [offsetMs, moving]);
 }
 
 /** A clock that reads zero when `clock` reads `ms`. */

@@ -9,7 +9,8 @@ type Props = { timing: Timing; clock: LiveClock; width: number; onTapPerson: Tap
 
 const gap = space.sm;
 const narrowest = 150;
-const [lowest, tallest] = [78, 136];
+const lowest = 66;
+const lowestInLongList = 78;
 const alwaysInSight = 6;
 
 /** A button for each person, in the order of their names. */
@@ -21,11 +22,17 @@ export function PeopleGrid({
 }: Props): ReactNode {
   const window = useRef<View>(null);
   const [room, setRoom] = useState(0);
-  const columns = Math.min(lanes.length, Math.max(2, Math.floor(width / narrowest)));
+  const squarish = Math.min(Math.ceil(Math.sqrt(lanes.length)), Math.floor(width / narrowest));
+  const columns = Math.min(lanes.length, Math.max(2, squarish));
+  const buttonWidth = Math.floor((width + gap) / columns - gap);
+  const tallest = Math.min(200, Math.round(buttonWidth * 0.8));
   const rows = Math.ceil(lanes.length / columns);
   const rowsInSight = Math.min(
     rows,
-    Math.max(Math.ceil(alwaysInSight / columns), Math.floor((room + gap) / (lowest + gap))),
+    Math.max(
+      Math.ceil(alwaysInSight / columns),
+      Math.floor((room + gap) / (lowestInLongList + gap)),
+    ),
   );
   const height = Math.min(tallest, Math.max(lowest, Math.floor((room + gap) / rowsInSight - gap)));
   return (
@@ -46,7 +53,7 @@ export function PeopleGrid({
             plan={plan}
             lane={lane}
             clock={clock}
-            width={Math.floor((width + gap) / columns - gap)}
+            width={buttonWidth}
             height={height}
             within={window}
             onTapPerson={onTapPerson}

@@ -37,7 +37,9 @@ export function Places({ run, width, running }: Omit<RowsProps, 'onPress'>): Rea
           </Row>
         </TextScaleLimit>
       )}
-      <PlaceList run={run} width={width} running={running} onPress={setSheet} />
+      <TextScaleLimit max={1.25}>
+        <PlaceList run={run} width={width} running={running} onPress={setSheet} />
+      </TextScaleLimit>
       {sheet === 'insert' ? (
         <InsertSheet run={run} onClose={close} />
       ) : (

@@ -9,18 +9,23 @@ import { TextScaleLimit } from '@/contexts/theme';
 import { KindCards } from './kind-cards';
 import { MainDigits } from '../face/main-digits';
 import { totalReadout } from '../face/readouts';
+import { faceSizes, type Fit } from '../face/sizes';
 import { PlanLine } from '../plan/plan-line';
 import type { Session } from '../store/queries';
 import { undoReset } from '../store/session';
 
-type Size = { width: number; compact: boolean };
+type Size = { width: number; fit: Fit };
 
 const zero = totalReadout({ offsetMs: 0, moving: false });
 
-export function ReadyFace({ width, compact }: Size): ReactNode {
+export function ReadyFace({ width, fit }: Size): ReactNode {
   return (
-    <HeroCard compact={compact}>
-      <MainDigits {...zero} width={width - heroInset} height={compact ? 106 : 140} />
+    <HeroCard compact={fit === 'compact'}>
+      <MainDigits
+        {...zero}
+        width={width - heroInset}
+        height={faceSizes[fit].big + faceSizes[fit].below}
+      />
     </HeroCard>
   );
 }
@@ -29,7 +34,8 @@ export function ReadyFace({ width, compact }: Size): ReactNode {
 export function Choices({
   session,
   children,
-  ...cards
+  width,
+  fit,
 }: Size & { session: Session; children: ReactNode }): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -44,7 +50,7 @@ export function Choices({
           )}
         </Row>
       </TextScaleLimit>
-      <KindCards chosen={session.plan.kind} {...cards} />
+      <KindCards chosen={session.plan.kind} width={width} compact={fit === 'compact'} />
       <PlanLine />
     </ScrollView>
   );
