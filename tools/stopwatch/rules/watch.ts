@@ -64,11 +64,6 @@ export function canUndoStop(watch: Watch): boolean {
   return watch.startedAt !== null && watch.stoppedBy !== null;
 }
 
-/** What Undo stop would add. */
-export function stoppedForMs(watch: Watch, now: Moment): number {
-  return Math.floor(readClock(watch.clock, now)) - readingMs(watch, now);
-}
-
 /** While the clock runs, it reaches only to the last mark. */
 export function runOf(watch: Watch): Run {
   const { runId, name, rivalId, startedAt, stoppedAtMs, plan, marks, lanes } = watch;

@@ -205,6 +205,13 @@ test('the run that led at its last Lap and finished later is the slower', () => 
   ]);
 });
 
+test('a race that was stopped short says so beside its verdict', () => {
+  const rival = sampleRun({}, [10_000, 20_000, 30_000]);
+  expect(raceText(sampleRun({}, [9000], { totalMs: 12_000 }), rival, true)).toBe(
+    '18.00 faster, 1 of 3 laps',
+  );
+});
+
 test('a trend holds the runs of one plan, and one given up is not its best', () => {
   const plan = { kind: 'repeats', rest: 'fixed', restMs: 10_000, reps: 2 };
   const runs = [

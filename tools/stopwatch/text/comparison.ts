@@ -7,6 +7,7 @@ import type { RunTitle } from './use-run-title';
 import type { Comparison, Leg } from '../rules/comparison';
 import type { Plan } from '../rules/plan';
 import { resultMs } from '../rules/run';
+import { countLaps } from '../rules/timing';
 
 export function legText(leg: Leg | undefined): string {
   return leg ? timeText(leg.ms) : '–';
@@ -20,7 +21,7 @@ export function resultsText({ first, second }: Comparison): string {
 
 /** Why the verdict may be unfair. */
 export function differenceText(
-  { first, second, lapCounts: [ours, theirs] }: Comparison,
+  { first, second, lapCounts }: Comparison,
   numbers: NumberFormatter,
 ): string | undefined {
   const lengths = (key: 'lap' | 'race', words: string): string | false => {
@@ -33,9 +34,13 @@ export function differenceText(
     const differ = first.plan[`${key}Metres`] !== second.plan[`${key}Metres`];
     return differ && `${write(first.plan)} against ${write(second.plan)}`;
   };
+  const marked = [countLaps(first), countLaps(second)] as const;
+  // The counts that people know, unless only the time after a last Lap sets the runs apart.
+  const [ours, theirs] = marked[0] === marked[1] ? lapCounts : marked;
   const bothRaces = first.plan.raceMetres !== null && second.plan.raceMetres !== null;
   const differences = [
-    ours !== theirs && `${plural(ours, kinds[first.plan.kind].noun)} against ${theirs}`,
+    lapCounts[0] !== lapCounts[1] &&
+      `${plural(ours, kinds[first.plan.kind].noun)} against ${theirs}`,
     lengths('lap', 'a lap'),
     bothRaces && lengths('race', 'in all'),
   ].filter(Boolean);

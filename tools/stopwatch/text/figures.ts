@@ -1,6 +1,9 @@
 import type { NumberFormatter } from '@/lib/numbers/format';
+import { plural } from '@/lib/text/plural';
+import { kinds } from './kinds';
 import { lengthText } from './plan';
 import { aheadOrBehind, fasterOrSlower, paceText, shortTime, timeText } from './time';
+import { compareRuns } from '../rules/comparison';
 import { lapsCovered, type Plan } from '../rules/plan';
 import {
   gapsToTarget,
@@ -11,7 +14,7 @@ import {
   type Run,
 } from '../rules/run';
 import { mean, median, summarise } from '../rules/statistics';
-import { roundToHundredths, type Lap, type Timing } from '../rules/timing';
+import { countLaps, roundToHundredths, type Lap, type Timing } from '../rules/timing';
 import { paceMs, paceUnits, type DistanceUnit, type PaceUnit } from '../rules/units';
 
 export type Figure = { label: string; value: string };
@@ -121,5 +124,11 @@ export function lapRemarks(plan: Plan, lap: Lap, rival?: Run | null): string[] {
 export function raceText(run: Run, rival: Run, finished: boolean): string {
   const gapMs = raceGapMs(run, rival, finished);
   if (gapMs === undefined) return `to beat ${shortTime(resultMs(rival))}`;
-  return finished ? fasterOrSlower(gapMs) : aheadOrBehind(gapMs);
+  if (!finished) return aheadOrBehind(gapMs);
+  const [done, due] = [countLaps(run), countLaps(rival)];
+  const stoppedShort = compareRuns(run, rival).lapCounts[0] < due;
+  const verdict = fasterOrSlower(gapMs);
+  return stoppedShort
+    ? `${verdict}, ${done} of ${plural(due, kinds[run.plan.kind].noun)}`
+    : verdict;
 }
