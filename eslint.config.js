@@ -6,11 +6,21 @@ const layers = ['app', 'tools', 'components', 'contexts', 'hooks', 'lib', 'data'
 const appCode = layers.map((layer) => `${layer}/**/*.{ts,tsx}`);
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
-const layerZones = layers.slice(1).map((layer, index) => ({
-  target: `./${layer}`,
-  from: layers.slice(0, index + 1).map((above) => `./${above}`),
-  message: `Imports run one way: ${layers.join(' → ')}.`,
-}));
+// prettier-ignore
+const stopwatchLayers = [
+  'big', 'people', 'ready', 'saved', 'menu', 'face', 'compare', 'tabs', 'controls', 'lock-screen', 'stats',
+  'places', 'feedback', 'laps', 'live', 'touch', 'plan', 'picker', 'sharing', 'store', 'text', 'rules',
+];
+
+/** Each folder may import only those after it. */
+const oneWay = (parent, folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `${parent}/${folder}`,
+    from: folders.slice(0, index + 1).map((above) => `${parent}/${above}`),
+    message: `Imports run one way: ${folders.join(' → ')}.`,
+  }));
+
+const layerZones = [...oneWay('.', layers), ...oneWay('./tools/stopwatch', stopwatchLayers)];
 
 const toolZones = readdirSync(`${__dirname}/tools`, { withFileTypes: true })
   .filter((entry) => entry.isDirectory())

@@ -1,10 +1,10 @@
-import { openSync, type Font } from 'fontkit';
-import { writeFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
 
 const output = 'data/glyph-widths.ts';
-const font = openSync(
-  require.resolve('@expo-google-fonts/archivo/900Black/Archivo_900Black.ttf'),
+const font = create(
+  readFileSync(require.resolve('@expo-google-fonts/archivo/900Black/Archivo_900Black.ttf')),
 ) as Font;
 
 const widthOf = (glyph: string): number =>
