@@ -11,7 +11,7 @@ export const destructivePaths = [
   ['tip', /^Clear inputs$/],
   ['timer', /^Delete$/],
   ['timer', /^Reset$/],
-  ['world-clock', /^Remove (?!from)/],
+  ['world-clock', /^Remove (Tokyo|New York|Berlin)$/],
   ['countdowns', /^Add countdown$/, /^Save$/],
   ['countdowns', /^Add countdown$/, /^Close$/, /^Discard$/],
   ['countdowns', /Event/, /^Delete$/],

@@ -26,6 +26,7 @@ function watchTouches() {
 
 test.skip(!process.env.WHOLE_SWEEP, 'Slow. Run it with `npm run test:double-tap`.');
 test.describe.configure({ timeout: 0 });
+test.use({ actionTimeout: 15_000 });
 
 for (const screen of screens) {
   for (const viewport of sizes) {

@@ -11,13 +11,40 @@ export const sizes = [
 ];
 
 const feedUrl = 'https://www.ecb.europa.eu/stats/eurofxref/eurofxref-daily.xml';
-const savingMs = 700;
+
+/** Runs in the page. Follows the requests to the database's worker. */
+function watchDatabase() {
+  const traffic = (window.databaseTraffic = { waiting: new Set(), at: 0 });
+  function answered({ data }) {
+    traffic.waiting.delete(data.id);
+    traffic.at = performance.now();
+  }
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (request, ...rest) {
+    this.addEventListener('message', answered);
+    traffic.waiting.add(request.id);
+    postMessage.call(this, request, ...rest);
+  };
+}
+
+async function untilSaved(page) {
+  await page.waitForTimeout(700);
+  await untilDatabaseIdle(page);
+}
+
+async function untilDatabaseIdle(page) {
+  await page.waitForFunction(() => {
+    const { waiting, at } = window.databaseTraffic;
+    return waiting.size === 0 && performance.now() - at > 200;
+  });
+}
 
 export const test = base.extend({
   hasTouch: true,
   standIns: [[feedUrl], { option: true }],
   page: async ({ page }, provide) => {
     await page.route(feedUrl, (route) => route.abort());
+    await page.addInitScript(watchDatabase);
     await provide(page);
   },
 });
@@ -39,6 +66,7 @@ export async function walk(page, data, [screen, ...steps]) {
   await page.goto(`/${screen}`);
   // The running strips come last.
   await reach(page, /^Open (stopwatch|kitchen timer)/);
+  await untilDatabaseIdle(page);
   let target;
   for (const step of steps) {
     if (target) await target.click();
@@ -63,7 +91,7 @@ export async function busyDatabase(page) {
     await page.goto(`/${screen}`);
     for (const step of steps) {
       await tap(page, await reach(page, step));
-      await page.waitForTimeout(savingMs);
+      await untilSaved(page);
     }
   }
   busy = await readStoredDatabase(page);
@@ -75,7 +103,7 @@ const unrepeatable = /(At|Ms)$|^anchor|Wall$|Mono$|^boot/;
 const idsAndMoments = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d{13}/g;
 
 async function storedRows(page) {
-  await page.waitForTimeout(savingMs);
+  await untilSaved(page);
   const database = new (await initSqlJs()).Database(await readStoredDatabase(page));
   const [tables] = database.exec("SELECT name FROM sqlite_master WHERE type = 'table'");
   const rows = tables.values.flatMap(([table]) =>
