@@ -32,6 +32,13 @@ export function dateAndOffset({ date, offset }: ZonedTime, dateStyle: DateStyle)
   return `${dateText(date, dateStyle)} · ${offsetText(offset)}`;
 }
 
+/** "Tomorrow" says the year too, so that is left out to keep to one line. */
+function dayAndOffset(time: ZonedTime, from: Moment, dateStyle: DateStyle): string {
+  const text = dateAndOffset(time, dateStyle);
+  const day = dayWords[daysBetween(from.date, time.date)];
+  return day ? `${text.replace(/,? \d{4}/, '')} · ${day}` : text;
+}
+
 export function SavedZones({
   zones,
   ...shown
@@ -47,11 +54,7 @@ export function SavedZones({
 
 function ZoneRow({ zone, moment, dateStyle }: Shown & { zone: SavedZone }): ReactNode {
   const time = moment && timeInZone(moment.instant, zone.ianaZone);
-  const detail = time
-    ? [dateAndOffset(time, dateStyle), dayWords[daysBetween(moment.date, time.date)]]
-        .filter(Boolean)
-        .join(' · ')
-    : moment && zoneUnavailable;
+  const detail = time ? dayAndOffset(time, moment, dateStyle) : moment && zoneUnavailable;
   const remove = (): void => {
     const undo = removeZone(zone);
     showToast(`Removed ${zone.label}`, () => sayIfRefused(undo()));

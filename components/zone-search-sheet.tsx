@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useLocalClock } from '@/hooks/use-local-clock';
-import type { Place } from '@/lib/zones/places';
+import { listSomePlaces, type Place } from '@/lib/zones/places';
 import { searchPlaces } from '@/lib/zones/search';
 import { offsetText, timeInZone } from '@/lib/zones/zoned-time';
 import { SearchField } from './search-field';
@@ -35,6 +35,12 @@ export function ZoneSearchSheet({ title, suggestion, onPick, onClose }: Props): 
 
 function ZoneSearch({ suggestion, onPick }: SearchProps): ReactNode {
   const [search, setSearch] = useState('');
+  useEffect(() => {
+    let timeout = setTimeout(function listMore() {
+      if (listSomePlaces()) timeout = setTimeout(listMore, 0);
+    }, 0);
+    return () => clearTimeout(timeout);
+  }, []);
   const { instant } = useLocalClock();
   const places: OfferedPlace[] = searchPlaces(search, instant);
   return (

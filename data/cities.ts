@@ -242,14 +242,14 @@ export const moreCountryNames: Readonly<Record<string, readonly string[]>> = {
 
 /** What people call a zone's time, where the zone list has another name or none. */
 export const moreTimeNames: Readonly<Record<string, readonly string[]>> = {
-  'America/New_York': ['ET', 'East Coast', 'NYC'],
+  'America/New_York': ['ET', 'East Coast', 'NY', 'NYC'],
   'America/Chicago': ['CT'],
   'America/Denver': ['MT'],
   'America/Los_Angeles': ['PT', 'West Coast', 'LA'],
   'America/Halifax': ['AT'],
   'Europe/London': ['British Time'],
   'Europe/Dublin': ['Irish Time'],
-  'Europe/Berlin': ['MEZ', 'MESZ'],
+  'Europe/Berlin': ['MEZ', 'MESZ', 'Mitteleuropäische Zeit'],
   'Asia/Kolkata': ['Indian Time'],
   'Australia/Sydney': ['AET'],
 };

@@ -58,7 +58,7 @@ function placeKey(name: string): string {
   return name.replace(/ city $/, ' ');
 }
 
-function placesOf(zone: ZoneGroup): ListedPlace[] {
+function listPlaces(zone: ZoneGroup): ListedPlace[] {
   const placeZones = zone.group.filter((name) => namedAfterPlace.test(name));
   const zoneByPlace = new Map(
     placeZones.toReversed().map((name) => [placeKey(searchName(zoneLabel(name))), name]),
@@ -112,6 +112,21 @@ function placesOf(zone: ZoneGroup): ListedPlace[] {
   return [...places.values()];
 }
 
+const placesByGroup = new Map<ZoneGroup, ListedPlace[]>();
+
+function placesOf(zone: ZoneGroup): ListedPlace[] {
+  const places = placesByGroup.get(zone) ?? listPlaces(zone);
+  placesByGroup.set(zone, places);
+  return places;
+}
+
+/** Listing every place at once would hold up a key. Returns whether any are left to list. */
+export function listSomePlaces(): boolean {
+  const unlisted = zoneGroups.filter((zone) => !placesByGroup.has(zone));
+  unlisted.splice(0, 15).forEach(placesOf);
+  return unlisted.length > 0;
+}
+
 function universalTime(): ListedPlace {
   const detail = 'Coordinated Universal Time';
   const times = ['Etc/UTC', detail, 'GMT', 'Greenwich Mean Time', 'Zulu'].map(searchName);
@@ -119,21 +134,27 @@ function universalTime(): ListedPlace {
   return { label: 'UTC', ianaZone: 'UTC', detail, ...names, words: times.join(''), group: 'UTC' };
 }
 
+let prominent: ListedPlace[] | undefined;
 let listed: ListedPlace[] | undefined;
+
+export function bestKnownPlaces(): ListedPlace[] {
+  prominent ??= prominentPlaces.flatMap((label) => {
+    if (label === 'UTC') return universalTime();
+    const groups = zoneGroups.filter(({ mainCities }) => mainCities.includes(label));
+    // Of two cities with one name, the prominent one is the one that a zone is named after.
+    const group = groups.find(({ name }) => zoneLabel(name) === label) ?? groups[0];
+    return group ? placesOf(group).filter((place) => place.label === label) : [];
+  });
+  return prominent;
+}
 
 /** Every place, with those that most people mean first. */
 export function allPlaces(): readonly ListedPlace[] {
   if (listed) return listed;
-  const places = [universalTime(), ...zoneGroups.flatMap(placesOf)];
-  const prominentLabels = new Set(prominentPlaces);
-  const candidates = places.filter(({ label }) => prominentLabels.has(label));
-  // Of two cities with one name, the prominent one is the one that a zone is named after.
-  const prominent = prominentPlaces.flatMap((label) => {
-    const namesakes = candidates.filter((each) => each.label === label);
-    return namesakes.find((each) => zoneLabel(each.ianaZone) === label) ?? namesakes;
-  });
-  const leading = leadingZones.flatMap((zone) => places.find((each) => each.group === zone) ?? []);
-  listed = [...new Set([...prominent, ...leading, ...places])];
+  const leading = leadingZones.flatMap((zone) =>
+    zoneGroups.filter(({ name }) => name === zone).flatMap((group) => placesOf(group).slice(0, 1)),
+  );
+  listed = [...new Set([...bestKnownPlaces(), ...leading, ...zoneGroups.flatMap(placesOf)])];
   return listed;
 }
 

@@ -112,6 +112,8 @@ test.each([
   ['Etc/GMT+5', 'New York City'],
   ['UTC-0', 'UTC'],
   ['UTC+10', 'Brisbane'],
+  ['(UTC-08:00) Pacific Time (US & Canada)', 'Los Angeles'],
+  ['Zuerich', 'Zürich'],
   ['lon', 'London'],
   ['tok', 'Tokyo'],
 ])('%j means %s', (search, label) => {

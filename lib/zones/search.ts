@@ -1,8 +1,7 @@
 import zoneGroups from '@vvo/tzdb/raw-time-zones.json';
-import { prominentPlaces } from '@/data/cities';
 import { tidyTyped } from '@/lib/text/tidy-typed';
 import { zoneOffset } from './offset';
-import { allPlaces, idleWords, searchName, type ListedPlace } from './places';
+import { allPlaces, bestKnownPlaces, idleWords, searchName, type ListedPlace } from './places';
 
 const maxSummerShift = 120;
 const offsetShape =
@@ -34,7 +33,7 @@ function placesAt(offset: number, instant: number): ListedPlace[] {
 }
 
 function placesNamed(words: readonly string[]): ListedPlace[] {
-  if (words.length === 0) return allPlaces().slice(0, prominentPlaces.length);
+  if (words.length === 0) return bestKnownPlaces();
   const whole = ` ${words.join(' ')} `;
   const starts = words.map((word) => ` ${word}`);
   const matches = allPlaces().filter((place) =>
@@ -66,10 +65,13 @@ export function searchPlaces(search: string, instant: number): ListedPlace[] {
   const offset = readOffset(text);
   if (offset !== undefined) return placesAt(offset, instant);
 
-  const words = searchName(text).split(' ').filter(Boolean);
+  // Invitations write "(UTC-08:00) Pacific Time (US & Canada)".
+  const name = text.replace(/\([^()]*\)/g, ' ').trim() || text;
+  const words = searchName(name).split(' ').filter(Boolean);
   const places = placesNamed(words);
-  // "Pacific sta" is on its way to "Pacific Standard Time".
-  const endsIdly =
-    places.length === 0 && idleWords.some((idle) => idle.startsWith(words.at(-1) ?? ''));
-  return endsIdly ? placesNamed(words.slice(0, -1)) : places;
+  if (places.length > 0) return places;
+  // "Pacific sta" is on its way to "Pacific Standard Time", and "Zuerich" is Zürich.
+  return idleWords.some((idle) => idle.startsWith(words.at(-1) ?? ''))
+    ? placesNamed(words.slice(0, -1))
+    : placesNamed(words.map((word) => word.replace(/([aou])e/g, '$1')));
 }

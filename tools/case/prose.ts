@@ -66,7 +66,8 @@ const pauseOrQuotation = /\.\.\.|…|[!?]\s?["'’”“»)\]]/;
 const honorific = lastWord('mr|mrs|dr|prof|mme|mlle|smt');
 const abbreviation = lastWord(
   '(?:[a-z]\\. ?)+[a-z]|[\\d:.]+[ap]\\.m|ph\\.d|p\\. ?ex|[dpuz]|vs|etc|approx|incl|excl|cf|ca|dept|inc|ltd|pvt|' +
-    'jr|sr|st|ave|rs|oz|lbs?|ft|tsp|tbsp|hrs?|mins?|feb|apr|aug|sept?|oct|nov|dec|bzw|usw|ggf|evtl|inkl|vgl|nr|env',
+    'jr|sr|st|ave|rs|oz|lbs?|ft|tsp|tbsp|hrs?|mins?|mon|tues?|thurs?|fri|' +
+    'jan|feb|apr|aug|sept?|oct|nov|dec|bzw|usw|ggf|evtl|inkl|vgl|nr|env',
 );
 const pronounI = new RegExp(`^i(?:${apostrophe}(?:m|d|ll|ve))?$`, 'i');
 const beforeItalianArticle = lastWord('tutti|con|per|tra|fra|sono');

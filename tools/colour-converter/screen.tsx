@@ -5,6 +5,7 @@ import { copyWithNotice } from '@/components/share';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { startingColours } from '@/constants/starting-colours';
+import { TextScaleLimit } from '@/contexts/theme';
 import { useKept } from '@/hooks/use-kept';
 import { writeColour, type Notation } from '@/lib/colour/format';
 import type { Rgb } from '@/lib/colour/models';
@@ -25,15 +26,17 @@ export function ColourConverterScreen(): ReactNode {
   const reading = readColour(typed.text, typed.notation);
   return (
     <Screen answer={<ColourResult rgb={reading.value} />} clears="colour-converter">
-      {notations.map((notation) => (
-        <Form
-          key={notation}
-          notation={notation}
-          typed={typed}
-          reading={reading}
-          onType={setTyped}
-        />
-      ))}
+      <TextScaleLimit max={1.5}>
+        {notations.map((notation) => (
+          <Form
+            key={notation}
+            notation={notation}
+            typed={typed}
+            reading={reading}
+            onType={setTyped}
+          />
+        ))}
+      </TextScaleLimit>
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { ResultCard } from '@/components/result-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
+import { usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { useDateStyle } from '@/hooks/use-date-style';
 import { useLocalClock } from '@/hooks/use-local-clock';
@@ -18,14 +20,35 @@ export function CountdownsScreen(): ReactNode {
   const today = useLocalClock().date;
   const dateStyle = useDateStyle();
   const [editing, setEditing] = useState<Countdown>();
+  const { twoPanes } = usePanes();
+  const countdowns = useQuery(countdownsQuery);
+  const occurrences = countdowns && soonestFirst(countdowns, today);
+  const nearest = twoPanes ? occurrences?.[0] : undefined;
   return (
     <Screen
+      aside={
+        nearest && (
+          <ResultCard
+            caption="Nearest"
+            value={daysLeftText(nearest.date, today)}
+            note={nearest.countdown.title}
+            silent
+          />
+        )
+      }
       scroll={false}
       footer={
         <Button label="Add countdown" icon="add" onPress={() => setEditing(blankCountdown())} />
       }
     >
-      <CountdownList today={today} dateStyle={dateStyle} onEdit={setEditing} />
+      {occurrences && (
+        <CountdownList
+          occurrences={occurrences}
+          today={today}
+          dateStyle={dateStyle}
+          onEdit={setEditing}
+        />
+      )}
       {editing && (
         <CountdownSheet
           key={editing.id}
@@ -45,12 +68,15 @@ type ListProps = {
   onEdit: (countdown: Countdown) => void;
 };
 
-function CountdownList({ today, dateStyle, onEdit }: ListProps): ReactNode {
-  const countdowns = useQuery(countdownsQuery);
-  if (!countdowns) return null;
+function CountdownList({
+  occurrences,
+  today,
+  dateStyle,
+  onEdit,
+}: ListProps & { occurrences: Occurrence[] }): ReactNode {
   return (
     <List
-      data={soonestFirst(countdowns, today)}
+      data={occurrences}
       // With no row to move to, a keyboard could not otherwise scroll the empty message.
       tabIndex={0}
       keyExtractor={({ countdown }) => countdown.id}

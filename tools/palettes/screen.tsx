@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
+import { ColourResult } from '@/components/colour-result';
 import { NameSheet } from '@/components/name-sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import { usePanes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
+import { space } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useQuery } from '@/hooks/use-query';
 import {
@@ -14,12 +17,14 @@ import {
   paletteQuery,
   type PaletteColour,
 } from '@/lib/colour/palette-store';
+import { readColour } from '@/lib/colour/parse';
 import { checkName } from '@/lib/text/short-name';
 import { ColourRow } from './colour-row';
 
 export function PalettesScreen(): ReactNode {
   const palette = useQuery(paletteQuery);
   const navigation = useAppNavigation();
+  const { twoPanes } = usePanes();
   const [opened, setOpened] = useState<PaletteColour>();
   const close = (): void => setOpened(undefined);
   const pickButton = (
@@ -31,7 +36,8 @@ export function PalettesScreen(): ReactNode {
   );
 
   if (!palette) return <Screen />;
-  if (palette.length === 0) {
+  const [newest] = palette;
+  if (!newest) {
     return (
       <Screen>
         <EmptyState
@@ -44,13 +50,17 @@ export function PalettesScreen(): ReactNode {
     );
   }
   return (
-    <Screen scroll={false} footer={pickButton}>
+    <Screen
+      scroll={false}
+      footer={pickButton}
+      aside={twoPanes && <ColourResult rgb={readColour(newest.hex).value} />}
+    >
       <List
         data={palette}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ColourRow colour={item} onOpen={setOpened} />}
         ListHeaderComponent={
-          <Text variant="caption" tone="quiet">
+          <Text variant="caption" tone="quiet" style={{ marginBottom: space.sm }}>
             Tap a colour to name or delete it.
           </Text>
         }

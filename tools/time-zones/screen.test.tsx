@@ -39,7 +39,7 @@ test.each(deviceZones)(
     expect(result()).toHaveTextContent('13:00');
     expect(rows('zone')).toEqual([
       ['Kolkata', 'Sun 8 Mar 2026 · UTC+5:30', '13:00'],
-      ['Los Angeles', 'Sat 7 Mar 2026 · UTC−8 · yesterday', '23:30'],
+      ['Los Angeles', 'Sat 7 Mar · UTC−8 · yesterday', '23:30'],
     ]);
 
     await enter('2026-11-01', '01:30');
