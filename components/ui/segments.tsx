@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, size, space, stroke } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { widthInEms } from '@/lib/text/fit';
@@ -47,11 +47,7 @@ function SegmentBar<Value>({
   const { colours } = useTheme();
   const lines = colours[error ? 'error' : disabled ? 'quiet' : 'outline'];
   return (
-    <View
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
-      aria-label={label}
-      style={[styles.bar, { backgroundColor: lines }]}
-    >
+    <SegmentFrame role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} lines={lines}>
       {options.map((option) => (
         <Segment
           key={option.label}
@@ -63,8 +59,13 @@ function SegmentBar<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </SegmentFrame>
   );
+}
+
+/** Joins flat controls into one bar, with `lines` showing around and between them. */
+export function SegmentFrame({ lines, ...props }: ViewProps & { lines: string }): ReactNode {
+  return <View {...props} style={[styles.bar, { backgroundColor: lines }]} />;
 }
 
 const Segment = withSteadyPress(SegmentFace);

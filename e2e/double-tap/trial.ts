@@ -70,6 +70,10 @@ export async function walk(page, data, [screen, ...steps]) {
   let target;
   for (const step of steps) {
     if (target) await target.click();
+    if (typeof step === 'function') {
+      target = await step(page);
+      continue;
+    }
     await fillBlanks(page);
     await reach(page, step);
     await fillBlanks(page);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/layout';
+import { SegmentFrame } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { radius, size, stroke } from '@/constants/tokens';
+import { size, stroke } from '@/constants/tokens';
 import { TextScaleLimit, useTheme } from '@/contexts/theme';
 
 const presetMinutes = [1, 3, 5, 10, 15, 30];
@@ -20,11 +21,7 @@ export function Presets({ onStart, customOpen, onCustom }: Props): ReactNode {
   const key = [styles.key, narrow && styles.fourToARow, { backgroundColor: colours.surface }];
   return (
     <Field label={label}>
-      <View
-        role="group"
-        aria-label={label}
-        style={[styles.bar, { backgroundColor: colours.outline }]}
-      >
+      <SegmentFrame role="group" aria-label={label} lines={colours.outline}>
         <TextScaleLimit max={1.5}>
           {presetMinutes.map((minutes) => (
             <Touchable
@@ -47,19 +44,12 @@ export function Presets({ onStart, customOpen, onCustom }: Props): ReactNode {
         >
           <Icon name="edit" />
         </Touchable>
-      </View>
+      </SegmentFrame>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: stroke.thin,
-    padding: stroke.thin,
-    borderRadius: radius.control,
-  },
   key: {
     flexGrow: 1,
     flexBasis: size.target,
