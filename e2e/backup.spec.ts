@@ -4,7 +4,7 @@ import { control, expect, press, test } from './support/app';
 import { expectSoundLook } from './support/look';
 import { tablesOf } from '../test/support/tables';
 
-const full = readFileSync('test/fixtures/version-1.db');
+const full = readFileSync('test/fixtures/version-2.db');
 
 async function download(page, button) {
   const downloading = page.waitForEvent('download');

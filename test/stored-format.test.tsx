@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { withDraft } from '@/lib/db/schema';
 import { openApp, restartApp } from './support/app';
 import { disk } from './support/native/sqlite';
 
-// Every later release must open this file whole. It is never regenerated.
-const versionOne = readFileSync(`${__dirname}/fixtures/version-1.db`);
+// Every later release must open these files whole. They are never regenerated.
+function storeFixture(version) {
+  disk.replace(readFileSync(`${__dirname}/fixtures/version-${version}.db`));
+  expect(Object.values(disk.tables())).not.toContainEqual([]);
+  return disk.tables();
+}
 
 const shown = {
   '': 'Favourites',
@@ -17,11 +22,15 @@ const shown = {
   'world-clock': 'Tokyo',
 };
 
+async function expectShown(texts) {
+  for (const [path, text] of Object.entries(texts)) {
+    await restartApp(path);
+    expect(screen.queryAllByText(new RegExp(text))).not.toEqual([]);
+  }
+}
+
 test('a version 1 database, with a row in every table, opens whole', async () => {
-  disk.replace(versionOne);
-  const before = disk.tables();
-  expect(Object.values(before)).not.toContainEqual([]);
-  const { pickerEntries, stopwatchLaps, stopwatchOptions, ...unmoved } = before;
+  const { pickerEntries, stopwatchLaps, stopwatchOptions, ...unmoved } = storeFixture(1);
 
   await openApp();
   expect(disk.tables()).toMatchObject(unmoved);
@@ -38,8 +47,18 @@ test('a version 1 database, with a row in every table, opens whole', async () =>
       'SELECT *, rivalId AS rivalRunId FROM stopwatchOptions JOIN stopwatchSession USING (id)',
     ),
   ).toMatchObject(stopwatchOptions);
-  for (const [path, text] of Object.entries(shown)) {
-    await restartApp(path);
-    expect(screen.queryAllByText(new RegExp(text))).not.toEqual([]);
-  }
+  await expectShown(shown);
+});
+
+test('a version 2 database, with a row in every table, opens whole', async () => {
+  const before = storeFixture(2);
+  await openApp();
+  expect(disk.tables()).toMatchObject(before);
+  await expectShown({ ...shown, tip: '46.00', 'stopwatch/runs/run-group': 'Lane 2' });
+});
+
+test('the first two migrations still make the format of the version 2 file', async () => {
+  const schema = 'SELECT name, sql FROM sqlite_master ORDER BY name';
+  storeFixture(2);
+  expect(await withDraft(2, (draft) => draft.getAllAsync(schema))).toEqual(disk.rows(schema));
 });

@@ -2,12 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Rule, Stack } from '@/components/ui/layout';
+import { usePanes } from '@/components/ui/panes';
 import { Heading, Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useMomentFormat } from '@/hooks/use-date-format';
 import { useSettings } from '@/hooks/use-settings';
 import { eraseAllData, type EraseResult } from '@/lib/db/lifecycle';
 import { clearHistory } from '@/lib/history';
+import { ProgressSheet } from './progress-sheet';
 import { RestoreButton } from './restore-button';
 import { SaveBackupButton } from './save-backup-button';
 
@@ -21,18 +23,24 @@ async function clear(): Promise<void> {
   if (await clearHistory()) showToast('History cleared');
 }
 
-async function erase(): Promise<void> {
-  showToast(eraseNotices[await eraseAllData()]);
-}
-
 export function DataSection(): ReactNode {
   const [asking, setAsking] = useState<'clear' | 'erase'>();
+  const [erasing, setErasing] = useState(false);
+  const { twoPanes } = usePanes();
   const { lastBackupAt } = useSettings();
   const momentText = useMomentFormat();
   const close = (): void => setAsking(undefined);
+
+  async function erase(): Promise<void> {
+    setErasing(true);
+    const result = await eraseAllData();
+    setErasing(false);
+    showToast(eraseNotices[result]);
+  }
+
   return (
     <Stack gap="md">
-      <Rule />
+      {!twoPanes && <Rule />}
       <Heading>Your data</Heading>
       <Text variant="caption" tone="quiet">
         Everything stays on this device. There is no account, and there are no ads or tracking. The
@@ -78,6 +86,7 @@ export function DataSection(): ReactNode {
           onClose={close}
         />
       )}
+      {erasing && <ProgressSheet title="Erasing…" fraction={0} />}
     </Stack>
   );
 }

@@ -41,7 +41,7 @@ export function RestoreButton({ onRestored }: { onRestored: () => void }): React
     <>
       <Button
         variant="plain"
-        icon="settings-backup-restore"
+        icon="file-open"
         label="Restore a backup"
         onPress={() => void pick()}
       />

@@ -23,43 +23,50 @@ const decimalPlaces = Array.from({ length: maxDecimals + 1 }, (_, value) => ({
 }));
 
 export function SettingsScreen(): ReactNode {
-  const settings = useSettings();
   return (
     <HueScope hue="violet">
-      <Screen title="Settings" inTabs>
-        <Segments
-          label="Theme"
-          options={themes}
-          value={settings.theme}
-          onChange={(theme) => changeSettings({ theme })}
-        />
-        <Segments
-          label="Unit system"
-          options={unitSystems}
-          value={settings.unitSystem}
-          onChange={(unitSystem) => changeSettings({ unitSystem })}
-        />
-        <Segments
-          label="Decimal places"
-          note="For units and percentages."
-          options={decimalPlaces}
-          value={settings.decimals}
-          onChange={(decimals) => changeSettings({ decimals })}
-        />
-        <Select
-          label="Currency from"
-          options={currencyOptions}
-          value={settings.defaultFrom}
-          onChange={(defaultFrom) => changeSettings({ defaultFrom })}
-        />
-        <Select
-          label="Currency to"
-          options={currencyOptions}
-          value={settings.defaultTo}
-          onChange={(defaultTo) => changeSettings({ defaultTo })}
-        />
+      <Screen title="Settings" inTabs aside={<Preferences />}>
         <DataSection />
       </Screen>
     </HueScope>
+  );
+}
+
+function Preferences(): ReactNode {
+  const settings = useSettings();
+  return (
+    <>
+      <Segments
+        label="Theme"
+        options={themes}
+        value={settings.theme}
+        onChange={(theme) => changeSettings({ theme })}
+      />
+      <Segments
+        label="Unit system"
+        options={unitSystems}
+        value={settings.unitSystem}
+        onChange={(unitSystem) => changeSettings({ unitSystem })}
+      />
+      <Segments
+        label="Decimal places"
+        note="For units and percentages."
+        options={decimalPlaces}
+        value={settings.decimals}
+        onChange={(decimals) => changeSettings({ decimals })}
+      />
+      <Select
+        label="Currency from"
+        options={currencyOptions}
+        value={settings.defaultFrom}
+        onChange={(defaultFrom) => changeSettings({ defaultFrom })}
+      />
+      <Select
+        label="Currency to"
+        options={currencyOptions}
+        value={settings.defaultTo}
+        onChange={(defaultTo) => changeSettings({ defaultTo })}
+      />
+    </>
   );
 }

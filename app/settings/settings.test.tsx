@@ -18,6 +18,7 @@ import { files } from '@/test/support/native/files';
 import { setLocale } from '@/test/support/native/locale';
 import { notifications } from '@/test/support/native/notifications';
 import { disk } from '@/test/support/native/sqlite';
+import { createList } from '@/tools/lists/store/lists';
 import { sessionQuery } from '@/tools/stopwatch/store/queries';
 import { startWatch } from '@/tools/stopwatch/store/session';
 import { startTimer } from '@/tools/timer/actions';
@@ -82,7 +83,7 @@ test('choosing one currency for both sides swaps them', async () => {
 });
 
 test('a full database survives backup, erase and restore unchanged, and open screens follow', async () => {
-  disk.replace(readFileSync(`${__dirname}/../../test/fixtures/version-1.db`));
+  disk.replace(readFileSync(`${__dirname}/../../test/fixtures/version-2.db`));
   await openApp('lists');
   await press('Settings', 'tab');
   await press('Save a backup');
@@ -95,7 +96,7 @@ test('a full database survives backup, erase and restore unchanged, and open scr
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 
   await press('Restore a backup');
-  expect(screen.getByText(/6 Jan 2027.* holds 3 lists, 20 notes, 3 saved runs/)).toHaveTextContent(
+  expect(screen.getByText(/6 Jan 2027.* holds 3 lists, 20 notes, 5 saved runs/)).toHaveTextContent(
     /replace all the data in this app, which is now only history and settings/,
   );
   await press('Cancel');
@@ -128,4 +129,16 @@ test('running clocks come back paused at their backed-up reading, and alerts fol
   expect(notifications.pending.size).toBe(0);
   expect(sessionQuery.peek()).toMatchObject({ stoppedAtMs: 65_000 });
   expect(disk.tables().timers).toMatchObject([{ state: 'paused', remainingSec: 535 }]);
+});
+
+test('Home says that the device has the only copy once there is something to lose, and not again', async () => {
+  const note = () => screen.queryByText(/only copy of your data/);
+  await openApp();
+  expect(note()).toBeNull();
+  act(() => void createList('Packing', 'packing'));
+  await settle();
+  expect(note()).toBeOnTheScreen();
+  await press('Got it');
+  await restartApp();
+  expect(note()).toBeNull();
 });
