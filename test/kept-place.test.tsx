@@ -20,6 +20,7 @@ import { disk } from './support/native/sqlite';
 const secret = 'Meet me at noon';
 const inMemoryOnly = ['case', 'counter', 'qr'];
 const goesStale = ['Date', 'Time', 'Rate'];
+const answeredAnew = ['password', 'time-zones'];
 const withoutInputs = ['world-clock', 'countdowns', 'palettes'];
 
 /** For what typing in each field and trying each choice would miss. */
@@ -102,8 +103,7 @@ const answer = () =>
 test.each(tools.map(({ title, id }) => [title, id]))(
   '%s reopens as it was left, and survives kept values that make no sense',
   async (title, id) => {
-    // Every visit makes a new password.
-    const shown = () => ({ ...place(), answer: id === 'password' ? undefined : answer() });
+    const shown = () => ({ ...place(), answer: answeredAnew.includes(id) ? undefined : answer() });
     await openApp(id);
     const fresh = shown();
     await changeEverything(id);

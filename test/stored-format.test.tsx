@@ -23,10 +23,12 @@ const shown = {
 };
 
 async function expectShown(texts) {
+  const missing = [];
   for (const [path, text] of Object.entries(texts)) {
     await restartApp(path);
-    expect(screen.queryAllByText(new RegExp(text))).not.toEqual([]);
+    if (screen.queryAllByText(new RegExp(text)).length === 0) missing.push(text);
   }
+  expect(missing).toEqual([]);
 }
 
 test('a version 1 database, with a row in every table, opens whole', async () => {

@@ -6,7 +6,6 @@ import { settingsQuery } from '@/lib/settings';
 import {
   choose,
   control,
-  hasControl,
   moveClocks,
   openApp,
   press,
