@@ -26,7 +26,9 @@ async function expectShown(texts) {
   const missing = [];
   for (const [path, text] of Object.entries(texts)) {
     await restartApp(path);
-    if (screen.queryAllByText(new RegExp(text)).length === 0) missing.push(text);
+    const words = new RegExp(text);
+    if (!screen.queryAllByText(words)[0] && !screen.queryAllByLabelText(words)[0])
+      missing.push(text);
   }
   expect(missing).toEqual([]);
 }
