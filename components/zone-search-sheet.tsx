@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
 import { useLocalClock } from '@/hooks/use-local-clock';
 import { listSomePlaces, type Place } from '@/lib/zones/places';
 import { searchPlaces } from '@/lib/zones/search';
@@ -41,6 +42,7 @@ function ZoneSearch({ suggestion, onPick }: SearchProps): ReactNode {
     }, 0);
     return () => clearTimeout(timeout);
   }, []);
+  const list = useRef<FlatList<OfferedPlace>>(null);
   const { instant } = useLocalClock();
   const places: OfferedPlace[] = searchPlaces(search, instant);
   return (
@@ -50,11 +52,15 @@ function ZoneSearch({ suggestion, onPick }: SearchProps): ReactNode {
         placeholder="City, country, zone or UTC+2"
         autoFocus
         value={search}
-        onChangeText={setSearch}
+        onChangeText={(text) => {
+          setSearch(text);
+          list.current?.scrollToOffset({ offset: 0, animated: false });
+        }}
       />
       <List
-        // A new search starts at the top.
-        key={search}
+        ref={list}
+        // Each key rewrites every row that is drawn.
+        windowSize={2}
         data={suggestion && search === '' ? [suggestion, ...places] : places}
         renderItem={({ item }) => <Match place={item} instant={instant} onPick={onPick} />}
         ListEmptyComponent={

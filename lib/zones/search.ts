@@ -40,6 +40,10 @@ function placesNamed(words: readonly string[]): ListedPlace[] {
     starts.every((start) => place.words.includes(start)),
   );
   const begun = whole.trimEnd();
+  // A first letter matches most places, so only those with a whole word in common are ranked finely.
+  const wholeMatches = matches.filter((place) =>
+    starts.some((start) => place.words.includes(`${start} `)),
+  );
   const rankings: ((match: ListedPlace) => boolean)[] = [
     ({ countries }) => countries.includes(whole),
     ({ region }) => region === whole,
@@ -49,10 +53,13 @@ function placesNamed(words: readonly string[]): ListedPlace[] {
     ({ name }) => whole.endsWith(name),
     ({ name }) => name.startsWith(whole) || whole.startsWith(name),
     ({ words: all }) => whole.length > 3 && all.includes(whole),
-    ({ name }) => name.startsWith(begun),
-    ({ countries }) => countries.some((country) => country.startsWith(begun)),
   ];
-  return [...new Set([...rankings.flatMap((ranks) => matches.filter(ranks)), ...matches])];
+  const ranked = [
+    ...rankings.flatMap((ranks) => wholeMatches.filter(ranks)),
+    ...matches.filter(({ name }) => name.startsWith(begun)),
+    ...matches.filter(({ countries }) => countries.some((country) => country.startsWith(begun))),
+  ];
+  return [...new Set(ranked.concat(matches))];
 }
 
 /**
