@@ -62,6 +62,8 @@ test.each([
   ['en-US', '16 Jan', '2/29'],
   ['de-DE', '16. Januar', '29.2.'],
   ['fr-FR', '16 janv.', '29 février'],
+  ['de-CH', '16.1.', '29. Feb.'],
+  ['en-IN', '16/1', '29-Feb'],
 ])('in %s a date needs no year', async (locale, date, leapDay) => {
   setLocale(locale);
   await openApp('countdowns');
