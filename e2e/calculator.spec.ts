@@ -37,6 +37,7 @@ test('history survives a reload, holds the keyboard while open, and a tap reuses
   await open(page);
   await page.keyboard.type('1/3=');
   await reload(page);
+  await expect(expression(page)).toHaveText('1 ÷ 3 =');
   await press(page, '6');
   await press(page, 'Times');
   await press(page, 'History');

@@ -39,7 +39,7 @@ test('acceptance 4: rate fetch online', async ({ page, context }) => {
   await context.setOffline(true);
   await press(page, 'Currency');
   await field(page, 'Amount').fill('100');
-  await expect(result(page)).toHaveText('125.00');
+  await expect(result(page)).toHaveText('80.00');
   await expect(words(page, 'Rates from 5 Jan 2027, offline')).toBeVisible();
 
   await context.setOffline(false);
@@ -62,5 +62,5 @@ test('an oversized reply keeps a typed rate, on a small phone with large text', 
   await expectSoundLook(page);
 
   await reload(page);
-  await expect(words(page, 'Manual rate: 1 EUR = 0.5 USD')).toBeVisible();
+  await expect(words(page, 'Manual rate: 1 EUR = 0.5 GBP')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { ResultCard } from '@/components/result-card';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Segments, type Option } from '@/components/ui/segments';
+import { Text } from '@/components/ui/text';
 import { useKept } from '@/hooks/use-kept';
 import { useKeptNumber, type NumberInput } from '@/hooks/use-number-input';
 import { useNumbers } from '@/hooks/use-numbers';
@@ -24,8 +25,6 @@ const systems: Option<UnitSystem>[] = [
   { value: 'metric', label: 'Metric' },
   { value: 'imperial', label: 'Imperial' },
 ];
-
-const disclaimer = 'Estimate only, not medical advice';
 
 export function BmiScreen(): ReactNode {
   const { fixed, plain } = useNumbers();
@@ -54,14 +53,18 @@ export function BmiScreen(): ReactNode {
   return (
     <Screen
       clears="bmi"
+      aside={
+        <Text variant="caption" tone="quiet">
+          Estimate only, not medical advice
+        </Text>
+      }
       answer={
         <ResultCard
           // In the caption, the band stays in sight above the keyboard and is read aloud.
           caption={body ? `BMI · ${body.band}` : 'BMI'}
           value={bmi}
           copy={bmi && plain(bmi)}
-          hint={disclaimer}
-          note={disclaimer}
+          hint="Enter your height and weight"
         />
       }
     >

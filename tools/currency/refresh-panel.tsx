@@ -41,7 +41,7 @@ export function RefreshPanel({ day }: Props): ReactNode {
   }
 
   const status = day
-    ? `Rates from ${day}${offline ? ', offline' : ''}`
+    ? `Rates from ${day.replaceAll(' ', '\u00a0')}${offline ? ', offline' : ''}`
     : 'No rates yet — tap Refresh while online';
   return (
     <Field

@@ -17,7 +17,16 @@ import { AllUnits } from './all-units';
 import { valueRule, writeMixed } from './convert';
 import { useUnitChoice } from './use-unit-choice';
 
-const tabs = unitCategories.map((value) => ({ value, label: value.title }));
+// Two rows of tabs leave a small phone room for both pickers.
+const shortTitles: Partial<Record<string, string>> = {
+  Temperature: 'Temp',
+  'Data storage': 'Data',
+};
+const tabs = unitCategories.map((value) => ({
+  value,
+  label: value.title,
+  title: shortTitles[value.title],
+}));
 
 export function UnitsScreen(): ReactNode {
   const numbers = useNumbers();
@@ -37,6 +46,7 @@ export function UnitsScreen(): ReactNode {
       caption={to.name}
       value={shown}
       copy={shown && numbers.plain(shown)}
+      pinNote={to.minor !== undefined}
       hint="Enter a value to convert"
       note={given && (mixed ? `${given} is ${mixed}` : `From ${given}`)}
     />
