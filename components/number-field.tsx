@@ -12,7 +12,7 @@ import { Text } from './ui/text';
 import { Touchable, type ControlProps } from './ui/touchable';
 
 export type NumberFieldProps = Omit<ReadFieldProps, 'input' | 'ref' | 'onFocus'> & {
-  input: TypedInput<BigNumber> & { value?: BigNumber };
+  input: TypedInput<BigNumber>;
   /** Adds a ± key, since phone keypads have no minus. */
   signed?: boolean;
   /** Adds a key for the slash, which they lack too. */
@@ -48,7 +48,6 @@ export function NumberField({
   const key = signed ? signKey : fractions ? fractionKey : undefined;
   const keyButton = key && (
     <FieldKey
-      repeatable
       label={key.label}
       glyph={key.glyph}
       accessibilityHint={field.label}

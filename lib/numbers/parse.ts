@@ -9,7 +9,6 @@ import { splitAmount, toPlainMarks, withoutFlourish } from './typed-text';
 import { beginsUnit, measureOf, namesUnit } from './unit-words';
 
 export type { NumberRule };
-export { toPlainDigits } from './typed-text';
 
 export type NumberReading = Reading<BigNumber>;
 

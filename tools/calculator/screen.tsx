@@ -19,7 +19,9 @@ export function CalculatorScreen(): ReactNode {
   return (
     <Screen wide scroll={false} actions={<HistoryButton onReuse={calculator.reuse} />}>
       <KeyListener calculator={calculator} />
-      <Panes first={<Display width={width} compact={compact && !twoPanes} onPaste={paste} />}>
+      <Panes
+        first={<Display width={width} compact={room < (twoPanes ? 0.5 : 1)} onPaste={paste} />}
+      >
         <Keypad beside={twoPanes} compact={compact} onPress={calculator.press} />
       </Panes>
     </Screen>
