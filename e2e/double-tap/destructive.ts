@@ -20,7 +20,7 @@ export const destructivePaths = [
   ['timer', /^Delete$/],
   ['timer', /^Reset$/],
   ['timer', /^Custom time$/, startOneSecond, /^Stop alarm$/],
-  ['world-clock', /^Remove (Tokyo|New York|Berlin)$/],
+  ['world-clock', /^Remove [A-Z]/],
   ['countdowns', /^Add countdown$/, /^Save$/],
   ['countdowns', /^Add countdown$/, /^Close$/, /^Discard$/],
   ['countdowns', /Event/, /^Delete$/],

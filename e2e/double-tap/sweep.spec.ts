@@ -1,9 +1,9 @@
-import { tools } from '../../tools/registry';
-import { expect } from '../support/app';
-import { doubleTap } from '../support/touch';
 import { controlsOn, fillBlanks, find } from './controls';
 import { destructivePaths, soundsDestructive } from './destructive';
 import { busyDatabase, expectSameAsOneTap, sizes, test, walk } from './trial';
+import { tools } from '../../tools/registry';
+import { expect } from '../support/app';
+import { doubleTap } from '../support/touch';
 
 const screens = ['', 'settings', ...tools.map(({ id }) => id)];
 const mostSteps = 4;
@@ -12,6 +12,12 @@ const mostSteps = 4;
 const repeatable = /^((In|De)crease .*|Move (up|down)|Regenerate)$/;
 const calculatorKey =
   /^(\d|Plus|Minus|Times|Divide|Percent|Change sign|Decimal point|Equals|Clear|Backspace)$/;
+
+const mainButton = /^(Start|Stop|Resume|Lap|Reset)$/;
+
+/** The rows of a collection are one family, whatever each is called. */
+const familyOf = ({ place, kind }) =>
+  place + kind.replace(/^(Remove(?= [A-Z])|Edit|Open|Lap #).*/, '$1');
 
 /** Runs in the page. A tap on the shield, or on the same field again, can store nothing. */
 function watchTouches() {
@@ -37,21 +43,21 @@ for (const screen of screens) {
       await page.setViewportSize(viewport);
       await page.addInitScript(watchTouches);
       const paths = [];
-      const kindsSeen = new Set();
+      const familiesSeen = new Set();
 
-      /** The controls of each kind that has not been met before. */
+      /** The controls of each family that has not been met before. */
       async function newControls(path) {
         const here = new URL(page.url()).pathname.slice(1);
         if (path.length > mostSteps || (here !== screen && screens.includes(here))) return [];
         // That sheet is the same on every screen.
         if (path.at(-1).name === 'Switch tool' && screen !== 'settings') return [];
         await fillBlanks(page);
-        return (await controlsOn(page)).filter(({ place, kind }) => !kindsSeen.has(place + kind));
+        return (await controlsOn(page)).filter((each) => !familiesSeen.has(familyOf(each)));
       }
       async function explore(path) {
         await page.waitForTimeout(500);
         for (const control of await newControls(path)) {
-          kindsSeen.add(control.place + control.kind);
+          familiesSeen.add(familyOf(control));
           paths.push([...path, control]);
         }
       }
@@ -69,6 +75,12 @@ for (const screen of screens) {
         const { name } = path.at(-1);
         if (repeatable.test(name) || (screen === 'calculator' && calculatorKey.test(name)))
           continue;
+        // The stopwatch's two buttons have a rule and tests of their own, but lead to more controls.
+        if (screen === 'stopwatch' && mainButton.test(name)) {
+          await (await walk(page, data, path)).click();
+          await explore(path);
+          continue;
+        }
         // Starting afresh is slow, so a control that is still there is tapped where it is.
         const inSight = await find(page, path.at(-1));
         const harmless = await tapTwice(inSight ?? (await walk(page, data, path)));

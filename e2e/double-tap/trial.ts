@@ -1,9 +1,9 @@
 import initSqlJs from 'sql.js';
+import { fillBlanks, find } from './controls';
 import { sampleDatabase } from '../../bench/sample-data';
 import { readStoredDatabase, storeDatabase } from '../../scripts/browser-database';
 import { test as base, expect } from '../support/app';
 import { tap } from '../support/touch';
-import { fillBlanks, find } from './controls';
 
 export const sizes = [
   { width: 360, height: 640 },
