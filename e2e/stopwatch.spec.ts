@@ -128,7 +128,7 @@ test('a long run scrolls down to its first lap and back, with no row missing', a
     await page.keyboard.press('l');
   }
   await page.clock.resume();
-  for (const lap of [42, 38, 34, 30, 26, 22, 18, 14, 10, 6, 2, 1, 5, 9, 42]) {
+  for (const lap of [42, 38, 34, 30, 26, 22, 18, 14, 10, 6, 2, 1, 7, 13, 18, 23, 28, 33, 38, 42]) {
     const row = page.getByTestId(`lap-${lap}`);
     await row.scrollIntoViewIfNeeded();
     await expect(row).toHaveText(new RegExp(`00:${String(lap).padStart(2, '0')}\\.00(±0\\.00)?$`));
