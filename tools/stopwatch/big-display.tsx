@@ -48,7 +48,7 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [locked, setLocked] = useState(false);
-  const [isBounce] = useState(createBounceCheck);
+  const [isBounce] = useState(() => createBounceCheck());
   const clock = useRunClock(session);
   const phase = usePhase(plan, session.lanes[0], clock);
   const freshStop = useFreshStop(session);

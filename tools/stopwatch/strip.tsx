@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { doubleTap } from '@/components/ui/press-rule';
 import { Strip } from '@/components/ui/strip';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -16,7 +17,7 @@ import { needsHoldToStop } from './rules/plan';
 import { isRunning, type Watch } from './rules/watch';
 import { sessionQuery } from './store/queries';
 import { useLandingPress } from './touch/finger-controls';
-import type { Act } from './touch/gestures';
+import { createBounceCheck } from './touch/gestures';
 
 // Long enough to read the result, and for a second tap not to fall on the tile underneath.
 const lingerMs = 3000;
@@ -49,14 +50,15 @@ function Readout({ watch, onPress }: { watch: Watch; onPress: () => void }): Rea
   const clock = useRunClock(watch);
   const phase = usePhase(plan, watch.lanes[0], clock);
   const running = clock.moving;
-  const noting =
-    (act: Act): Act =>
-    (timestamp) => {
-      onPress();
-      act(timestamp);
-    };
-  const mark = useLandingPress(noting(pressMark), !running);
-  const stop = useLandingPress(noting(pressStop), !running);
+  const [isSecondTap] = useState(() => createBounceCheck(doubleTap.ms));
+  const mark = useLandingPress((timestamp) => {
+    onPress();
+    if (plan.kind === 'finish' || !isSecondTap(timestamp)) pressMark(timestamp);
+  }, !running);
+  const stop = useLandingPress((timestamp) => {
+    onPress();
+    pressStop(timestamp);
+  }, !running);
   const status = running ? statusText(watch, phase) : 'Stopped';
   const restEndMs =
     running && plan.kind === 'repeats' && phase.kind === 'rest' ? phase.untilMs : null;

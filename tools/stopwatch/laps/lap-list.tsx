@@ -35,7 +35,7 @@ export function LapList({
           rank={rankOf(run, lap)}
           rival={rival}
           columns={columns}
-          fresh={lap.number > countAtFirst && position === 0}
+          fresh={lap.number > countAtFirst}
           onPress={onPress}
         />
       )

@@ -67,13 +67,11 @@ export const LapRow = memo(function LapRow({
         <Text variant="strong" size={smallSize + 2} style={{ width: numberWidth }}>
           {lap.number}
         </Text>
-        <View style={{ width: timeWidth + barWidth }}>
-          <View style={styles.line}>
-            <Text variant="figure" size={fontSize} style={{ width: timeWidth }}>
-              {timeText(lap.ms)}
-            </Text>
-            <Bar ms={lap.ms / lap.share} rank={rank} fullWidth={barWidth} />
-          </View>
+        <View style={[styles.middle, { width: timeWidth + barWidth }]}>
+          <Text variant="figure" size={fontSize} style={{ width: timeWidth }}>
+            {timeText(lap.ms)}
+          </Text>
+          <Bar ms={lap.ms / lap.share} rank={rank} fullWidth={barWidth - 1} />
           {lines.map((line, index) => (
             <Text
               key={line}
@@ -123,7 +121,7 @@ function Rest({ ms, columns }: { ms: number; columns: Columns }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  middle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   end: { flex: 1, alignItems: 'flex-end' },
   rest: { justifyContent: 'center', borderBottomWidth: 1 },
 });

@@ -30,7 +30,7 @@ export function PlaceList({ run, width, running, onPress }: RowsProps): ReactNod
           lap={lap}
           gapMs={gapToWinner(lane, lap)}
           columns={columns}
-          fresh={lap.number > countAtFirst && lap.number === count}
+          fresh={lap.number > countAtFirst}
           onPress={onPress}
         />
       )

@@ -74,7 +74,7 @@ export function RunTabs({ run, width, rival, running = false, action, people }: 
       {tab === 'figures' || resultsOnly ? (
         figures
       ) : (
-        <Stack gap="none" grow>
+        <>
           {run.marks.length >= maxMarks && <Banner message={markLimitMessage(run.plan, running)} />}
           {unfinishedMs(run) > 0 && <UnfinishedLap run={run} />}
           {firstStep && (
@@ -83,7 +83,7 @@ export function RunTabs({ run, width, rival, running = false, action, people }: 
             </Text>
           )}
           {people ?? rows}
-        </Stack>
+        </>
       )}
       {opened && (
         <LapSheet run={run} lap={opened} rival={rival} onClose={() => setOpened(undefined)} />

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { doubleTap } from '@/components/ui/press-rule';
 import type { ControlProps } from '@/components/ui/touchable';
 import { useFingers } from './fingers';
 import { createBounceCheck, ignore, onLanding, onTap, type Act, type Follow } from './gestures';
@@ -31,7 +32,7 @@ export function useLandingPress(act: Act, disabled?: boolean): Behaviour {
 /** Props for an ordinary button that must also answer while another finger rests on the screen. */
 export function useGripProofPress(press: () => void, disabled = false): Behaviour {
   const pressed = useRef(false);
-  const [isBounce] = useState(createBounceCheck);
+  const [isBounce] = useState(() => createBounceCheck(doubleTap.ms));
   const fingers = useFingers((landing) => {
     pressed.current = false;
     if (landing.alone || disabled) return {};

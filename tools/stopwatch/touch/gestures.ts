@@ -78,10 +78,8 @@ export function onHold({ holdMs, onHeld, onShort, onHolding }: Hold): Follow {
   };
 }
 
-const bounceMs = 300;
-
 /** Returns a check of whether a tap landed too close to the last one that it let through. */
-export function createBounceCheck(): (timestamp?: number) => boolean {
+export function createBounceCheck(bounceMs = 300): (timestamp?: number) => boolean {
   let last = -Infinity;
   return (timestamp) => {
     if (timestamp === undefined) return false;
