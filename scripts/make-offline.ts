@@ -29,7 +29,7 @@ async function main(): Promise<void> {
     globDirectory: 'dist',
     globPatterns: ['**/*'],
     // The default leaves out node_modules, under which the fonts and SQLite are exported.
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', '**/*.map'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: '/index.html',
