@@ -9,7 +9,7 @@ const freeAppleId = process.env.FREE_APPLE_ID === '1';
 const config: ExpoConfig = {
   name: 'Everyday',
   slug: 'everyday-life-tools',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'everyday',
   // The stopwatch's big display works in landscape, so every screen does.
   orientation: 'default',
