@@ -23,16 +23,24 @@ async function readSchema(db: Reader): Promise<Map<string, Column[]>> {
   return schema;
 }
 
+/** In stored order, which sorts history and timers. One JSON text crosses far faster than cells do. */
+async function readRows(db: Reader, table: string, columns: string[]): Promise<unknown[][]> {
+  // SQLite's JSON may round a fraction to 15 digits. `quote` keeps it exact.
+  const values = columns.map(
+    (name) => `CASE typeof("${name}") WHEN 'real' THEN json(quote("${name}")) ELSE "${name}" END`,
+  );
+  const result = await db.getFirstAsync<{ json: string }>(
+    `SELECT json_group_array(json_array(${values.join()})) AS json FROM "${table}" NOT INDEXED`,
+  );
+  return JSON.parse(result?.json ?? '[]') as unknown[][];
+}
+
 export async function readTables(db: Reader, onProgress: Progress): Promise<Table[]> {
   const schema = await readSchema(db);
   const tables: Table[] = [];
   for (const [name, described] of schema) {
     const columns = described.map((column) => column.name);
-    // In stored order, by which history and timers are sorted.
-    const rows = await db.getAllAsync<Record<string, unknown>>(
-      `SELECT * FROM "${name}" NOT INDEXED`,
-    );
-    tables.push({ name, columns, rows: rows.map((row) => columns.map((column) => row[column])) });
+    tables.push({ name, columns, rows: await readRows(db, name, columns) });
     onProgress(tables.length / schema.size);
   }
   return tables;
