@@ -74,8 +74,9 @@ function Title({ likelyWidth, children }: { likelyWidth: number; children: strin
       variant="title"
       role="heading"
       size={titleSize(children, measured || likelyWidth, textScale)}
-      numberOfLines={2}
-      onLayout={(event) => setMeasured(event.nativeEvent.layout.width)}
+      numberOfLines={children.includes(' ') ? 2 : 1}
+      // A browser measures a covered screen as nothing.
+      onLayout={(event) => setMeasured(event.nativeEvent.layout.width || measured)}
     >
       {children}
     </Text>

@@ -120,6 +120,7 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
         <View
           style={[
             styles.hint,
+            freshStop && styles.centred,
             onSide ? styles.fill : styles.stretched,
             !freshStop && !notice && styles.untouchable,
           ]}
@@ -146,6 +147,7 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  centred: { alignItems: 'center' },
   stretched: { alignSelf: 'stretch' },
 
   flash: { backgroundColor: paper, opacity: 0.25 },

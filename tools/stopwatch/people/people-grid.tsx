@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { PersonButton, type TapPerson } from './person-button';
 import type { LiveClock } from '../live/live-clock';
@@ -21,7 +21,7 @@ export function PeopleGrid({
   onTapPerson,
 }: Props): ReactNode {
   const window = useRef<View>(null);
-  const [room, setRoom] = useState(0);
+  const [room, setRoom] = useState(useWindowDimensions().height / 2);
   const squarish = Math.min(Math.ceil(Math.sqrt(lanes.length)), Math.floor(width / narrowest));
   const columns = Math.min(lanes.length, Math.max(2, squarish));
   const buttonWidth = Math.floor((width + gap) / columns - gap);
@@ -40,7 +40,7 @@ export function PeopleGrid({
       ref={window}
       collapsable={false}
       style={styles.window}
-      onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+      onLayout={(event) => setRoom(event.nativeEvent.layout.height || room)}
     >
       {/* A list that cannot scroll must not take a touch that slips a little. */}
       <ScrollView

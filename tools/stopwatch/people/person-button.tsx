@@ -57,7 +57,7 @@ export const PersonButton = memo(function PersonButton({
 
   const inner = width - depth.tile - 2 * (stroke.thick + space.sm);
   const small = height < 110 ? 12 : 14;
-  const nameRoom = inner - (widthInEms(state.toUpperCase()) + 1) * (small - 1);
+  const timeRoom = inner - (widthInEms(state.toUpperCase()) + 0.6) * (small - 2);
   return (
     <Slab
       {...control}
@@ -71,21 +71,20 @@ export const PersonButton = memo(function PersonButton({
       style={{ width, height }}
       contentStyle={styles.content}
     >
-      <View style={styles.top}>
-        <Text
-          aria-hidden
-          variant="figure"
-          size={Math.max(small, sizeToFit(lane.name, nameRoom, small * 1.45))}
-          numberOfLines={1}
-          grow
-        >
-          {lane.name}
-        </Text>
-        <Text variant="label" size={small - 1}>
+      <Text
+        aria-hidden
+        variant="figure"
+        size={Math.max(small, sizeToFit(lane.name, inner, small * 1.45))}
+        numberOfLines={1}
+      >
+        {lane.name}
+      </Text>
+      <View style={styles.middle}>
+        <Digits clock={own} format="brief" width={timeRoom} size={height * 0.3} />
+        <Text variant="label" size={small - 2}>
           {state}
         </Text>
       </View>
-      <Digits clock={own} format="brief" width={inner} size={height * 0.3} />
       <Text variant="strong" size={small}>
         {last ? `${lastName} ${timeText(last.ms)}` : ' '}
       </Text>
@@ -95,5 +94,5 @@ export const PersonButton = memo(function PersonButton({
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'space-evenly', paddingHorizontal: space.sm },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  middle: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

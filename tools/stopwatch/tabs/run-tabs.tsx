@@ -13,7 +13,7 @@ import { unfinishedMs, type Run } from '../rules/run';
 import { maxMarks, type Lap } from '../rules/timing';
 import { ResultsTable } from '../stats/results-table';
 import { StatsPanel } from '../stats/stats-panel';
-import { markLimitMessage } from '../text/kinds';
+import { kinds, markLimitMessage } from '../text/kinds';
 
 type Tab = 'rows' | 'figures';
 
@@ -54,7 +54,10 @@ export function RunTabs({ run, width, rival, running = false, action, people }: 
   const [tab, setTab] = useState<Tab>('rows');
   const [opened, setOpened] = useState<Lap>();
   const resultsOnly = kind === 'group' && !people;
-  const firstStep = running && run.marks.length === 0 && firstSteps[kind];
+  const firstStep =
+    run.marks.length === 0 &&
+    !people &&
+    (running ? firstSteps[kind] : `No ${kinds[kind].noun}s were taken.`);
 
   const figures =
     kind === 'group' ? (

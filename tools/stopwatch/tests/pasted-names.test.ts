@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readPastedNames } from '../places/read-names';
 
 test('a list gives the same names however its lines are ended, spaced or numbered', () => {
-  const names = fc.array(fc.constantFrom('14', 'Bib 3', 'Zoë', '=1+1', '李'), { minLength: 2 });
+  const names = fc.array(fc.constantFrom('14', 'Bib 3', 'Zoë', "O'Neil", '李'), { minLength: 2 });
   const ending = fc.constantFrom('\n', '\r\n', '\r', ' \n\n', '\t\r\n');
   fc.assert(
     fc.property(names, ending, fc.boolean(), (list, end, numbered) => {

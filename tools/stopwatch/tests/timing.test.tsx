@@ -95,7 +95,7 @@ test('at the hour the digits shrink to stay on one line of a small phone', async
   act(() => setWindow({ width: 320, height: 568 }));
   await touch('Start');
   pass(3_599_900);
-  await touch('Lap');
+  await restartApp('stopwatch');
   await wait(100);
   expect(await shown()).toBe('1:00:00.00');
   const widths = screen
