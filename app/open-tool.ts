@@ -19,12 +19,16 @@ export function notePlace(): void {
   );
   if (tool && tool.id !== toolInFront) recordToolUse(tool.id);
   toolInFront = tool?.id;
-  if (!tool) return;
+  if (tool) pagesLeftOpen.delete(tool.id);
+}
+
+/** Only a switch leaves a page open. One that Back or a deletion closed is not returned to. */
+function keepOpenPages(): void {
   const routes = navigationRef.getRootState()?.routes ?? [];
-  pagesLeftOpen.set(
-    tool.id,
-    routes.filter((route) => tool.pages?.some(({ name }) => name === route.name)),
-  );
+  for (const { id, pages } of tools) {
+    const open = routes.filter((route) => pages?.some(({ name }) => name === route.name));
+    if (open.length > 0) pagesLeftOpen.set(id, open);
+  }
 }
 
 export function forgetPlaces(): void {
@@ -41,6 +45,7 @@ export function openPage({ name, params }: Page): void {
 /** Shows a tool in place of whatever is open. Back then leads Home. */
 export function openTool(id: ToolId): void {
   Keyboard.dismiss();
+  keepOpenPages();
   const tab = isTab(id) ? id : 'home';
   if (navigationRef.getCurrentRoute()?.name !== (tab as string))
     navigationRef.navigate('tabs', { screen: tab }, { pop: true });
