@@ -42,6 +42,8 @@ test.each([
   ['12*7.5', 'calculator', '90'],
   [' What is 12 x 7,5 ? ', 'calculator', '90'],
   ['١٢×٥=', 'calculator', '60'],
+  ['Fr. 12.– + Fr. 3.50', 'calculator', '15.5'],
+  ['Rs 500/- + 200/-', 'calculator', '700'],
   ['15% of 80', 'percentage', '12'],
   ['15 Percent of $80', 'percentage', '12'],
   ['20 is what % of 80', 'percentage', '25%'],
@@ -79,6 +81,13 @@ test('what cannot be read in full gets no answer', async () => {
     '10 min 2 h',
     '3 eggs + 2',
     '2**3',
+    '20 usd + 5 eur',
+    '$5+€3',
+    '$20 is what % of €80',
+    '2 cups to pounds',
+    '1 cup to pounds',
+    '5 ft in pounds',
+    '3 pens',
   ];
   expect(unread.filter((text) => find(text).answer)).toEqual([]);
 });
@@ -92,6 +101,17 @@ test('a question that a tool refuses gets its reason, and no figure', async () =
     { value: undefined, note: expect.stringContaining('No rate yet') },
     { value: undefined, note: expect.any(String) },
   ]);
+});
+
+test('a currency’s name may be plural', async () => {
+  const find = await searcher();
+  for (const text of [
+    '5 pounds to euros',
+    '5 zlotys in US dollars',
+    '50 Dhs to usd',
+    '1 cup to usd',
+  ])
+    expect(find(text).answer?.tool.id).toBe('currency');
 });
 
 test('an answer says which rates, and which of several cups, it used', async () => {
@@ -201,4 +221,18 @@ test('a hit shows the matching words, opens what holds them, and follows an edit
   await search('zurich');
   await press('Zürich 5 km, Stopwatch');
   expect(title()).toHaveTextContent('Saved run');
+});
+
+test.each([
+  ['Notes', 'brulee', /^Banana bread/, ['Delete note']],
+  ['Lists', 'jalapeno', /^Weekly shop/, ['More', 'Delete']],
+])('Switch tool opens %s at its start after a hit was deleted', async (tool, text, hit, steps) => {
+  await openApp();
+  storeSamples();
+  await restartApp();
+  await search(text);
+  for (const name of [hit, ...steps, 'Show all tools', 'BMI', 'Switch tool', tool])
+    await press(name);
+  expect(screen.queryByText(/not found/)).toBeNull();
+  expect(title()).toHaveTextContent(tool);
 });

@@ -1,5 +1,6 @@
 import { currencies, type Currency } from '@/data/currencies';
 import type { Unit } from '@/data/units';
+import { splitAmount, toPlainMarks } from './typed-text';
 import { allUnits, categoryOf } from './units';
 
 /** The units of fields that the converter does not have. */
@@ -67,14 +68,26 @@ export function currenciesCalled(word: string): Currency[] {
       .flatMap((sign) =>
         [1, 2, 3].flatMap((length) => [code.slice(0, length) + sign, sign + code.slice(0, length)]),
       );
-    const words = [code, name, name.slice(name.lastIndexOf(' ') + 1), ...signs, ...withCountry];
+    const names = [name, name.slice(name.lastIndexOf(' ') + 1)];
+    // Codes and abbreviations have no plural: "pens" are not PEN.
+    const plurals = [...names, ...signs.filter((sign) => /^[a-z]{4,}$/.test(sign))].map(
+      (each) => `${each}s`,
+    );
+    const words = [code, ...names, ...plurals, ...signs, ...withCountry];
     return { currency, words: words.map(tidy) };
   });
   const form = tidy(word);
-  const singular = form.replace(/([a-z]{2})s$/, '$1');
-  return currencyWords
-    .filter(({ words }) => words.includes(form) || words.includes(singular))
-    .map(({ currency }) => currency);
+  return currencyWords.filter(({ words }) => words.includes(form)).map(({ currency }) => currency);
+}
+
+/** Whether no one currency fits all of the amounts. "$5" goes with "3 usd" or "3", but not "€3". */
+export function mixesCurrencies(amounts: readonly string[]): boolean {
+  const [first, ...others] = [
+    ...new Set(amounts.flatMap((text) => splitAmount(toPlainMarks(text).trim()).words)),
+  ]
+    .map(currenciesCalled)
+    .filter((named) => named.length > 0);
+  return first?.every((currency) => others.some((named) => !named.includes(currency))) ?? false;
 }
 
 function tidy(word: string): string {
@@ -94,8 +107,8 @@ function wordsFor(unit: string): string[] {
 }
 
 export function namesUnit(word: string, unit: string): boolean {
-  // "5 ft" and "2 cups" are not forints and Cuban pesos.
-  if (unit === 'money') return !/^(ft|cups?)$/.test(word) && currenciesCalled(word).length > 0;
+  // "5 ft" and "1 cup" are not forints and Cuban pesos.
+  if (unit === 'money') return !/^(ft|cup)$/.test(word) && currenciesCalled(word).length > 0;
   const measure = measureOf(unit);
   if (measure) {
     return word === '°' ? measure.symbol.startsWith('°') : unitsCalled(word).includes(measure);

@@ -172,7 +172,8 @@ describe.each(numberLocales)('written text in %s', (tag) => {
     ['1,00,000/4', '25000'],
     ['1.000.000-1', '999999'],
     ['$5', '5'],
-    ['5 € + Rs.3', '8'],
+    ['5 € + 3 euros', '8'],
+    ['₹5 + 1 + Rs.3', '9'],
     ['9/-3', '−3'],
     ['5--3', '8'],
     ['5+-3', '2'],
@@ -203,9 +204,45 @@ describe.each(numberLocales)('written text in %s', (tag) => {
     '5k',
     '√9',
     '2²',
+    '20 usd + 5 eur',
+    '$5+€3',
+    '5 usd + $1 + 2 aud',
   ])('%s gets a message, typed or pasted', (text) => {
     for (const entry of [typed(`${text}=`), pasted(`${text}=`)])
       expect(showEntry(entry, bare).message).toEqual(expect.any(String));
+  });
+
+  test.each([
+    ['Fr. 12.– + Fr. 3.50', '15.5'],
+    ['12,- + 3,50', '15.5'],
+    ['12,-- € + 3,- €', '15'],
+    ['Rs 500/- + 200', '700'],
+    ['500/- - 200/-', '300'],
+    ['500/-x2', '1000'],
+    ['12.—/4=', '3'],
+    ['9/-MXN 3', '−3'],
+  ])('a price’s closing dash is no minus: %s is %s', (text, result) => {
+    expect(resultOf(pasted(text))).toBe(result);
+  });
+
+  test.each(['12.-\n3.50', '500/- 200', '12.--3', '500/--200'])(
+    'a dash that may close a price or subtract gets a message: %j',
+    (text) => expect(showEntry(pasted(text), bare).message).toEqual(expect.any(String)),
+  );
+
+  test('pasted operators in a row are signs or a fault, and never replace each other', () => {
+    const operators = fc.string({ unit: fc.constantFrom(...'+-*/'), minLength: 2, maxLength: 4 });
+    fc.assert(
+      fc.property(operators, ([first, ...signs]) => {
+        const { answer } = showEntry(pasted(`6 ${first}${signs.join('')} 3`), bare);
+        const last = signs.reduce((value, sign) => (sign === '-' ? -value : value), 3);
+        const right = { '+': 6 + last, '-': 6 - last, '*': 6 * last, '/': 6 / last }[first];
+        expect(answer && toNumber(answer).toNumber()).toBe(
+          /[*/]/.test(signs.join('')) ? undefined : right,
+        );
+      }),
+    );
+    expect(resultOf(pasted('-3', keyIn('5+±')))).toBe('8');
   });
 
   test('three digits after a foreign mark are never a number that no one means', () => {

@@ -1,3 +1,4 @@
+import { mixesCurrencies } from '@/lib/numbers/unit-words';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
 import {
   add,
@@ -49,6 +50,8 @@ export function completeTerms(terms: readonly Term[]): Term[] {
 }
 
 export function evaluate(terms: readonly Term[]): Outcome<Fraction> {
+  if (mixesCurrencies(terms.flatMap(({ typed, fault }) => (typed && !fault ? typed : []))))
+    return refuse('Use one currency at a time');
   let sum = zero;
   let product = zero;
   let productIsShareOfSum = false;

@@ -54,7 +54,8 @@ function write(entry: Entry, character: string, locale: NumberLocale): Entry {
       ? entry
       : extendNumber(entry, character, locale);
   }
-  if (key === '−' && !begun && current.operator !== '+') return pressKey(entry, '±', locale);
+  if (key === '−' && !begun && (current.operator !== '+' || current.negative))
+    return pressKey(entry, '±', locale);
   const misplaced =
     key === '%'
       ? !begun || (current.percent && !finished)
@@ -78,14 +79,27 @@ function writePasted(entry: Entry, character: string, locale: NumberLocale): Ent
   return (key === '×' || key === '÷' ? extendNumber : write)(entry, character, locale);
 }
 
+/** The dash of "12.-" or "500/-" closes a price when an operator comes before the next number. */
+const closingDash = /(?<=\d)[.,/]--?(?!-)(?=\P{N}*(?:[-+*×·⋅/÷]|\bx(?![a-z])))/giu;
+
+/** One character, or a dash that may as well close a price as subtract, which is then no key. */
+const pastedPiece = /(?<=\d)[.,/]-[-\s]|[^]/gu;
+
+/** "½" stays one character, so that its bar does not divide what stands before it. */
+function plainCharacter(character: string): string {
+  const plain = toPlainMarks(character);
+  return plain.length > 1 ? character : plain;
+}
+
 /** Puts a number or a sum in place of the number being typed. */
 export function pasteText(entry: Entry, text: string, locale: NumberLocale): Entry {
   if (text.length > 2 * maxKeys) return { ...entry, overflowed: true };
-  const sum = withoutFlourish(text.trim())
+  const sum = withoutFlourish([...text.trim()].map(plainCharacter).join(''))
+    .replace(closingDash, '')
     .replace(/^=|=$/g, '')
     .replace(/^([^%+−-]*%) ?of\b/i, '$1×');
-  const pasted = [...sum].reduce(
-    (sofar, character) => writePasted(sofar, character, locale),
+  const pasted = [...sum.matchAll(pastedPiece)].reduce(
+    (sofar, [piece]) => writePasted(sofar, piece, locale),
     readyForNumber(entry),
   );
   return withinLimit(entry, text.trimEnd().endsWith('=') ? pressKey(pasted, '=', locale) : pasted);

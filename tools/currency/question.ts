@@ -28,8 +28,8 @@ export function readExchange(
   for (const { given, wanted } of sidesOf(question)) {
     const word = splitAmount(given).words.at(-1) ?? '';
     const from = currencyCalled(word, region);
-    // "5 pounds" and "2 cups" alone are not money.
-    if (!from || (!wanted && unitsCalled(word).length > 0)) continue;
+    // "5 pounds" alone and "1 cup to pounds" are not money.
+    if (!from || [word, wanted || word].every((each) => unitsCalled(each).length > 0)) continue;
     const to = wanted
       ? currencyCalled(wanted, region)?.code
       : [usual.to, usual.from].find((code) => code !== from.code);

@@ -1,5 +1,6 @@
 import type { Answerer } from '@/lib/home/answer';
 import { readNumber } from '@/lib/numbers/parse';
+import { mixesCurrencies } from '@/lib/numbers/unit-words';
 import { fillIn, modeNames, type ModeName } from './kept';
 import { modes, ruleForX, writeAnswer } from './modes';
 
@@ -16,7 +17,7 @@ export const percentageAnswer: Answerer = (question, { numbers, settings }) => {
     const [, xText = '', yText = ''] = phrases[name].exec(text) ?? [];
     const x = readNumber(xText, numbers.locale, ruleForX(mode));
     const y = readNumber(yText, numbers.locale);
-    if (!x.value || !y.value) continue;
+    if (!x.value || !y.value || mixesCurrencies([xText, yText])) continue;
     const outcome = mode.solve(x.value, y.value);
     return {
       caption: mode.question(numbers.exact(x.value), numbers.exact(y.value)),
