@@ -17,10 +17,27 @@ test.each([
   '-5\n+1\n*NSYNC\n1.5 kg flour\n2 eggs\n007\n[a] side\n3.',
   '1. Mai\n2. Mai\n3. Mai',
   '1. Mai\n3. Oktober',
+  '1.Mai\n2.Juni\n4. Okt.',
+  '1. ledna\n3. října',
+  '1.5 kg\n2.5 kg',
+  '-5\n-.5\n-$3',
+  '*very* good\n*so* bad',
+  '1.FC Köln',
   '2. Liga',
   '🏴󠁧󠁢󠁳󠁣󠁴󠁿\nمی\u200cروم',
 ])('%j has no markers', (text) => {
   expect(texts(text)).toEqual(text.split('\n'));
+});
+
+test.each([
+  ['1. Rice\n2. Jam\n4. Tea', 'Tea'],
+  ['3. Rice\n5. Jam\n6. Tea', 'Tea'],
+  ['1. Rice\n2.Jam\n2. Tea', 'Tea'],
+  ['1. Rice\n2. Jam\n3. April', 'April'],
+  ['1. Rice\n2. Jam\n24. Dezember', '24. Dezember'],
+  ['- Rice\n-Jam\n-5', '-5'],
+])('%j is a list, though untidy', (text, last) => {
+  expect(texts(text)).toEqual(['Rice', 'Jam', last]);
 });
 
 test('a list reads the same however it is marked, spaced and ended', () => {
@@ -35,6 +52,10 @@ test('a list reads the same however it is marked, spaced and ended', () => {
     '[X] ',
     '#. ',
     '#) ',
+    '#.',
+    '#)',
+    '-',
+    '*',
     '(#) ',
   );
   const padding = fc.constantFrom('', '  ', '\t', '\u00a0', '\u200b');

@@ -4,21 +4,24 @@ import { tidyName } from './short-name';
 /** `line` counts from 1, blank lines included, for a message that points at it. */
 export type ListLine = { text: string; checked: boolean; line: number };
 
-type Numbered = { number: number; dotted: boolean; rest: string };
+type Numbered = { number: number; dotted: boolean; spaced: boolean; rest: string };
 
 // Spaces, and the invisible marks that come with text copied from a page or a chat.
 const blank = '[ \\u00ad\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069]';
 const blankEnds = new RegExp(`^${blank}+|(?<!${blank})${blank}+$`, 'g');
 
-// A dash or a star needs a space after it, so that "-5" and "*NSYNC" stay whole. U+F0B7 is Word's.
-const bullet = '[-*+–—](?: |$)|[•◦▪▫■‣⁃·●○\\uf0b7]\\ufe0f?';
+// A dash needs a space or a word after it, so "-5" stays whole, and a star a space. U+F0B7 is Word's.
+const bullet = '[-*+–—](?: |$)|[-–—](?=[\\p{L}\\[])|[•◦▪▫■‣⁃·●○\\uf0b7]\\ufe0f?';
 const emptyBox = '\\[ ?\\]|[☐□◻⬜🔲]\\ufe0f?';
 const tickedBox = '\\[ ?[xX✓✔] ?\\]|[☑☒✓✔✅]\\ufe0f?';
 const markers = new RegExp(
   `^(?:(?:${bullet})${blank}*)?(?:(?:${emptyBox}|(${tickedBox}))${blank}*)?`,
   'u',
 );
-const numbering = /^\(?(\d{1,5})(\.?\)|\.) (.+)/;
+const numbering = /^\(?(\d{1,5})(\.?\)|\.)( |(?=[\p{L}[]))(.+)/u;
+const starredWord = /^\*\p{L}[^*]*$/u;
+const germanMonth =
+  /^(j[aä]n(uar|ner)?|feb(ruar)?|m(ä|ae)rz?|apr(il)?|mai|ju[nl]i?|aug(ust)?|sep(t|tember)?|okt(ober)?|(nov|dez)(ember)?)(?!\p{L})/iu;
 
 function withoutMarkers({ text, checked, line }: ListLine): ListLine {
   const [marks = '', tick] = markers.exec(text) ?? [];
@@ -26,19 +29,32 @@ function withoutMarkers({ text, checked, line }: ListLine): ListLine {
 }
 
 function readNumbering({ text }: ListLine): Numbered | undefined {
-  const [, digits, mark, rest] = numbering.exec(text) ?? [];
-  return rest === undefined ? undefined : { number: Number(digits), dotted: mark === '.', rest };
+  const [, digits, mark, gap, rest] = numbering.exec(text) ?? [];
+  return rest === undefined
+    ? undefined
+    : { number: Number(digits), dotted: mark === '.', spaced: gap === ' ', rest };
 }
 
-/** "1." also starts a German date, so numbers are markers only where they count different things. */
-function areMarkers(numbered: readonly Numbered[]): boolean {
-  if (!numbered.some(({ dotted }) => dotted)) return true;
-  const countsUp = numbered.every(({ number }, index) => {
+function mayBeDate({ dotted, rest }: Numbered): boolean {
+  return dotted && germanMonth.test(rest);
+}
+
+/** "1." also starts a date or a rank, so numbers are markers only where they count different things. */
+function markersAmong(numbered: readonly Numbered[]): readonly Numbered[] {
+  const [first, second] = numbered;
+  if (!first || !numbered.some(({ dotted }) => dotted)) return numbered;
+  if (numbered.every(mayBeDate)) return [];
+  if (!second) return first.number === 1 && first.spaced ? numbered : [];
+  const jumps = numbered.map(({ number }, index) => {
     const previous = numbered[index - 1];
-    return number === 1 || (previous ? number === previous.number + 1 : numbered.length > 1);
+    return previous !== undefined && number !== 1 && number !== previous.number + 1;
   });
-  const [first, ...others] = numbered;
-  return countsUp && (others.length === 0 || others.some(({ rest }) => rest !== first?.rest));
+  const counts =
+    (first.number === 1 && second.number === 2) ||
+    2 * jumps.filter(Boolean).length < numbered.length;
+  return counts && numbered.some(({ rest }) => rest !== first.rest)
+    ? numbered.filter((each, index) => !(jumps[index] && mayBeDate(each)))
+    : [];
 }
 
 /** The first step of `readListLines`, in which no line depends on another. */
@@ -54,17 +70,21 @@ export function readEachLine(text: string): ListLine[] {
     .filter((line) => line.text !== '');
 }
 
-export function withoutNumbering(lines: ListLine[]): ListLine[] {
+/** The second step: numbers, and stars with no space, which are markers only in company. */
+export function withoutSharedMarkers(lines: ListLine[]): ListLine[] {
   const numbered = lines.map(readNumbering);
-  if (!areMarkers(numbered.filter((each) => each !== undefined))) return lines;
+  const counting = new Set(markersAmong(numbered.filter((each) => each !== undefined)));
+  const starred = new Set(lines.filter(({ text }) => starredWord.test(text)));
   return lines.map((line, index) => {
-    const rest = numbered[index]?.rest;
-    const item = rest === undefined ? line : withoutMarkers({ ...line, text: rest });
+    if (starred.size > 1 && starred.has(line)) return { ...line, text: line.text.slice(1) };
+    const marker = numbered[index];
+    const item =
+      marker && counting.has(marker) ? withoutMarkers({ ...line, text: marker.rest }) : line;
     return item.text === '' ? line : item;
   });
 }
 
 /** The lines that are not blank, each with single spaces and without its bullet, number or box. */
 export function readListLines(text: string): ListLine[] {
-  return withoutNumbering(readEachLine(text));
+  return withoutSharedMarkers(readEachLine(text));
 }

@@ -4,7 +4,7 @@ import type { NumberFormatter } from '@/lib/numbers/format';
 import type { NumberRule } from '@/lib/numbers/rule';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
 import { isLongerThan } from '@/lib/text/length';
-import { readEachLine, withoutNumbering } from '@/lib/text/list-lines';
+import { readEachLine, withoutSharedMarkers } from '@/lib/text/list-lines';
 import { readInPieces } from '@/lib/text/pieces';
 import { previewOf } from '@/lib/text/preview';
 
@@ -50,7 +50,7 @@ export function createOptionReader(): (text: string) => OptionList {
     }
     let options: string[] | undefined;
     const gather = (): string[] =>
-      withoutNumbering(pieces.flatMap(({ lines }) => lines)).map((line) => line.text);
+      withoutSharedMarkers(pieces.flatMap(({ lines }) => lines)).map((line) => line.text);
     return { count, firstTooLong, options: () => (options ??= gather()) };
   };
 }
