@@ -64,7 +64,7 @@ afterAll(() => rmSync(project, { recursive: true, force: true }));
 
 describe('the local module', () => {
   const [language, path, ...ownCalls] = Platform.select({
-    ios: ['swift', 'ios/EverydaySystemModule.swift', 'excludeFromBackup', 'lastShortcut'],
+    ios: ['swift', 'ios/EverydaySystemModule.swift', 'excludeFromBackup'],
     android: [
       'kotlin',
       'android/src/main/java/expo/modules/everydaysystem/EverydaySystemPackage.kt',
@@ -93,6 +93,7 @@ describe('the local module', () => {
       'copyPrivately',
       ...ownCalls,
       'msSinceBoot',
+      'takeShortcut',
     ]);
     const types = readFileSync('lib/device/system.ts', 'utf8');
     expect(names.filter((name) => !types.includes(name))).toEqual([]);

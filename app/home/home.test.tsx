@@ -170,6 +170,17 @@ test('the app’s icon offers the stopwatch and three favourites, and each opens
   expect(heading()).toHaveTextContent('Everyday');
 });
 
+test('a shortcut opens its tool, once, each time that it gives running JavaScript a new screen', async () => {
+  await openApp();
+  for (const { id, title } of tools.slice(1, 3)) {
+    Object.assign(system, { installed: true, lastShortcut: id });
+    await restartApp();
+    expect(heading()).toHaveTextContent(title);
+  }
+  await restartApp();
+  expect(heading()).toHaveTextContent('Everyday');
+});
+
 test('a watcher that crashed is running again without a restart', async () => {
   let broken = true;
   const Watcher = jest.fn(() => {

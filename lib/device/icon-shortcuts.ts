@@ -14,12 +14,16 @@ export function setIconShortcuts(shortcuts: IconShortcut[]): void {
 
 /** Also hears, once, of the shortcut that launched the app. */
 export function onIconShortcut(listener: (id: string) => void): () => void {
-  // An iOS app with scenes gets it too early for the library, so the app's own module holds it.
-  const launchedBy = initial?.id ?? system?.lastShortcut?.();
-  if (launchedBy && !launchHandled) {
+  // The library misses it in an iOS app with scenes, and in every Android Activity but the first.
+  const launchedBy = system?.takeShortcut() ?? (launchHandled ? undefined : initial?.id);
+  if (launchedBy) {
     launchHandled = true;
     listener(launchedBy);
   }
-  const subscription = addListener(({ id }) => listener(id));
+  const subscription = addListener(({ id }) => {
+    // On iOS the app's own module holds this one too, and would give it to the next screen.
+    system?.takeShortcut();
+    listener(id);
+  });
   return () => subscription.remove();
 }

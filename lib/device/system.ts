@@ -9,8 +9,8 @@ type System = {
   msSinceBoot: () => number;
   copyPrivately: (text: string, lifeSec: number) => Promise<void>;
   excludeFromBackup?: (path: string) => Promise<void>;
-  /** The id of the icon shortcut last chosen in this process. */
-  lastShortcut?: () => string | null;
+  /** The id of the icon shortcut that opened the app's screen. Each is given once. */
+  takeShortcut: () => string | null;
   /** From 0 to 1. */
   mediaVolume?: () => number;
   /** Android only. The keys leave the volume alone for as long as they have a listener. */

@@ -38,13 +38,17 @@ jest.mock('@/lib/device/system', () => {
       return String(mockSystem.boots);
     },
     msSinceBoot: () => performance.now() + mockSystem.sleptMs,
+    takeShortcut() {
+      const id = mockSystem.lastShortcut;
+      mockSystem.lastShortcut = null;
+      return id;
+    },
     copyPrivately: async (text, lifeSec) => void mockSystem.privateCopies.push({ text, lifeSec }),
   };
   Object.assign(
     calls,
     Platform.select({
       ios: {
-        lastShortcut: () => mockSystem.lastShortcut,
         excludeFromBackup: async (path) => void mockSystem.outOfBackup.push(path),
       },
       android: {
