@@ -49,6 +49,8 @@ export function List<Item>({
     <View style={styles.list}>
       <FlatList
         {...listDefaults}
+        // With no row to focus, a keyboard needs the list itself in order to scroll.
+        tabIndex={keys.length === 0 ? 0 : undefined}
         {...props}
         ref={list}
         data={data}

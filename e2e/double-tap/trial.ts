@@ -79,6 +79,8 @@ export async function walk(page, data, [screen, ...steps]) {
     await fillBlanks(page);
     target = await reach(page, step);
   }
+  // A tap straight after the last click would itself be a second tap.
+  if (steps.length > 1) await page.waitForTimeout(400);
   return target;
 }
 
@@ -103,7 +105,7 @@ export async function busyDatabase(page) {
 }
 
 // What the clock or chance decides differs between two visits. Only whether it is set counts.
-const unrepeatable = /(At|Ms)$|^anchor|Wall$|Mono$|^boot/;
+const unrepeatable = /(At|Ms)$|^anchor|Wall$|Mono$|^boot|^remaining/;
 const idsAndMoments = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d{13}/g;
 
 async function storedRows(page) {
