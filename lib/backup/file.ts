@@ -45,7 +45,7 @@ export async function writeBackupFile(backup: Backup): Promise<Outcome<Uint8Arra
 function whyNotJson(text: string): Outcome<never> {
   if (text === '') return empty;
   const startsAsOne = opening.startsWith(text) || text.slice(0, 100).includes(`"${format}"`);
-  const endsAsOne = /"sha256":\s*"\w+"\s*\}/.test(text.slice(-200));
+  const endsAsOne = /"sha256":\s*"\w+"\s*[,}]/.test(text.slice(-200));
   if (endsAsOne) return damaged;
   return startsAsOne ? cut : foreign;
 }

@@ -7,7 +7,8 @@ import { withPickedFile } from '@/lib/device/pick-file';
 import { accept, refuse, type Outcome } from '@/lib/outcome';
 import type { BackupClock } from './clock';
 import { damaged, readBackupFile, type Backup } from './file';
-import { fillTables, type Progress } from './tables';
+import { inTenths, type Progress } from './progress';
+import { fillTables } from './tables';
 
 const unreadable = refuse("Couldn't read this file. It is damaged, or not an Everyday backup.");
 const noRoom = refuse("Couldn't restore. Free some storage and try again.");
@@ -36,8 +37,9 @@ export function restoreBackup(
   clocks: readonly BackupClock[],
   onProgress: Progress,
 ): Promise<Outcome> {
+  const report = inTenths(onProgress);
   return withDraft(backup.version, async (draft) => {
-    await fillTables(draft, backup.tables, (done) => onProgress(0.8 * done));
+    await fillTables(draft, backup.tables, (done) => report(0.8 * done));
     await bringUpToDate(draft, backup, clocks);
     return replaceAllData(draft).then(
       () => accept(undefined),

@@ -8,7 +8,8 @@ import { accept, refuse, type Outcome } from '@/lib/outcome';
 import { changeSettings } from '@/lib/settings';
 import type { BackupClock } from './clock';
 import { writeBackupFile } from './file';
-import { fillTables, readTables, type Progress } from './tables';
+import { inTenths, type Progress } from './progress';
+import { fillTables, readTables } from './tables';
 
 const noRoom = refuse("Couldn't make a backup. Free some storage and try again.");
 const unreadable = refuse(
@@ -42,7 +43,7 @@ export async function saveBackup(
   // Settings that were never changed are stored too, as another device's defaults may differ.
   changeSettings({});
   if (!(await save())) return noRoom;
-  const outcome = await shareBackup(savedAt, onProgress).catch((error: unknown) =>
+  const outcome = await shareBackup(savedAt, inTenths(onProgress)).catch((error: unknown) =>
     mayPass(error) ? noRoom : unreadable,
   );
   if (outcome.ok) changeSettings({ lastBackupAt: savedAt });

@@ -2,9 +2,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import type { Reader } from '@/lib/db/connection';
 import { inTransaction } from '@/lib/db/schema';
 import type { Table } from './file';
-
-/** Called with how much is done, from 0 to 1. */
-export type Progress = (fraction: number) => void;
+import type { Progress } from './progress';
 
 type Column = { name: string; type: string; pk: number };
 
