@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { HueScope } from '@/contexts/theme';
 import { useSettings } from '@/hooks/use-settings';
 import { useSignal } from '@/hooks/use-signal';
@@ -18,8 +18,8 @@ export function OnlyCopyNote(): ReactNode {
         icon="save-alt"
         message="This device has the only copy of your data. Save a backup in Settings."
         action={
-          <Button
-            variant="plain"
+          <IconButton
+            icon="close"
             label="Got it"
             onPress={() => changeSettings({ backupHintSeen: true })}
           />
