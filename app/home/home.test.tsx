@@ -111,6 +111,15 @@ test('Switch tool goes from a list to the calculator and back in two taps each, 
   expect(heading()).toHaveTextContent('Everyday');
 });
 
+test('Switch tool returns to a note that was left empty', async () => {
+  await openWithSamples('notes');
+  await press(/^Banana bread/);
+  await type('Note', '');
+  await switchTo('Calculator');
+  await switchTo('Notes');
+  expect(field('Note')).toBeOnTheScreen();
+});
+
 test('Switch tool offers the latest tools first, then favourites, also after a restart', async () => {
   await openApp('loan');
   await press('Back');

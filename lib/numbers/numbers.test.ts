@@ -268,3 +268,11 @@ test('trims zeros, keeps small values readable and never writes −0', () => {
     '1e12',
   ]);
 });
+
+test('after a whole number, a fraction must be less than one', () => {
+  expect(['1 3/4', '1 4/4', '4/4'].map((text) => read(text).value?.toFixed())).toEqual([
+    '1.75',
+    undefined,
+    '1',
+  ]);
+});

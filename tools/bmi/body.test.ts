@@ -24,6 +24,8 @@ test.each([
   [1, 8, '50.8'],
   [8, 2, '248.92'],
   [1, 7, undefined],
+  [8, 2.42, '249.9868'],
+  [8, 2.43, undefined],
   [8, 3, undefined],
 ])('%s ft %s in is %s cm', (feet, inches, cm) => {
   expect(
