@@ -8,6 +8,7 @@ import {
   announcements,
   choose,
   control,
+  field,
   hasControl,
   killApp,
   openApp,
@@ -62,6 +63,16 @@ test('a write to a damaged table fails alone and is named, and Erase all still w
   expect(screen.getByText('All data erased')).toBeOnTheScreen();
   expect(disk.rows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
   expect(disk.holds('Memo')).toBe(false);
+});
+
+test('an open note that cannot be saved keeps its text, to be copied', async () => {
+  disk.replace(await sampleDatabase('small'));
+  await openApp('notes/note-1');
+  disk.damage('notes');
+  await type('Note', 'Rewritten');
+  await wait(500);
+  expect(screen.getByText(/Couldn't save a change to a note/)).toBeOnTheScreen();
+  expect(field('Note')).toHaveDisplayValue('Rewritten');
 });
 
 test('an Undo that fires twice brings a run back once, and later saves go through', async () => {

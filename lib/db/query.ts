@@ -4,6 +4,9 @@ import { noteEdit, saveFailed, withWaitingEdits } from './save';
 
 type Change<Value> = (value: Value) => Value;
 
+/** With `outlastsDamage`, a value that can no longer be read again stays, in place of the error. */
+type Options = { outlastsDamage?: boolean };
+
 export type QueryState<Value> = { value?: Value; error?: Error };
 
 /** The cached answer of one read. It loads when first needed and is then kept current by `update`. */
@@ -28,7 +31,10 @@ saveFailed.subscribe(() => {
   overtaken.clear();
 });
 
-export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<Value> {
+export function createQuery<Value>(
+  read: (db: Reader) => Promise<Value>,
+  { outlastsDamage }: Options = {},
+): Query<Value> {
   const state = createSignal<QueryState<Value>>({});
   let subscribers = 0;
   let latest: Promise<Value> | undefined;
@@ -44,7 +50,7 @@ export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<
     reading.catch((error: Error) => {
       if (latest !== reading) return;
       latest = undefined;
-      state.set({ error });
+      if (!outlastsDamage || state.get().value === undefined) state.set({ error });
     });
     latest = reading;
     return reading;
@@ -87,10 +93,11 @@ export function createQuery<Value>(read: (db: Reader) => Promise<Value>): Query<
 /** One query per key, such as the items of each list. */
 export function createQueryFamily<Value>(
   read: (db: Reader, key: string) => Promise<Value>,
+  options?: Options,
 ): (key: string) => Query<Value> {
   const queries = new Map<string, Query<Value>>();
   return (key) => {
-    const query = queries.get(key) ?? createQuery((db) => read(db, key));
+    const query = queries.get(key) ?? createQuery((db) => read(db, key), options);
     queries.set(key, query);
     return query;
   };

@@ -18,8 +18,11 @@ export const previewsQuery = createQuery<readonly Note[]>((db) =>
 /** The newest note, until it has some text. */
 let unstored: Note | undefined;
 
-export const noteQuery = createQueryFamily<Note | null>(async (db, id) =>
-  id === unstored?.id ? unstored : db.getFirstAsync<Note>('SELECT * FROM notes WHERE id = ?', id),
+export const noteQuery = createQueryFamily<Note | null>(
+  async (db, id) =>
+    id === unstored?.id ? unstored : db.getFirstAsync<Note>('SELECT * FROM notes WHERE id = ?', id),
+  // The editor must stay open, so that text which could not be saved can be copied.
+  { outlastsDamage: true },
 );
 
 /** A blank note is never stored, so not even a kill can leave one behind. */
