@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { eraseAllData, openStorage } from '@/lib/db/lifecycle';
 import { migrations } from '@/lib/db/migrations/versions';
-import { save } from '@/lib/db/save';
+import { lastRefused, save, saveFailed } from '@/lib/db/save';
 import { upsert } from '@/lib/db/statements';
 import { settingsQuery } from '@/lib/settings';
 import { files } from '@/test/support/native/files';
@@ -127,6 +127,11 @@ describe('with a backup of a full database', () => {
     ['of version 0', /is damaged/, () => fileOf({ version: 0, savedAt: 0, tables: [] })],
     ['of no date', /is damaged/, edited((_, backup) => (backup.savedAt = 1e20))],
     ['short of a table', /is damaged/, edited((_, { tables }) => tables.pop())],
+    [
+      'holding a table too many',
+      /is damaged/,
+      edited(({ notes }, { tables }) => tables.push(notes)),
+    ],
     ['named with SQL', /is damaged/, edited(({ notes }) => (notes.name += '"; DROP TABLE lists'))],
     ['headed with SQL', /is damaged/, edited(({ notes }) => (notes.columns[0] += ') --'))],
     ['short of a value', /is damaged/, edited(({ notes }) => notes.rows[0].pop())],
@@ -162,6 +167,32 @@ describe('with a backup of a full database', () => {
     expect((await saveBackup([], ignore)).error).toMatch(/cannot be read/);
     expect(await restore(file)).toBeUndefined();
     expect(disk.tables().notes).toEqual(before.notes.slice(0, -1));
+  });
+
+  describe('and a header that forbids writing', () => {
+    const addNote = () => save(upsert('notes', { id: 'new', updatedAt: 2, body: 'Stamps' }));
+    beforeEach(() => disk.forbidWriting());
+
+    test('a save is given up, and does not wait for room', async () => {
+      expect([await addNote(), saveFailed.get()]).toEqual([false, false]);
+      expect(lastRefused.get()).toBeDefined();
+    });
+
+    test('Erase all gives a file that saves', async () => {
+      expect([await eraseAllData(), await addNote()]).toEqual(['erased', true]);
+      expect(disk.tables().notes).toHaveLength(1);
+    });
+
+    test('after a restart, a restore gives a file that saves', async () => {
+      await openStorage();
+      expect([await restore(file), await addNote()]).toEqual([undefined, true]);
+    });
+
+    test('a new backup, restored, mends the file with nothing lost', async () => {
+      expect(await restore(await backUp())).toBeUndefined();
+      expect(disk.tables().notes).toEqual(before.notes);
+      expect(await addNote()).toBe(true);
+    });
   });
 
   test('a backup that would lack waiting changes, or is not shared, does not count', async () => {

@@ -87,6 +87,8 @@ export const disk = {
     );
     setFile(disk.bytes().fill('!', at, at + 64));
   },
+  /** Gives the header a write version that SQLite does not know. */
+  forbidWriting: () => setFile(disk.bytes().fill(0xff, 18, 19)),
   tables: () => allRows(database),
   /** Runs SQL behind the app's back and returns the rows as objects. */
   rows: (sql, values?) => rowsOf(database, sql, values),
@@ -155,8 +157,13 @@ const mockNativeModule = {
   defaultDatabaseDirectory: '/data',
   ensureDatabasePathExistsAsync: async () => undefined,
   async backupDatabaseAsync(destination, _name, source) {
-    // A copy needs the old file's header, and nothing else of it.
+    // A copy needs to read and write the old file's header, and nothing else of it.
     live(destination).exec('PRAGMA user_version');
+    try {
+      database.exec('BEGIN; PRAGMA user_version = 0;');
+    } finally {
+      rollBack();
+    }
     refuseWhenFull();
     const [{ foreign_keys }] = disk.rows('PRAGMA foreign_keys');
     const [{ secure_delete }] = disk.rows('PRAGMA secure_delete');
