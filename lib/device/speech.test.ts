@@ -24,7 +24,7 @@ test.each([
   ],
   ['web', [voice('Cloud', { localService: false })], undefined],
   ['web', new Promise(() => undefined), undefined],
-  ['ios', [voice('Bubbles')], { language: 'en-US' }],
+  ['ios', [voice('Bubbles')], { language: 'en-US', useApplicationAudioSession: false }],
 ])('%s speaks only with a voice on the device, case %#', async (os, voices, options) => {
   const platform = jest.replaceProperty(Platform, 'OS', os);
   feedback.voices = voices;
@@ -33,4 +33,16 @@ test.each([
   await jest.advanceTimersByTimeAsync(3000);
   platform.restore();
   expect([await found, feedback.spokenWith]).toEqual([options !== undefined, options]);
+});
+
+test('an engine that was slow to start is asked again', async () => {
+  const { voices } = feedback;
+  feedback.voices = new Promise(() => undefined);
+  void loadVoice();
+  speak('Lap 1');
+  await jest.advanceTimersByTimeAsync(3000);
+  feedback.voices = voices;
+  speak('Lap 2');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(feedback.spoken).toEqual(['Lap 2']);
 });

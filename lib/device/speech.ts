@@ -25,8 +25,11 @@ async function findVoice(): Promise<Speech.SpeechOptions | undefined> {
     ...english,
   ];
   if (!voice) return undefined;
-  // iOS lists its novelty voices too, and chooses well when given only a language.
-  return Platform.OS === 'ios' ? { language: voice.language } : { voice: voice.identifier };
+  // iOS lists its novelty voices too, and chooses well when given only a language. Speech gets
+  // its own audio session there, since the app's is shut just after each beep.
+  return Platform.OS === 'ios'
+    ? { language: voice.language, useApplicationAudioSession: false }
+    : { voice: voice.identifier };
 }
 
 let chosenVoice: ReturnType<typeof findVoice> | undefined;
@@ -39,7 +42,11 @@ export async function loadVoice(): Promise<boolean> {
 
 async function say(words: string): Promise<void> {
   const voice = await (chosenVoice ??= findVoice());
-  if (!voice) return;
+  if (!voice) {
+    // The engine may only have been slow to start, so the next words ask again.
+    chosenVoice = undefined;
+    return;
+  }
   await Promise.all([prepareAudio(), Speech.stop()]);
   Speech.speak(words, voice);
 }

@@ -15,6 +15,7 @@ import { BigGroup, BigTimes } from './big/times';
 import { HoldToStop } from './controls/hold-to-stop';
 import { stageOf, startOrStop } from './controls/main-buttons';
 import { markJob } from './controls/mark-job';
+import { useOffers } from './controls/offers';
 import { pressMark, pressStart } from './controls/presses';
 import { LandingButton } from './controls/thumb-button';
 import { UndoStop, useFreshStop } from './controls/undo-buttons';
@@ -22,7 +23,6 @@ import { useHandsFree } from './controls/use-hands-free';
 import { useRunClock } from './live/live-clock';
 import { usePhase } from './live/use-phase';
 import { useStopwatch, type Stopwatch } from './live/use-stopwatch';
-import { usePeopleTaps } from './people/refusals';
 import { FingerField, useFingerControl } from './touch/finger-controls';
 import { createBounceCheck, onTap } from './touch/gestures';
 
@@ -52,7 +52,8 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
   const clock = useRunClock(session);
   const phase = usePhase(plan, session.lanes[0], clock);
   const freshStop = useFreshStop(session);
-  const { tapPerson, notice } = usePeopleTaps();
+  const { offer, notice: offered } = useOffers();
+  const notice = locked ? undefined : offered;
   useHandsFree(stopwatch, locked);
   usePreventRemove(locked, () => vibrate('press'));
 
@@ -96,7 +97,12 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
           style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.flash]}
         />
       )}
-      <Corners locked={locked} onLocked={setLocked} canUndo={session.marks.length > 0} />
+      <Corners
+        offer={offer}
+        locked={locked}
+        onLocked={setLocked}
+        canUndo={session.marks.length > 0}
+      />
       <View style={[styles.middle, (locked || !group) && styles.untouchable]}>
         {group ? (
           <BigGroup
@@ -104,7 +110,8 @@ function Display({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
             clock={clock}
             width={width}
             height={height}
-            onTapPerson={tapPerson}
+            locked={locked}
+            offer={offer}
           />
         ) : (
           <BigTimes
@@ -155,5 +162,5 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   foot: { alignItems: 'center', gap: space.lg, pointerEvents: 'box-none' },
   footOnSide: { flexDirection: 'row', paddingHorizontal: 2 * gripWidth },
-  hint: { height: size.control, justifyContent: 'center' },
+  hint: { height: size.control, pointerEvents: 'box-none', justifyContent: 'center' },
 });

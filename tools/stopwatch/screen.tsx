@@ -3,9 +3,11 @@ import { ScrollView } from 'react-native';
 import { Stack } from '@/components/ui/layout';
 import { Panes } from '@/components/ui/panes';
 import { Screen } from '@/components/ui/screen';
+import { showToast } from '@/components/ui/toast';
 import { TextScaleLimit } from '@/contexts/theme';
 import { MainButtons, stageOf } from './controls/main-buttons';
 import { markJob } from './controls/mark-job';
+import { useOffers } from './controls/offers';
 import { UndoMark, UndoStop, useFreshStop } from './controls/undo-buttons';
 import { useHandsFree } from './controls/use-hands-free';
 import { Face } from './face/face';
@@ -17,7 +19,6 @@ import { useStopwatch, type Stopwatch } from './live/use-stopwatch';
 import { HeaderActions } from './menu/header-actions';
 import { GroupFace } from './people/group-face';
 import { PeopleGrid } from './people/people-grid';
-import { usePeopleTaps } from './people/refusals';
 import { PlanLine } from './plan/plan-line';
 import { LockScreenOffer } from './ready/lock-screen-offer';
 import { Choices, ReadyFace } from './ready/ready';
@@ -50,7 +51,7 @@ function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
   const clock = useRunClock(session);
   const phase = usePhase(plan, session.lanes[0], clock);
   const freshStop = useFreshStop(session);
-  const { tapPerson, notice } = usePeopleTaps();
+  const { offer, notice } = useOffers();
   useHandsFree(stopwatch);
 
   const run = runOf(session);
@@ -102,10 +103,16 @@ function Timekeeper({ stopwatch }: { stopwatch: Stopwatch }): ReactNode {
           rival={rival}
           width={width}
           running={stage === 'running'}
-          action={<UndoMark outlined disabled={session.marks.length === 0} />}
+          action={
+            <UndoMark
+              outlined
+              offer={group ? offer : showToast}
+              disabled={session.marks.length === 0}
+            />
+          }
           people={
             group ? (
-              <PeopleGrid timing={session} clock={clock} width={width} onTapPerson={tapPerson} />
+              <PeopleGrid timing={session} clock={clock} width={width} offer={offer} />
             ) : undefined
           }
         />

@@ -5,15 +5,21 @@ import { Row } from '@/components/ui/layout';
 import { size } from '@/constants/tokens';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { vibrate } from '@/lib/device/haptics';
+import type { MakeOffer } from '../controls/offers';
 import { UndoMark } from '../controls/undo-buttons';
 import { useFingerControl, useGripProofPress } from '../touch/finger-controls';
 import { onHold, onTap } from '../touch/gestures';
 
-type Props = { locked: boolean; canUndo: boolean; onLocked: (locked: boolean) => void };
+type Props = {
+  locked: boolean;
+  canUndo: boolean;
+  offer: MakeOffer;
+  onLocked: (locked: boolean) => void;
+};
 
 const unlockHoldMs = 800;
 
-export function Corners({ locked, canUndo, onLocked }: Props): ReactNode {
+export function Corners({ locked, canUndo, offer, onLocked }: Props): ReactNode {
   const navigation = useAppNavigation();
   function toggleLock(): void {
     vibrate('pick');
@@ -33,7 +39,7 @@ export function Corners({ locked, canUndo, onLocked }: Props): ReactNode {
         {...close}
         style={styles.close}
       />
-      <UndoMark disabled={locked || !canUndo} />
+      <UndoMark offer={offer} disabled={locked || !canUndo} />
       <IconButton
         icon={locked ? 'lock' : 'lock-open'}
         label={locked ? 'Hold to unlock' : 'Lock'}

@@ -7,17 +7,20 @@ import { Text } from '@/components/ui/text';
 import { HueScope } from '@/contexts/theme';
 import { sizeToFit } from '@/lib/text/fit';
 import { lapGapMs } from '../feedback/verdict';
-import { useLastReached, type LiveClock } from '../live/live-clock';
+import { useLastReached, useRunClock } from '../live/live-clock';
 import type { Stopwatch } from '../live/use-stopwatch';
-import { latestLap, type Lap, type Timing } from '../rules/timing';
+import { latestLap, type Lap } from '../rules/timing';
+import type { Watch } from '../rules/watch';
 import { lapTitle } from '../text/kinds';
 import { aheadOrBehind, shortTime } from '../text/time';
 
 const heldMs = 5000;
 
 /** The lap that has just ended, for long enough that a runner going by can read it. */
-export function useHeldLap(timing: Timing, clock: LiveClock): Lap | undefined {
-  const lap = latestLap(timing);
+export function useHeldLap(watch: Watch): Lap | undefined {
+  // The last lap stops the clock, and is still held no longer than the others.
+  const clock = useRunClock({ ...watch, stoppedAtMs: null });
+  const lap = latestLap(watch);
   return useLastReached(clock, lap ? [lap.mark.atMs + heldMs] : []) === undefined ? lap : undefined;
 }
 

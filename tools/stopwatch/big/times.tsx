@@ -25,9 +25,9 @@ export function BigTimes({
   height,
 }: Room & { stopwatch: Stopwatch; phase: Phase; clock: LiveClock }): ReactNode {
   const { session } = stopwatch;
-  const held = useHeldLap(session, clock);
+  const held = useHeldLap(session);
   const times = readouts(stopwatch, phase, clock);
-  const finishing = session.plan.kind === 'finish';
+  const lapping = clock.moving && session.plan.kind !== 'finish';
   const wide = width > 1.6 * height;
   const first = wide
     ? { width: width * 0.56, height: height * 0.75 }
@@ -35,16 +35,18 @@ export function BigTimes({
   const second = wide ? { width: width * 0.42, height } : { width, height: height * 0.62 };
   return (
     <View style={[styles.both, { width }, wide && styles.beside]}>
-      <BigDigits {...(finishing ? totalReadout(clock) : times.big)} {...first} />
+      <BigDigits {...(lapping ? times.big : totalReadout(clock))} {...first} />
       <View style={[styles.centred, second]}>
         {held ? (
           <HeldLap stopwatch={stopwatch} lap={held} {...second} />
-        ) : finishing ? (
-          <Text variant="title" size={32}>
-            {statusText(session, phase)}
-          </Text>
-        ) : (
+        ) : lapping ? (
           <LapUnderWay {...times} {...second} />
+        ) : (
+          session.plan.kind === 'finish' && (
+            <Text variant="title" size={32}>
+              {statusText(session, phase)}
+            </Text>
+          )
         )}
       </View>
     </View>

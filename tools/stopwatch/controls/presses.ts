@@ -2,6 +2,7 @@ import { showToast } from '@/components/ui/toast';
 import { announce } from '@/lib/device/announce';
 import { vibrate } from '@/lib/device/haptics';
 import { speak } from '@/lib/device/speech';
+import type { MakeOffer } from './offers';
 import { playBeep } from '../feedback/beeps';
 import { soundCount } from '../feedback/use-cues';
 import { spokenLap } from '../feedback/verdict';
@@ -11,14 +12,19 @@ import { runOf } from '../rules/watch';
 import { undoMark } from '../store/marks';
 import { currentOptions } from '../store/options';
 import { savedRunQuery, sessionQuery, type Session } from '../store/queries';
-import { recordMark, resetWatch, startWatch, stopWatch, undoStop } from '../store/session';
+import {
+  recordMark,
+  resetWatch,
+  startWatch,
+  stopWatch,
+  undoStop,
+  type TapResult,
+} from '../store/session';
 import { raceText } from '../text/figures';
 import { lapTitle, markLimitMessage } from '../text/kinds';
 import { spokenTime } from '../text/time';
 
 // What each press does, and how it is felt and heard by someone who is not looking.
-
-export type MarkOutcome = ReturnType<typeof recordMark>;
 
 function confirm(haptic: 'start' | 'lap' | 'stop', words: string, beep = false): void {
   vibrate(haptic);
@@ -49,7 +55,7 @@ export function pressStop(timestamp?: number): void {
 }
 
 /** Lap, Finish, Go, Finisher, or one person's button. */
-export function pressMark(timestamp?: number, person?: number): MarkOutcome {
+export function pressMark(timestamp?: number, person?: number): TapResult {
   const outcome = recordMark({ timestamp, person });
   if (outcome.kind === 'go') confirm('start', 'Go');
   if (outcome.kind === 'lap') {
@@ -71,12 +77,13 @@ export function pressReset(timestamp?: number): void {
   announce('Reset. The run is under Saved runs.');
 }
 
-export function pressUndoMark(): void {
+export function pressUndoMark(offer: MakeOffer): void {
   const before = sessionQuery.peek();
   const redo = undoMark();
   if (!before || !redo) return;
   const lap = latestLap(before);
-  showToast(`${lap ? lapTitle(before.plan, lap.number) : 'Go'} removed`, redo);
+  const name = before.plan.names[before.marks.at(-1)?.person ?? 0] ?? '';
+  offer(`${name && `${name}: `}${lap ? lapTitle(before.plan, lap.number) : 'Go'} removed`, redo);
 }
 
 /** The time since Stop counts again, which can be far more than was meant. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import type { MakeOffer } from './offers';
 import { pressUndoMark } from './presses';
 import { useLastReached, useRunClock } from '../live/live-clock';
 import { canUndoStop, type Watch } from '../rules/watch';
@@ -25,10 +26,12 @@ export function UndoStop({ disabled }: { disabled?: boolean }): ReactNode {
 export function UndoMark({
   disabled,
   outlined,
+  offer,
 }: {
   disabled: boolean;
   outlined?: boolean;
+  offer: MakeOffer;
 }): ReactNode {
-  const press = useGripProofPress(pressUndoMark, disabled);
+  const press = useGripProofPress(() => pressUndoMark(offer), disabled);
   return <IconButton icon="undo" label="Undo lap" outlined={outlined} {...press} />;
 }

@@ -1,11 +1,18 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/constants/tokens';
-import { PersonButton, type TapPerson } from './person-button';
+import { PersonButton } from './person-button';
+import type { MakeOffer } from '../controls/offers';
 import type { LiveClock } from '../live/live-clock';
 import type { Timing } from '../rules/timing';
 
-type Props = { timing: Timing; clock: LiveClock; width: number; onTapPerson: TapPerson };
+type Props = {
+  timing: Timing;
+  clock: LiveClock;
+  width: number;
+  locked?: boolean;
+  offer: MakeOffer;
+};
 
 const gap = space.sm;
 const narrowest = 150;
@@ -18,7 +25,8 @@ export function PeopleGrid({
   timing: { plan, lanes },
   clock,
   width,
-  onTapPerson,
+  locked,
+  offer,
 }: Props): ReactNode {
   const window = useRef<View>(null);
   const [room, setRoom] = useState(useWindowDimensions().height / 2);
@@ -56,7 +64,8 @@ export function PeopleGrid({
             width={buttonWidth}
             height={height}
             within={window}
-            onTapPerson={onTapPerson}
+            locked={locked}
+            offer={offer}
           />
         ))}
       </ScrollView>

@@ -4,6 +4,8 @@ import { Text } from '@/components/ui/text';
 import type { HueName } from '@/constants/palette';
 import { depth, radius, space, stroke } from '@/constants/tokens';
 import { sizeToFit, widthInEms } from '@/lib/text/fit';
+import { tapPerson } from './tap-person';
+import type { MakeOffer } from '../controls/offers';
 import { Slab } from '../controls/slab';
 import { Digits } from '../live/digits';
 import { countingFrom, type LiveClock } from '../live/live-clock';
@@ -15,8 +17,6 @@ import { spokenTime, timeText } from '../text/time';
 import { useFingerControl } from '../touch/finger-controls';
 import { onTap } from '../touch/gestures';
 
-export type TapPerson = (lane: Lane, timestamp?: number) => void;
-
 type Props = {
   plan: Plan;
   lane: Lane;
@@ -24,7 +24,8 @@ type Props = {
   width: number;
   height: number;
   within: RefObject<View | null>;
-  onTapPerson: TapPerson;
+  locked?: boolean;
+  offer: MakeOffer;
 };
 
 const personHues: HueName[] = ['yellow', 'blue', 'pink', 'green', 'violet'];
@@ -39,12 +40,13 @@ export const PersonButton = memo(function PersonButton({
   width,
   height,
   within,
-  onTapPerson,
+  locked,
+  offer,
 }: Props): ReactNode {
   const phase = usePhase(plan, lane, clock);
-  const tap = (timestamp?: number): void => onTapPerson(lane, timestamp);
+  const tap = (timestamp?: number): void => tapPerson(lane, offer, timestamp);
   const control = useFingerControl(onTap(tap, scrollSlop), tap, {
-    disabled: !clock.moving,
+    disabled: locked || !clock.moving,
     within,
   });
   const last = lane.laps.at(-1);

@@ -17,9 +17,11 @@ export function unfinishedMs({ plan, lanes: [{ laps, nextStartMs }], totalMs }: 
 }
 
 /** The time by which runs are compared: the total, or in Repeats the reps without their rests. */
-export function resultMs({ plan, lanes: [{ laps }], totalMs }: Run): number {
-  const last = laps.at(-1);
-  return plan.kind === 'repeats' && last ? last.sumMs : cutToHundredths(totalMs);
+export function resultMs(run: Run): number {
+  const last = run.lanes[0].laps.at(-1);
+  return run.plan.kind === 'repeats' && last
+    ? last.sumMs + unfinishedMs(run)
+    : cutToHundredths(run.totalMs);
 }
 
 // A gap is positive when behind.
@@ -32,17 +34,22 @@ export function gapsToTarget(plan: Plan, lap: Lap): { lapMs: number; totalMs: nu
   };
 }
 
+/** Its laps, and the one that Stop ended. */
+function countLegs(run: Run): number {
+  return run.lanes[0].laps.length + Number(unfinishedMs(run) > 0);
+}
+
 /** At the end of this lap. Undefined where the rival has no such lap. */
 export function gapToRival(lap: Lap, rival: Run): number | undefined {
-  const theirs = rival.lanes[0].laps[lap.number - 1];
-  return theirs && lap.sumMs - theirs.sumMs;
+  if (lap.number > countLegs(rival)) return undefined;
+  return lap.sumMs - (rival.lanes[0].laps[lap.number - 1]?.sumMs ?? resultMs(rival));
 }
 
 /** Between the results once the run has finished, and until then at the last lap that both have. */
 export function raceGapMs(run: Run, rival: Run, finished: boolean): number | undefined {
   if (finished) return resultMs(run) - resultMs(rival);
   const { laps } = run.lanes[0];
-  const lap = laps[Math.min(laps.length, rival.lanes[0].laps.length) - 1];
+  const lap = laps[Math.min(laps.length, countLegs(rival)) - 1];
   return lap && gapToRival(lap, rival);
 }
 

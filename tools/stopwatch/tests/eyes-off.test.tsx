@@ -97,6 +97,8 @@ describe('the big display', () => {
     pass(2000);
     landSecond(control('Undo lap'), control('Lap')).lift();
     grip.lift();
+    await settle();
+    expect([hasControl('Undo'), screen.queryByTestId('toast')]).toEqual([true, null]);
     expect(await lapsMade()).toEqual(['2.00']);
   });
 });

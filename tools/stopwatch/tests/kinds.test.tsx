@@ -112,6 +112,16 @@ describe('Repeats', () => {
     expect([...notifications.tray.values()][0].content.body).toBe('Rep 3 has started');
   });
 
+  test('after the last rep the big display shows the total, and lets that rep go', async () => {
+    await planDrill('Repeats', { rest: 'Fixed rest', 'Rest time': '90', Reps: '1' });
+    await touch('Start');
+    await press('Big display');
+    await finishes(20_000);
+    await wait(5000);
+    expect(screen.queryByTestId(/^(rest|held-lap)$/)).toBeNull();
+    expect(await shown()).toBe('00:20.00');
+  });
+
   test('the big display and the strip take Finish and Go', async () => {
     await planDrill('Repeats', { rest: 'Until I tap' });
     await touch('Start');
@@ -208,6 +218,27 @@ describe('Group', () => {
     await press('People', 'tab');
     expect(person(1)).not.toHaveTextContent(/Last/);
     expect(person(2)).toHaveTextContent(/Last 00:30\.00/);
+  });
+
+  test('a locked big display takes no mark, even from a second finger', async () => {
+    await startLanes({ rest: 'No rest' });
+    await press('Big display');
+    await press('Lock');
+    pass(5000);
+    const grip = land(control('Hold to unlock'));
+    landSecond(person(1), control('Hold to unlock')).lift();
+    grip.lift();
+    expect(person(1)).not.toHaveTextContent(/Last/);
+  });
+
+  test('Undo lap can be undone, with no toast over the people', async () => {
+    await startLanes({ rest: 'No rest' });
+    await markAt([[5000, lane1]]);
+    await press('Undo lap');
+    expect(screen.getByText('Lane 1: Rep 1 removed')).toBeOnTheScreen();
+    expect(screen.queryByTestId('toast')).toBeNull();
+    await press('Undo');
+    expect(person(1)).toHaveTextContent(/Last 00:05\.00/);
   });
 
   test('only a hold stops it, and the strip cannot', async () => {

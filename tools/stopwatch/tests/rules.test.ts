@@ -274,3 +274,18 @@ describe('a typed time', () => {
     );
   });
 });
+
+test('the lap that a rival ended with Stop is raced like its others', () => {
+  const rival = sampleRun({}, [72_000, 144_000, 216_000], { totalMs: 288_000 });
+  const abandoned = sampleRun({}, [80_000, 160_000], { totalMs: 200_000 });
+  expect(raceText(abandoned, rival, true)).toBe('1:28.00 faster, 2 of 4 laps');
+  expect(raceText(sampleRun({}, [70_000, 140_000, 210_000, 280_000]), rival, false)).toBe(
+    '8.00 ahead',
+  );
+});
+
+test('a rep that Stop ended counts when Repeats are compared', () => {
+  const plan = { kind: 'repeats', rest: 'fixed', restMs: 90_000 };
+  const slower = sampleRun(plan, [69_000], { totalMs: 259_000 });
+  expect(compareRuns(slower, sampleRun(plan, [70_000], { totalMs: 230_000 })).gapMs).toBe(29_000);
+});

@@ -125,10 +125,9 @@ export function raceText(run: Run, rival: Run, finished: boolean): string {
   const gapMs = raceGapMs(run, rival, finished);
   if (gapMs === undefined) return `to beat ${shortTime(resultMs(rival))}`;
   if (!finished) return aheadOrBehind(gapMs);
-  const [done, due] = [countLaps(run), countLaps(rival)];
-  const stoppedShort = compareRuns(run, rival).lapCounts[0] < due;
+  const [begun, due] = compareRuns(run, rival).lapCounts;
   const verdict = fasterOrSlower(gapMs);
-  return stoppedShort
-    ? `${verdict}, ${done} of ${plural(due, kinds[run.plan.kind].noun)}`
+  return begun < due
+    ? `${verdict}, ${countLaps(run)} of ${plural(due, kinds[run.plan.kind].noun)}`
     : verdict;
 }
