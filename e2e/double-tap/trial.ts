@@ -69,7 +69,7 @@ export async function walk(page, data, [screen, ...steps]) {
   await untilDatabaseIdle(page);
   let target;
   for (const step of steps) {
-    if (target) await target.click();
+    if (target) await (target.click?.() ?? page.mouse.click(target.x, target.y));
     if (typeof step === 'function') {
       target = await step(page);
       continue;
