@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
-import { HueScope } from '@/contexts/theme';
+import { HueScope, TextScaleLimit } from '@/contexts/theme';
 import { useSettings } from '@/hooks/use-settings';
 import { useSignal } from '@/hooks/use-signal';
 import { somethingToLoseQuery } from '@/lib/backup/holdings';
@@ -14,17 +14,19 @@ export function OnlyCopyNote(): ReactNode {
   if (!somethingToLose || backupHintSeen || lastBackupAt !== null) return null;
   return (
     <HueScope hue="violet">
-      <Banner
-        icon="save-alt"
-        message="This device has the only copy of your data. Save a backup in Settings."
-        action={
-          <IconButton
-            icon="close"
-            label="Got it"
-            onPress={() => changeSettings({ backupHintSeen: true })}
-          />
-        }
-      />
+      <TextScaleLimit max={1.3}>
+        <Banner
+          icon="save-alt"
+          message="This device has the only copy of your data. Save a backup in Settings."
+          action={
+            <IconButton
+              icon="close"
+              label="Got it"
+              onPress={() => changeSettings({ backupHintSeen: true })}
+            />
+          }
+        />
+      </TextScaleLimit>
     </HueScope>
   );
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readPastedNames } from '../places/read-names';
 
 test('a list gives the same names however its lines are ended, spaced or numbered', () => {
-  // One word on every line, as in "1. Mai" and "2. Mai", is rightly not taken for a list.
+  // One word on every line, as in "1. Stock" and "2. Stock", is not taken for a list.
   const names = fc.uniqueArray(fc.constantFrom('14', 'Bib 3', 'Zoë', "O'Neil", '李'), {
     minLength: 2,
   });
