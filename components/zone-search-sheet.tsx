@@ -34,14 +34,17 @@ export function ZoneSearchSheet({ title, suggestion, onPick, onClose }: Props): 
   );
 }
 
+/** A few at a time, so that the first key need not wait for them. Returns how to stop. */
+function listPlacesAhead(): () => void {
+  let timeout = setTimeout(function listMore() {
+    if (listSomePlaces()) timeout = setTimeout(listMore, 0);
+  }, 0);
+  return () => clearTimeout(timeout);
+}
+
 function ZoneSearch({ suggestion, onPick }: SearchProps): ReactNode {
   const [search, setSearch] = useState('');
-  useEffect(() => {
-    let timeout = setTimeout(function listMore() {
-      if (listSomePlaces()) timeout = setTimeout(listMore, 0);
-    }, 0);
-    return () => clearTimeout(timeout);
-  }, []);
+  useEffect(() => listPlacesAhead(), []);
   const list = useRef<FlatList<OfferedPlace>>(null);
   const { instant } = useLocalClock();
   const places: OfferedPlace[] = searchPlaces(search, instant);
