@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: '.build/browser-tests',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,67 +1,43 @@
 import { chromium, type Page } from '@playwright/test';
 import { launchOptions } from './chromium';
 import { serve } from './serve';
-
-const lapsMs = [71_420, 69_880, 67_310, 72_050, 74_680, 69_150];
-
-const press = (
-  page: Page,
-  name: string,
-  role: 'button' | 'tab' | 'radio' = 'button',
-): Promise<void> => page.getByRole(role, { name, exact: true }).click();
-
-async function shoot(page: Page, name: string): Promise<void> {
-  await page.clock.runFor(120);
-  await page.waitForTimeout(400);
-  await page.screenshot({ path: `docs/images/${name}.png` });
-}
+import { drawStopwatchPictures } from './stopwatch-pictures';
 
 async function drawPictures(page: Page): Promise<void> {
-  await page.clock.install();
-  await page.goto('/');
-  await press(page, 'Dismiss hint');
-  await press(page, 'Tip & split');
-  await page.getByRole('textbox', { name: 'Bill' }).fill('100');
-  await page.getByRole('textbox', { name: 'People' }).fill('4');
-  await press(page, 'Each', 'radio');
-  await shoot(page, 'tip');
-  await press(page, 'Back');
-
-  await press(page, 'Stopwatch');
-  await page.getByTestId('elapsed').waitFor();
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await press(page, 'Start');
-  for (const ms of lapsMs) {
-    await page.clock.fastForward(ms);
-    await press(page, 'Lap');
+  const press = (name: string, role: 'button' | 'radio' = 'button'): Promise<void> =>
+    page.getByRole(role, { name, exact: true }).click();
+  const type = (name: string, text: string): Promise<void> =>
+    page.getByRole('textbox', { name, exact: true }).fill(text);
+  async function shoot(name: string): Promise<void> {
+    await page.waitForTimeout(600);
+    await page.screenshot({ path: `docs/images/${name}.png` });
   }
-  await page.clock.fastForward(30_000);
-  await shoot(page, 'stopwatch');
-  await press(page, 'Big display');
-  await shoot(page, 'stopwatch-big');
-  await press(page, 'Close big display');
-  await page.clock.resume();
-  await press(page, 'Back');
-  await shoot(page, 'home');
 
-  await page.getByRole('button', { name: 'Open stopwatch' }).click();
-  await press(page, 'Stop');
-  await press(page, 'Stats', 'tab');
+  await page.goto('/lists');
+  await press('New list');
+  await type('Title', 'Weekly shop');
+  await press('Save');
+  await type('Add item', 'Milk\nEggs (12)\nRice\n[x] Jam');
+  await page.waitForTimeout(700);
+  await page.goto('/calculator');
+  for (const key of ['1', '2', 'Times', '2', 'Decimal point', '5', '4', 'Equals']) await press(key);
+  await press('Back');
+  await press('Got it');
+  await shoot('home');
+
   await page.emulateMedia({ colorScheme: 'dark' });
-  await shoot(page, 'stopwatch-stats');
+  await type('Search tools', '350 f');
+  await shoot('search');
 }
 
 async function main(): Promise<void> {
   const site = await serve('dist');
   const browser = await chromium.launch(launchOptions());
   try {
-    await drawPictures(
-      await browser.newPage({
-        baseURL: site.origin,
-        viewport: { width: 390, height: 844 },
-        locale: 'en-GB',
-      }),
-    );
+    for (const draw of [drawPictures, drawStopwatchPictures]) {
+      const viewport = { width: 390, height: 844 };
+      await draw(await browser.newPage({ baseURL: site.origin, viewport, locale: 'en-GB' }));
+    }
   } finally {
     await browser.close();
     site.close();
