@@ -3,6 +3,7 @@ import type * as Phone from './keyboard-shortcuts';
 export const listenForKeys: typeof Phone.listenForKeys = (handler) => {
   // Chromium shows a clicked control's ring at the next key, so how it got focus is tracked here.
   let focusCameByTab = false;
+  let takenKey: string | undefined;
 
   function onPointerDown(): void {
     focusCameByTab = false;
@@ -17,13 +18,22 @@ export const listenForKeys: typeof Phone.listenForKeys = (handler) => {
     if (handler({ key: event.key, timestamp: event.timeStamp, repeat: event.repeat, onControl })) {
       event.preventDefault();
       event.stopPropagation();
+      takenKey = event.key;
     }
   }
 
+  // A button that was just tapped would take the release of Space as a click.
+  function onKeyUp(event: KeyboardEvent): void {
+    if (event.key === takenKey) event.preventDefault();
+    takenKey = undefined;
+  }
+
   window.addEventListener('keydown', onKeyDown, true);
+  window.addEventListener('keyup', onKeyUp, true);
   window.addEventListener('pointerdown', onPointerDown, true);
   return () => {
     window.removeEventListener('keydown', onKeyDown, true);
+    window.removeEventListener('keyup', onKeyUp, true);
     window.removeEventListener('pointerdown', onPointerDown, true);
   };
 };
