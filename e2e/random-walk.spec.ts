@@ -47,6 +47,8 @@ for (const [seed, { id, title }] of tools.entries()) {
     for (const choice of fc.sample(step, { seed, numRuns: steps })) {
       used.push(await page.evaluate(useControl, { ...choice, title }));
       await page.waitForTimeout(30);
+      // Nothing can be used while a backup is being made.
+      if (used.at(-1) === 'Save a backup') await expect(page.getByRole('progressbar')).toBeHidden();
       expect(await page.locator('#root').innerText(), used.join(' › ')).not.toMatch(signsOfTrouble);
     }
     expect(fetches.length).toBeLessThanOrEqual(used.filter((name) => name === 'Refresh').length);

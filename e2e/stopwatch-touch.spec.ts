@@ -43,7 +43,11 @@ test('two people are tapped at once, and a scroll records nothing', async ({ pag
   await planGroup(page, 12);
   await tap(page, control(page, 'Start'));
   const person = (number) => page.getByTestId(`person-${number}`);
-  await expect(person(6)).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    // The grid hears of its size through a timeout, which the held clock would keep back.
+    await page.clock.runFor(0);
+    await expect(person(6)).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ timeout: 15_000 });
   const points = [await pointOf(person(1)), await pointOf(person(2))];
   await page.clock.fastForward(30_000);
   const fingers = [await land(page, points[0]), await land(page, points[1])];

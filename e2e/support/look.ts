@@ -45,6 +45,8 @@ function findLayoutFaults() {
 export async function expectSoundLook(page) {
   await expect.poll(() => page.evaluate(findLayoutFaults), { message: page.url() }).toEqual([]);
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe need not open a page of its own to gather them.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   expect(
