@@ -1,5 +1,4 @@
 import { BigNumber } from 'bignumber.js';
-import { useState } from 'react';
 import type { ToolId } from '@/constants/routes';
 import { readNumber } from '@/lib/numbers/parse';
 import type { NumberRule } from '@/lib/numbers/rule';
@@ -14,18 +13,7 @@ export type NumberInput = TypedInput<BigNumber> & {
 
 const zero = new BigNumber(0);
 
-function useReading(text: string, setText: (text: string) => void, rule?: NumberRule): NumberInput {
-  const reading = readNumber(text, useNumbers().locale, rule);
-  return { text, setText, reading, value: reading.value };
-}
-
-/** The state of one number field: what was typed and what it means. */
-export function useNumberInput(initialText = '', rule?: NumberRule): NumberInput {
-  const [text, setText] = useState(initialText);
-  return useReading(text, setText, rule);
-}
-
-/** A number field that its tool reopens with. */
+/** One number field: what was typed and what it means. Its tool reopens with it. */
 export function useKeptNumber(
   toolId: ToolId,
   name: string,
@@ -33,7 +21,8 @@ export function useKeptNumber(
   rule?: NumberRule,
 ): NumberInput {
   const [text, setText] = useKept(toolId, name, initialText);
-  return useReading(text, setText, rule);
+  const reading = readNumber(text, useNumbers().locale, rule);
+  return { text, setText, reading, value: reading.value };
 }
 
 /** For an optional field. Wrong text still gives no value. */
