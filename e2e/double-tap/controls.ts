@@ -25,7 +25,8 @@ function markControls() {
 export const steady = (text) =>
   text
     .replace(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g, '#')
-    .replace(/#[\dA-F]{6}|\d[\d:.,]*/g, '#');
+    .replace(/#[\dA-F]{6}|\d[\d:.,]*/g, '#')
+    .replace(/# (hour|minute)s?,? /g, '');
 
 /** Each control as a step that can be taken again: the `nth` of those with its name. */
 export async function controlsOn(page) {

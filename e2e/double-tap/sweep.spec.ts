@@ -3,7 +3,7 @@ import { destructivePaths, soundsDestructive } from './destructive';
 import { busyDatabase, expectSameAsOneTap, sizes, test, walk } from './trial';
 import { tools } from '../../tools/registry';
 import { expect } from '../support/app';
-import { doubleTap } from '../support/touch';
+import { doubleTap, pointOf } from '../support/touch';
 
 const screens = ['', 'settings', ...tools.map(({ id }) => id)];
 const mostSteps = 4;
@@ -82,7 +82,9 @@ for (const screen of screens) {
           continue;
         }
         // Starting afresh is slow, so a control that is still there is tapped where it is.
-        const inSight = await find(page, path.at(-1));
+        const found = await find(page, path.at(-1));
+        // A ticked row can sink away before it is reached.
+        const inSight = found && (await pointOf(found).catch(() => undefined));
         const harmless = await tapTwice(inSight ?? (await walk(page, data, path)));
         if ((await newControls(path)).length > 0) {
           if (inSight) await tapTwice(await walk(page, data, path));

@@ -68,8 +68,11 @@ export async function walk(page, data, [screen, ...steps]) {
   await reach(page, /^Open (stopwatch|kitchen timer)/);
   await untilDatabaseIdle(page);
   let target;
-  for (const step of steps) {
+  for (const [index, step] of steps.entries()) {
     if (target) await (target.click?.() ?? page.mouse.click(target.x, target.y));
+    // Resume and Reset ignore the first 0.6 s after Stop.
+    const previous = steps[index - 1];
+    if (previous?.name === 'Stop' || previous?.test?.('Stop')) await page.waitForTimeout(700);
     if (typeof step === 'function') {
       target = await step(page);
       continue;
