@@ -107,8 +107,8 @@ module.exports = defineConfig([
   // fast-check is documented, and reads best, as `fc.…`.
   { files: tests, rules: { 'import/no-named-as-default-member': 'off' } },
   {
-    // `require` keeps a tool's code unevaluated until it opens, and lets mocks load lazily.
-    files: ['tools/registry.ts', ...tests],
+    // `require` decides when code is evaluated, and lets mocks load lazily.
+    files: ['tools/registry.ts', 'app/load-ahead.ts', ...tests],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

@@ -12,6 +12,7 @@ import { tools } from '@/tools/registry';
 import { AfterFirstPaint, FirstPaint } from './first-paint';
 import { HomeScreen } from './home/screen';
 import { IconShortcuts } from './icon-shortcuts';
+import { LoadAhead, neededByTools } from './load-ahead';
 import { forgetPlaces, navigationRef, notePlace } from './open-tool';
 import { ReadAhead } from './read-ahead';
 import { Watchers } from './running';
@@ -75,6 +76,7 @@ export function Navigator(): ReactNode {
           <Watchers />
           <AfterFirstPaint>
             <ReadAhead />
+            <LoadAhead loads={neededByTools} />
             <IconShortcuts />
           </AfterFirstPaint>
         </OverlayHost>

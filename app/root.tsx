@@ -5,6 +5,7 @@ import { askToKeepFile } from '@/lib/db/raw-file';
 import { hideSplash } from '@/lib/device/start-up';
 import { settingsQuery } from '@/lib/settings';
 import { launchState } from './launch';
+import { LoadAhead, neededByHome } from './load-ahead';
 import { Navigator } from './navigator';
 import { Providers } from './providers';
 import { StorageProblem } from './storage-problem';
@@ -15,7 +16,7 @@ export function Root(): ReactNode {
     if (state !== 'launching') hideSplash();
   }, [state]);
 
-  if (state === 'launching') return null;
+  if (state === 'launching') return <LoadAhead loads={neededByHome} />;
   if (state === 'ready') return <App />;
   return (
     <Providers theme="system">

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { FlatList } from 'react-native';
 import { useLocalClock } from '@/hooks/use-local-clock';
+import { inTurns } from '@/lib/in-turns';
 import { listSomePlaces, type Place } from '@/lib/zones/places';
 import { searchPlaces } from '@/lib/zones/search';
 import { offsetText, timeInZone } from '@/lib/zones/zoned-time';
@@ -34,17 +35,9 @@ export function ZoneSearchSheet({ title, suggestion, onPick, onClose }: Props): 
   );
 }
 
-/** A few at a time, so that the first key need not wait for them. Returns how to stop. */
-function listPlacesAhead(): () => void {
-  let timeout = setTimeout(function listMore() {
-    if (listSomePlaces()) timeout = setTimeout(listMore, 0);
-  }, 0);
-  return () => clearTimeout(timeout);
-}
-
 function ZoneSearch({ suggestion, onPick }: SearchProps): ReactNode {
   const [search, setSearch] = useState('');
-  useEffect(() => listPlacesAhead(), []);
+  useEffect(() => inTurns(listSomePlaces), []);
   const list = useRef<FlatList<OfferedPlace>>(null);
   const { instant } = useLocalClock();
   const places: OfferedPlace[] = searchPlaces(search, instant);
