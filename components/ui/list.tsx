@@ -14,7 +14,7 @@ import { useScrollThumb } from './scroll-thumb';
 export const listDefaults = {
   initialNumToRender: 10,
   maxToRenderPerBatch: 8,
-  windowSize: 5,
+  windowSize: 3,
   keyboardShouldPersistTaps: 'handled',
   // Without this, a change to one item renders the cell of every row that is drawn.
   strictMode: true,

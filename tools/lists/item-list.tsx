@@ -85,8 +85,6 @@ function Rows({
     <View style={styles.list}>
       <ReorderableList
         {...listDefaults}
-        // Draggable rows are heavy, so fewer are kept off screen.
-        windowSize={3}
         {...drag}
         ref={list}
         data={ids}
