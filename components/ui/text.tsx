@@ -38,7 +38,7 @@ export function lineHeightAt(fontSize: number): number {
   return Math.ceil(fontSize * (fontSize > 20 ? 1.12 : 1.25));
 }
 
-export function typeFace(variant: TypeVariant, fontSize: number): TextStyle {
+function typeFace(variant: TypeVariant, fontSize: number): TextStyle {
   const { family, uppercase }: TypeStyle = typeStyles[variant];
   return {
     fontFamily: family,

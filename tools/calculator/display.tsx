@@ -4,7 +4,7 @@ import { copyWithNotice } from '@/components/share';
 import { HeroCard, heroInset } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
-import { FitText, scaledSize, Text, typeFace } from '@/components/ui/text';
+import { FitText, lineHeightOf, Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -51,7 +51,7 @@ export function Display({ width, compact, onPaste }: Props): ReactNode {
 function ExpressionLines({ compact, children }: { compact: boolean; children: string }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const variant = compact ? 'figure' : 'large';
-  const { lineHeight = 0 } = typeFace(variant, scaledSize(variant, useTheme().textScale));
+  const lineHeight = lineHeightOf(variant, useTheme().textScale);
   const lines = Math.floor(expressionRoom[compact ? 'compact' : 'roomy'] / lineHeight);
   return (
     <ScrollView
