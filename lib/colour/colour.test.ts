@@ -98,6 +98,8 @@ test.each([
   ['rgb(256, 0, 0)', 'Red, green and blue run from 0 to 255'],
   ['rgb(-1, 0, 0)', 'Red, green and blue run from 0 to 255'],
   ['rgb(30, 100%, 50%)', 'Give red, green and blue as three plain numbers or three percentages'],
+  ['rgb(30%, 100%, 50)', 'Give red, green and blue as three plain numbers or three percentages'],
+  ['oklch(0.7 0.4 50)', 'That colour is outside sRGB, so HEX cannot hold it'],
   ['rgb(1, 2)', 'Write it as rgb(red, green, blue)'],
   ['rgb(1,,2)', 'Write it as rgb(red, green, blue)'],
   ['hsl(361, 0%, 0%)', 'Hue runs from 0 to 360°'],

@@ -88,8 +88,7 @@ function checkRange(colour: Color, channels: readonly string[]): Reading<Rgb> {
     : unfinished('That colour is outside sRGB, so HEX cannot hold it');
 }
 
-function readCall(name: string, list: string, closed: boolean): Reading<Rgb> {
-  const incomplete = closed ? refused : unfinished;
+function readCall(name: string, list: string): Reading<Rgb> {
   const words = splitNumbers(list.trim());
   if (!words || words.length > 4) return refused('Use three numbers, with a point for decimals');
   const channels = words.slice(0, 3);
@@ -97,12 +96,12 @@ function readCall(name: string, list: string, closed: boolean): Reading<Rgb> {
     ? parseCss(`${name}(${channels.join(' ')})`)
     : undefined;
   if (!colour)
-    return incomplete(
+    return unfinished(
       name === 'rgb' || name === 'hsl' ? `Write it as ${colourPatterns[name]}` : howToWrite,
     );
   const [, , , alpha] = words;
   if (alpha && !/^(1(\.0*)?|100(\.0*)?%)$/.test(alpha))
-    return ('100'.startsWith(alpha) ? incomplete : refused)(noTransparency);
+    return ('100'.startsWith(alpha) ? unfinished : refused)(noTransparency);
   return checkRange(colour, channels);
 }
 
@@ -117,15 +116,18 @@ export function readColour(typed: string, expected: Notation = 'hex'): Reading<R
   const text = withoutWrapping(tidied);
 
   const [, name, list = '', closing] = call.exec(text) ?? [];
-  if (name) return readCall(name, list, closing !== undefined);
+  if (name) {
+    const reading = readCall(name, list);
+    return closing && reading.kind === 'unfinished' ? refused(reading.reason) : reading;
+  }
   // In code, 0xFF before six digits is a solid alpha.
   const [prefix] = /^(# ?|0x(ff(?=.{6}$))?)/.exec(text) ?? [];
   if (prefix) return readHex(text.slice(prefix.length));
   const bareNumbers = /^([-\d.,;% /]|deg)+$/.test(text);
-  if (bareNumbers && expected !== 'hex') return readCall(expected, text, false);
+  if (bareNumbers && expected !== 'hex') return readCall(expected, text);
   if (/^[\da-f]+$/.test(text)) return readHex(text);
   if (bareNumbers) {
-    const reading = readCall('rgb', text, false);
+    const reading = readCall('rgb', text);
     return reading.value ? readAs(reading.value, 'Read as red, green and blue') : reading;
   }
 
