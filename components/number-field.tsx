@@ -6,12 +6,11 @@ import { useTheme } from '@/contexts/theme';
 import { addFractionBar, flipSign } from '@/lib/numbers/parse';
 import type { TypedInput } from '@/lib/reading';
 import { ReadField, type ReadFieldProps } from './read-field';
-import { selectOnFocus } from './select-on-focus';
 import { withSteadyPress } from './ui/steady-press';
 import { Text } from './ui/text';
 import { Touchable, type ControlProps } from './ui/touchable';
 
-export type NumberFieldProps = Omit<ReadFieldProps, 'input' | 'ref' | 'onFocus'> & {
+export type NumberFieldProps = Omit<ReadFieldProps, 'input' | 'ref'> & {
   input: TypedInput<BigNumber>;
   /** Adds a ± key, since phone keypads have no minus. */
   signed?: boolean;
@@ -28,23 +27,16 @@ export function NumberField({
   signed,
   fractions,
   trailing,
-  selectTextOnFocus,
   ...field
 }: NumberFieldProps): ReactNode {
   const box = useRef<TextInput>(null);
-  const [edited, setEdited] = useState(false);
+  const [keyUsed, setKeyUsed] = useState(false);
   const [resumed, setResumed] = useState(0);
   // After the render, or the focus would select the text that the key has just changed.
   useEffect(() => {
     if (resumed > 0) box.current?.focus();
   }, [resumed]);
 
-  function setText(text: string): void {
-    setEdited(true);
-    input.setText(text);
-  }
-  // Typing replaces the number that the field opened with.
-  const replacing = selectTextOnFocus ?? (!edited && input.text !== '');
   const key = signed ? signKey : fractions ? fractionKey : undefined;
   const keyButton = key && (
     <FieldKey
@@ -53,7 +45,8 @@ export function NumberField({
       accessibilityHint={field.label}
       onPress={() => {
         const text = key.edit(input.text);
-        setText(text);
+        setKeyUsed(true);
+        input.setText(text);
         if (!/\d$/.test(text)) setResumed(resumed + 1);
       }}
     />
@@ -62,8 +55,8 @@ export function NumberField({
     <ReadField
       ref={box}
       inputMode="decimal"
-      input={{ ...input, setText }}
-      {...(replacing && selectOnFocus)}
+      input={input}
+      {...(keyUsed && { selectTextOnFocus: false })}
       trailing={keyButton ?? trailing}
       {...field}
     />

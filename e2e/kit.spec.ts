@@ -104,3 +104,17 @@ test('the answer stands beside the inputs on a tablet and on a phone’s side', 
     await expect(field(page, 'Bill')).toBeFocused();
   }
 });
+
+for (const [path, label, typed] of [
+  ['/colour-converter', 'HEX', '#ff8800'],
+  ['/contrast', 'Foreground', 'f80'],
+  ['/time-zones', 'Time', '9:00'],
+  ['/time-zones', 'Date', '7 Jan'],
+]) {
+  test(`typing replaces the ${label} that ${path} opens with`, async ({ page }) => {
+    await page.goto(path);
+    await tap(page, field(page, label));
+    await page.keyboard.type(typed);
+    await expect(field(page, label)).toHaveValue(typed);
+  });
+}
