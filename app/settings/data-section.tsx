@@ -80,7 +80,7 @@ export function DataSection(): ReactNode {
       {asking === 'erase' && (
         <ConfirmDialog
           title="Erase all data?"
-          message="Lists, notes, countdowns, timers, saved runs, history and settings will be removed from this device. This cannot be undone."
+          message="Lists, notes, countdowns, timers, stopwatch runs, history and settings will be removed from this device. This cannot be undone."
           confirmLabel="Erase"
           onConfirm={() => void erase()}
           onClose={close}

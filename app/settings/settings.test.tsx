@@ -111,6 +111,18 @@ test('a full database survives backup, erase and restore unchanged, and open scr
   expect(screen.getByText('Errands 2')).toBeOnTheScreen();
 });
 
+test('a restore names the run on the stopwatch, in the backup and in what it replaces', async () => {
+  await openApp('settings');
+  act(() => void startWatch());
+  await press('Save a backup');
+  await settle();
+  files.toPick = files.shared[0].content;
+  await press('Restore a backup');
+  expect(screen.getByText(/holds 1 run on the stopwatch, history/)).toHaveTextContent(
+    /which is now 1 run on the stopwatch, history/,
+  );
+});
+
 test('running clocks come back paused at their backed-up reading, and alerts follow', async () => {
   await openApp('settings');
   act(() => void [startWatch(), startTimer(600)]);

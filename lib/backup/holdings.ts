@@ -5,16 +5,20 @@ import { tableOf } from '@/lib/db/statements';
 import { plural } from '@/lib/text/plural';
 import type { Backup } from './file';
 
-/** What users make, by table. This only words a summary: a backup holds every table. */
-const nouns = {
-  lists: 'list',
-  notes: 'note',
-  stopwatchRuns: 'saved run',
-  countdowns: 'countdown',
-  paletteColors: 'colour',
-  clockZones: 'time zone',
-  timers: 'timer',
-};
+/** `needs` is a column without which a row stands for nothing. */
+type Holding = { table: string; noun: string; needs?: string };
+
+/** What users make. This only words a summary: a backup holds every table. */
+const holdings: readonly Holding[] = [
+  { table: 'lists', noun: 'list' },
+  { table: 'notes', noun: 'note' },
+  { table: 'stopwatchRuns', noun: 'saved run' },
+  { table: 'stopwatchSession', noun: 'run on the stopwatch', needs: 'startedAt' },
+  { table: 'countdowns', noun: 'countdown' },
+  { table: 'paletteColors', noun: 'colour' },
+  { table: 'clockZones', noun: 'time zone' },
+  { table: 'timers', noun: 'timer' },
+];
 
 const hardToRemake: readonly string[] = [
   'lists',
@@ -24,10 +28,10 @@ const hardToRemake: readonly string[] = [
   'paletteColors',
 ];
 
-function describe(countOf: (table: string) => number | undefined): string {
-  const things = Object.entries(nouns).flatMap(([table, noun]) => {
-    const count = countOf(table);
-    return count ? plural(count, noun) : [];
+function describe(countOf: (holding: Holding) => number | undefined): string {
+  const things = holdings.flatMap((holding) => {
+    const count = countOf(holding);
+    return count ? plural(count, holding.noun) : [];
   });
   return things.length > 0
     ? `${things.join(', ')}, history and settings`
@@ -36,16 +40,21 @@ function describe(countOf: (table: string) => number | undefined): string {
 
 /** "3 lists, 1 note, history and settings" */
 export function describeBackup({ tables }: Backup): string {
-  return describe((table) => tables.find(({ name }) => name === table)?.rows.length);
+  return describe(({ table, needs }) => {
+    const held = tables.find(({ name }) => name === table);
+    return held?.rows.filter((row) => !needs || row[held.columns.indexOf(needs)]).length;
+  });
 }
 
 /** Undefined where the stored data cannot be read. */
 export function describeStored(): Promise<string | undefined> {
-  const counts = Object.keys(nouns).map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`);
+  const counts = holdings.map(
+    ({ table, needs = '*' }) => `(SELECT count(${needs}) FROM ${table}) AS ${table}`,
+  );
   return withDatabase((db) =>
     db.getFirstAsync<Record<string, number>>(`SELECT ${counts.join()}`),
   ).then(
-    (row) => describe((table) => row?.[table]),
+    (row) => describe(({ table }) => row?.[table]),
     () => undefined,
   );
 }
