@@ -4,7 +4,7 @@ import { watchClock } from '@/lib/clock';
 import { onAlertTap, setAlerts } from '@/lib/device/alerts';
 import { loadVoice } from '@/lib/device/speech';
 import { loadBeeps } from './feedback/beeps';
-import { armRestAlerts } from './feedback/rest-alerts';
+import { armRestAlerts, useAskToAlertRests } from './feedback/rest-alerts';
 import { useCues } from './feedback/use-cues';
 import { useStopwatch, type Stopwatch } from './live/use-stopwatch';
 import { useLockScreen } from './lock-screen/use-lock-screen';
@@ -33,6 +33,7 @@ function Watching({ session, options: { beep, countInSec, speak } }: Stopwatch):
   }, [speak]);
   useCues(session);
   useLockScreen(session);
+  useAskToAlertRests(timedRests);
   // The session gets a new anchor as the app leaves or returns, so this runs then too.
   useEffect(() => {
     if (timedRests) void armRestAlerts(session);

@@ -56,7 +56,10 @@ export function pressStop(timestamp?: number): void {
 
 /** Lap, Finish, Go, Finisher, or one person's button. */
 export function pressMark(timestamp?: number, person?: number): TapResult {
-  const outcome = recordMark({ timestamp, person });
+  return confirmMark(recordMark({ timestamp, person }));
+}
+
+export function confirmMark(outcome: TapResult): TapResult {
   if (outcome.kind === 'go') confirm('start', 'Go');
   if (outcome.kind === 'lap') {
     const { session, lap } = outcome;

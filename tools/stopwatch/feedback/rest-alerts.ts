@@ -1,16 +1,18 @@
+import { useEffect, useRef } from 'react';
 import { now } from '@/lib/clock';
 import { askAlertPermission, setAlerts } from '@/lib/device/alerts';
 import { isAppActive } from '@/lib/device/app-activity';
 import { comingStarts } from '../rules/phase';
-import { hasTimedRest } from '../rules/plan';
 import { isRunning, readingMs, type Watch } from '../rules/watch';
-import { sessionQuery } from '../store/queries';
 import { lapTitle } from '../text/kinds';
 
 /** Asked as a timed rest is chosen, so that the question never stands in the way of a Start. */
-export function askToAlertRests(): void {
-  const session = sessionQuery.peek();
-  if (session && hasTimedRest(session.plan)) void askAlertPermission('stopwatch');
+export function useAskToAlertRests(timedRests: boolean): void {
+  const hadThem = useRef(timedRests);
+  useEffect(() => {
+    if (timedRests && !hadThem.current) void askAlertPermission('stopwatch');
+    hadThem.current = timedRests;
+  }, [timedRests]);
 }
 
 /** Has the system mark the end of each rest under way, for when the app cannot beep. */

@@ -1,6 +1,6 @@
 import { vibrate } from '@/lib/device/haptics';
 import type { MakeOffer } from '../controls/offers';
-import { pressMark } from '../controls/presses';
+import { confirmMark, pressMark } from '../controls/presses';
 import type { Lane } from '../rules/timing';
 import { refusalText } from '../text/kinds';
 
@@ -9,5 +9,5 @@ export function tapPerson({ person, name }: Lane, offer: MakeOffer, timestamp?: 
   const outcome = pressMark(timestamp, person);
   if (outcome.kind !== 'refused') return;
   vibrate('stop');
-  offer(refusalText(name, outcome.why), outcome.recordAnyway, 'Record anyway');
+  offer(refusalText(name, outcome.why), () => confirmMark(outcome.recordAnyway()), 'Record anyway');
 }

@@ -6,7 +6,6 @@ import { Text } from '@/components/ui/text';
 import { depth, radius, space } from '@/constants/tokens';
 import { useTheme } from '@/contexts/theme';
 import { Slab } from '../controls/slab';
-import { askToAlertRests } from '../feedback/rest-alerts';
 import { DrillSheet } from '../plan/drill-sheet';
 import type { Kind } from '../rules/plan';
 import { changePlan } from '../store/plan';
@@ -24,10 +23,6 @@ export function KindCards({ chosen, width, compact }: Props): ReactNode {
   function choose(kind: Kind): void {
     if (kind === 'repeats' || kind === 'group') setDrill(kind);
     else changePlan({ kind });
-  }
-  function closeDrill(): void {
-    setDrill(undefined);
-    askToAlertRests();
   }
   return (
     <Row wrap align="stretch" role="radiogroup" aria-label="What are you timing?">
@@ -60,7 +55,7 @@ export function KindCards({ chosen, width, compact }: Props): ReactNode {
           </Slab>
         );
       })}
-      {drill && <DrillSheet kind={drill} onClose={closeDrill} />}
+      {drill && <DrillSheet kind={drill} onClose={() => setDrill(undefined)} />}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   choose,
   control,
@@ -27,6 +27,7 @@ import {
   touch,
 } from '@/test/support/stopwatch';
 import { land } from '@/test/support/touch';
+import { changeOptions } from '../store/options';
 
 beforeEach(() => openApp('stopwatch'));
 
@@ -110,6 +111,17 @@ describe('Repeats', () => {
     await wait(1000);
     expect(notifications.sounded).toHaveLength(1);
     expect([...notifications.tray.values()][0].content.body).toBe('Rep 3 has started');
+  });
+
+  test('a timed rest that is set from the plan line asks to notify, before Start', async () => {
+    await planDrill('Repeats', { rest: 'Until I tap' });
+    expect(notifications.timesAsked).toBe(0);
+    await press(/^Plan:/);
+    await choose('Fixed rest');
+    await type('Rest time', '30');
+    await press('Done');
+    await settle();
+    expect(notifications.timesAsked).toBe(1);
   });
 
   test('after the last rep the big display shows the total, and lets that rep go', async () => {
@@ -207,6 +219,17 @@ describe('Group', () => {
     await press('Record anyway');
     expect(person(1)).toHaveTextContent(/Rep 2: 00:12\.00/);
     expect(hasControl('Record anyway')).toBe(false);
+  });
+
+  test('a tap that is recorded anyway is spoken like any other', async () => {
+    await startLanes({ rest: 'Fixed rest', 'Rest time': '60' });
+    act(() => changeOptions({ speak: true }));
+    await markAt([
+      [30_000, lane1],
+      [42_000, lane1],
+    ]);
+    await press('Record anyway');
+    expect(feedback.spoken.at(-1)).toMatch(/^Lane 1.*ep 2, 12\.00 seconds/);
   });
 
   test('a mark given to the wrong person is moved from Results', async () => {
