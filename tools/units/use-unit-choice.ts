@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { Option } from '@/components/ui/segments';
 import { unitCategories, type Unit, type UnitCategory } from '@/data/units';
 import { useKept } from '@/hooks/use-kept';
@@ -23,10 +24,15 @@ export function useUnitChoice(): UnitChoice {
   const category = unitCategories.find((each) => each.title === title) ?? unitCategories[0];
   const [from, to] = category.start[unitSystem];
   const [pair, setPair] = useKept('units', category.title, { from, to }, pairKeeping(category));
+  // React Compiler leaves this one out, and each key would redraw both pickers.
+  const options = useMemo(
+    () => category.units.map((unit) => ({ value: unit.name, label: unitLabel(unit) })),
+    [category],
+  );
   return {
     category,
     setCategory: (next) => setTitle(next.title),
-    options: category.units.map((unit) => ({ value: unit.name, label: unitLabel(unit) })),
+    options,
     pair,
     setPair,
     from: unitNamed(pair.from),
