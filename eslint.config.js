@@ -90,7 +90,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { name: 'react-native-paper', message: 'Use the kit in components/ui.' },
+        { patterns: [{ group: ['react-native-paper'], message: 'Use the kit in components/ui.' }] },
       ],
     },
   },

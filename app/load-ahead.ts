@@ -12,7 +12,6 @@ export const neededByHome: readonly Load[] = [
   readRegion,
   () => require('react-native-gesture-handler'),
   () => require('./navigator'),
-  () => require('@/components/ui/overlay'),
   () => require('@/components/ui/text-field'),
 ];
 

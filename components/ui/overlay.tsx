@@ -7,7 +7,6 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { backdrop, schemes } from '@/constants/palette';
 import { size, space } from '@/constants/tokens';
@@ -17,6 +16,7 @@ import { createSignal } from '@/lib/signal';
 import { AboveKeyboard } from './keyboard';
 import { Enter } from './motion';
 import { coveredProps, useOverlayFocus } from './overlay-focus';
+import { Portal, PortalHost } from './portal';
 import { TapShield } from './tap-shield';
 import { Control } from './touchable';
 
@@ -31,11 +31,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const covered = useOverlayOpen();
   return (
     <>
-      <Portal.Host>
+      <PortalHost>
         <View style={styles.fill} {...coveredProps(covered)}>
           {children}
         </View>
-      </Portal.Host>
+      </PortalHost>
       <TapShield />
     </>
   );
