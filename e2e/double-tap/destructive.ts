@@ -34,4 +34,5 @@ export const destructivePaths = [
   ['palettes', /^Shade/, /^Delete$/],
   ['stopwatch', /^Stop$/, /^Reset$/],
   ['stopwatch', /^Saved runs$/, /^Session/, /^More$/, /^Delete$/],
+  ['stopwatch', /^Saved runs$/, /^Session/, /^More$/, /^Continue/, /^Stop and save$/],
 ];

@@ -70,6 +70,8 @@ export async function walk(page, data, [screen, ...steps]) {
   let target;
   for (const [index, step] of steps.entries()) {
     if (target) await (target.click?.() ?? page.mouse.click(target.x, target.y));
+    // A page that is still being read replaces its controls.
+    await untilDatabaseIdle(page);
     // Resume and Reset ignore the first 0.6 s after Stop.
     const previous = steps[index - 1];
     if (previous?.name === 'Stop' || previous?.test?.('Stop')) await page.waitForTimeout(700);
